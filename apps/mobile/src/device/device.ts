@@ -1,0 +1,27 @@
+/** Everything the app needs from the phone. The entry point builds one and hands it in. */
+import type { Documents } from './documents';
+import type { BundledDictionary, DatabaseFiles } from './sql';
+import type { KeyStore, SettingsStore } from './storage';
+
+export interface Network {
+  isOnline(): boolean;
+  /** Returns the way to stop listening. */
+  subscribe(onChange: () => void): () => void;
+}
+
+export interface Device {
+  databases: DatabaseFiles;
+  dictionary: BundledDictionary;
+  keyStore: KeyStore;
+  settings: SettingsStore;
+  network: Network;
+  documents: Documents;
+  copyText(text: string): Promise<void>;
+  /** Says Japanese text aloud, cutting off whatever it was saying. */
+  speak(text: string): void;
+  /** Milliseconds since the epoch. */
+  now(): number;
+  /** A random UUID. */
+  randomId(): string;
+  hideLaunchScreen(): void;
+}
