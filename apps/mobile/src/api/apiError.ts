@@ -1,0 +1,29 @@
+/** The one error that every ApiClient call rejects with. */
+import type { ErrorCode } from '@surayomi/contract';
+
+export type ApiErrorCode =
+  | ErrorCode
+  | 'unreachable'
+  | 'timeout'
+  /** Something answered, but not in the contract's words. */
+  | 'bad_reply'
+  /** The caller's AbortSignal fired. */
+  | 'cancelled';
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+
+  constructor(code: ApiErrorCode, message: string = code) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+  }
+}
+
+/** Whether `error` is an ApiError with one of `codes`. */
+export function hasErrorCode(
+  error: unknown,
+  ...codes: ApiErrorCode[]
+): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
