@@ -1,0 +1,2 @@
+/** Something that the developer has to put right, said in one line and without a stack. */
+export class SetupError extends Error {}
