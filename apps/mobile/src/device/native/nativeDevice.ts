@@ -1,0 +1,30 @@
+/** Puts the phone's real services together. */
+import Clipboard from '@react-native-clipboard/clipboard';
+import { randomUUID } from 'expo-crypto';
+import BootSplash from 'react-native-bootsplash';
+
+import type { Device } from '../device';
+import { tieToInstallation } from '../tieToInstallation';
+import { dictionary } from './dictionary';
+import { createDocuments } from './documents';
+import { keychain } from './keychain';
+import { createNetwork } from './network';
+import { createSettingsStore } from './settings';
+import { speak } from './speech';
+import { databases } from './sqlite';
+
+export function createNativeDevice(): Device {
+  return {
+    databases,
+    dictionary,
+    keyStore: tieToInstallation(keychain, createSettingsStore('installation')),
+    settings: createSettingsStore('settings'),
+    network: createNetwork(),
+    documents: createDocuments(),
+    copyText: async text => Clipboard.setString(text),
+    speak,
+    now: Date.now,
+    randomId: randomUUID,
+    hideLaunchScreen: () => BootSplash.hide({ fade: true }),
+  };
+}
