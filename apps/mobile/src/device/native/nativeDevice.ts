@@ -1,6 +1,7 @@
 /** Puts the phone's real services together. */
 import Clipboard from '@react-native-clipboard/clipboard';
 import { randomUUID } from 'expo-crypto';
+import { colorScheme } from 'nativewind';
 import BootSplash from 'react-native-bootsplash';
 
 import type { Device } from '../device';
@@ -25,6 +26,7 @@ export function createNativeDevice(): Device {
     speak,
     now: Date.now,
     randomId: randomUUID,
+    setAppearance: mode => colorScheme.set(mode),
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),
   };
 }

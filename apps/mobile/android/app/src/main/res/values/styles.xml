@@ -1,0 +1,15 @@
+<resources>
+  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="colorPrimary">@color/brand</item>
+    <!-- The text cursor and selection handles. -->
+    <item name="colorAccent">@color/accent</item>
+  </style>
+
+  <style name="BootTheme" parent="Theme.BootSplash">
+    <item name="bootSplashBackground">@color/page</item>
+    <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
+    <item name="postBootSplashTheme">@style/AppTheme</item>
+  </style>
+</resources>
