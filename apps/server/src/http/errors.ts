@@ -1,0 +1,48 @@
+/** Answers every failure with the contract's `{code, message}`. */
+import { errorStatuses } from '@surayomi/contract';
+import type { FastifyError, FastifyRequest } from 'fastify';
+
+import { isConnectionFailure } from '../db/database';
+import type { Api } from './api';
+import { rootCause } from './logging';
+import { Refusal } from './refusal';
+
+const longestMessage = 300;
+
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error.statusCode === 413) {
+    return new Refusal(
+      'too_large',
+      `The body may hold at most ${request.routeOptions.bodyLimit} bytes.`,
+    );
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal(
+      'invalid_request',
+      error.message.slice(0, longestMessage),
+    );
+  }
+  request.log.error({ err: error }, 'request failed');
+  return isConnectionFailure(rootCause(error))
+    ? new Refusal(
+        'unavailable',
+        'The database cannot be reached. Try again soon.',
+      )
+    : new Refusal('internal', 'Something went wrong on the server.');
+}
+
+export function answerErrors(api: Api): void {
+  api.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { code, message, retryAfterSeconds } = asRefusal(error, request);
+    if (retryAfterSeconds) {
+      reply.header('retry-after', retryAfterSeconds);
+    }
+    return reply.code(errorStatuses[code]).send({ code, message });
+  });
+  api.setNotFoundHandler(async () => {
+    throw new Refusal('not_found', 'There is no such endpoint.');
+  });
+}
