@@ -9,7 +9,7 @@ import {
   type RunningServer,
 } from '../../apps/server/src/server';
 import { readSettings } from '../../apps/server/src/settings';
-import { createScratchDatabase, queryOnce } from './scratchDatabase';
+import { createScratchDatabase, type ScratchDatabase } from './scratchDatabase';
 
 export interface TestServer {
   url: string;
@@ -19,7 +19,7 @@ export interface TestServer {
   mail: Mail[];
   /** Waits for the newest code mailed to `email` that no earlier call returned. */
   codeFor(email: string, subject?: RegExp): Promise<string>;
-  query(text: string, values?: unknown[]): ReturnType<typeof queryOnce>;
+  query: ScratchDatabase['query'];
   stop(): Promise<void>;
   /** Starts it again on the same port and database. */
   start(): Promise<void>;
@@ -102,7 +102,7 @@ export async function startTestServer({
     env,
     mail,
     codeFor: codeReader(mail),
-    query: (text, values) => queryOnce(database.url, text, values),
+    query: database.query,
     stop,
     async start() {
       running ??= await listen(new URL(url).port);

@@ -1,17 +1,30 @@
 /** Checks one pushed row and puts it in the form in which it is stored. */
 import { syncLimits, syncRow } from '@surayomi/contract';
+import { z } from 'zod';
 
 import type { StoredRow } from './storedRow';
+
+const rowSchema = z.compile(syncRow);
 
 /** Earlier than this, a stamp could not be written back as the contract spells it. */
 const earliestStamp = Date.parse('0000-01-01T00:00:00Z');
 
+/** Looks only at the start of long lists: describing millions of faults would fill the memory. */
+function firstFault(sent: unknown): string {
+  const start = JSON.stringify(sent, (_name, value) =>
+    Array.isArray(value) ? value.slice(0, 50) : value,
+  );
+  const issue = syncRow.safeParse(JSON.parse(start)).error?.issues[0];
+  return issue
+    ? `${issue.path.join('.') || 'row'}: ${issue.message}`
+    : 'payload: Invalid item in a list';
+}
+
 export function readSentRow(sent: unknown): StoredRow | { reason: string } {
-  const { data: row, error } = syncRow.safeParse(sent);
-  if (error) {
-    const [{ path, message }] = error.issues;
-    return { reason: `${path.join('.') || 'row'}: ${message}` };
+  if (!z.validate(rowSchema, sent)) {
+    return { reason: firstFault(sent) };
   }
+  const row = rowSchema.parse(sent);
   const stamp = Date.parse(row.updatedAt);
   if (stamp < earliestStamp) {
     return { reason: 'updatedAt: Too early' };
