@@ -23,5 +23,7 @@ export interface Device {
   now(): number;
   /** A random UUID. */
   randomId(): string;
+  /** Switches the role colours, and the system's own dialogs and keyboard with them. */
+  setAppearance(mode: 'system' | 'light' | 'dark'): void;
   hideLaunchScreen(): void;
 }

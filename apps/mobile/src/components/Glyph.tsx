@@ -1,0 +1,32 @@
+/** A Lucide icon in a role colour. */
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { usePalette } from '../theme/palette';
+import type { Role } from '../theme/tokens';
+
+interface Props {
+  icon: LucideIcon;
+  tone?: Role;
+  fill?: Role;
+  size?: number;
+}
+
+export function Glyph({
+  icon: Shape,
+  tone = 'ink-soft',
+  fill,
+  size = 22,
+}: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <View aria-hidden>
+      <Shape
+        size={size}
+        color={palette[tone]}
+        fill={fill ? palette[fill] : 'none'}
+      />
+    </View>
+  );
+}

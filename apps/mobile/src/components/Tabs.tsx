@@ -1,0 +1,49 @@
+/** Underlined tabs that switch between views of one screen. */
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ChoiceProps } from './choice';
+import { Text } from './Text';
+
+export function Tabs<T>({
+  options,
+  value,
+  onChange,
+  trailing,
+}: ChoiceProps<T> & { trailing?: ReactNode }): ReactNode {
+  return (
+    <View className="flex-row items-center border-b-hairline border-line px-1.5">
+      <View role="tablist" className="flex-1 flex-row">
+        {options.map(option => {
+          const selected = option.value === value;
+          return (
+            <Pressable
+              key={option.label}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onChange(option.value)}
+              className="shrink px-2.5 active:opacity-60"
+            >
+              <View
+                className={clsx(
+                  'min-h-12 justify-center border-b-[2.5px]',
+                  selected ? 'border-ink' : 'border-transparent',
+                )}
+              >
+                <Text
+                  variant="label"
+                  tone={selected ? 'ink' : 'ink-faint'}
+                  numberOfLines={1}
+                >
+                  {option.label}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+/** A labelled input with its error beneath it. */
+import clsx from 'clsx';
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { usePalette } from '../theme/palette';
+import { Text } from './Text';
+
+/** `value` and `maxLength` break Japanese composition on iOS: give `defaultValue`, and a new `key` to reset it. */
+export interface InputProps extends Omit<
+  TextInputProps,
+  'value' | 'maxLength'
+> {
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+/** The bare input, for places that draw their own frame. */
+export function Input({ label, className, ...rest }: InputProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={palette['ink-faint']}
+      cursorColor={palette.accent}
+      textAlignVertical={rest.multiline ? 'top' : 'center'}
+      className={clsx(
+        'min-w-0 font-ja-regular text-[16px] text-ink outline-none',
+        className,
+      )}
+      {...rest}
+    />
+  );
+}
+
+interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+/** The label and message around any control of a form. */
+export function Field({
+  label,
+  error,
+  hint,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
+  return (
+    <View className="gap-1.5">
+      <Text variant="footnote" tone="ink-soft">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" tone="ink-faint">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function TextField({
+  error,
+  hint,
+  className,
+  ...input
+}: FieldProps & InputProps): ReactNode {
+  return (
+    <Field label={input.label} error={error} hint={hint}>
+      <Input
+        className={clsx(
+          'min-h-[52px] rounded-control border bg-surface px-3.5',
+          input.multiline ? 'py-3' : 'py-0',
+          error ? 'border-danger' : 'border-line-strong focus:border-accent',
+          className,
+        )}
+        {...input}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,74 @@
+/** Asks for one short name: of an author, a folder or a conversation. */
+import { countCharacters } from '@surayomi/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '../TextField';
+import { SheetBody } from './SheetBody';
+import { SheetButtons } from './SheetButtons';
+import { useSheets } from './SheetHost';
+
+interface Props {
+  title: string;
+  initialName?: string;
+  maxLength: number;
+  /** Gives back a message to refuse the name and keep the sheet open. */
+  onSave: (name: string) => Promise<string | void>;
+}
+
+export function NameSheet({
+  title,
+  initialName = '',
+  maxLength,
+  onSave,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const [typed, setTyped] = useState(initialName);
+  const [error, setError] = useState<string>();
+  const [busy, setBusy] = useState(false);
+
+  async function trySaving(name: string): Promise<string | void> {
+    if (name === '') {
+      return t('common.nameMissing');
+    }
+    if (countCharacters(name) > maxLength) {
+      return t('common.tooLong', { count: maxLength });
+    }
+    return onSave(name).catch(() => t('common.saveFailed'));
+  }
+
+  async function submit(): Promise<void> {
+    setBusy(true);
+    const refusal = await trySaving(typed.trim());
+    if (refusal) {
+      setError(refusal);
+      setBusy(false);
+    } else {
+      sheets.close();
+    }
+  }
+
+  return (
+    <SheetBody
+      title={title}
+      footer={
+        <SheetButtons
+          confirmLabel={t('common.save')}
+          busy={busy}
+          onConfirm={submit}
+        />
+      }
+    >
+      <TextField
+        autoFocus
+        label={t('common.name')}
+        defaultValue={initialName}
+        error={error}
+        enterKeyHint="done"
+        onChangeText={setTyped}
+        onSubmitEditing={busy ? undefined : submit}
+      />
+    </SheetBody>
+  );
+}

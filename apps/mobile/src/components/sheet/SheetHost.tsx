@@ -1,0 +1,100 @@
+/** The app's one bottom sheet. iOS cannot show two modals at once, so every sheet takes its turn here. */
+import {
+  createContext,
+  Fragment,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+
+import { ToastOutlet } from '../toast/ToastOutlet';
+import { useRequiredContext } from '../../react/useRequiredContext';
+import { SheetPanel, SLIDE_MS } from './SheetPanel';
+
+export interface Sheets {
+  /** Shows `content`, in place of any open sheet. It keeps the props given here, so it reads live data through hooks. */
+  show(content: ReactNode): void;
+  /** Settles once the sheet has gone, when it is safe to open a system dialog. */
+  close(): Promise<void>;
+  /** Settles when the sheet now showing is replaced or starts to close. */
+  dismissed(): Promise<void>;
+}
+
+const SheetsContext = createContext<Sheets | null>(null);
+
+function settle(waiting: (() => void)[]): void {
+  waiting.splice(0).forEach(resolve => resolve());
+}
+
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState({
+    open: false,
+    turn: 0,
+    content: null as ReactNode,
+  });
+  const onScreen = useRef(false);
+  const untilHidden = useRef<(() => void)[]>([]);
+  const untilDismissed = useRef<(() => void)[]>([]);
+
+  const sheets = useMemo<Sheets>(
+    () => ({
+      show(content) {
+        Keyboard.dismiss();
+        settle(untilDismissed.current);
+        onScreen.current = true;
+        setSheet(({ turn }) => ({ open: true, turn: turn + 1, content }));
+      },
+      async close() {
+        settle(untilDismissed.current);
+        if (onScreen.current) {
+          setSheet(current => ({ ...current, open: false }));
+          await new Promise<void>(resolve => untilHidden.current.push(resolve));
+        }
+      },
+      dismissed: () =>
+        new Promise(resolve => untilDismissed.current.push(resolve)),
+    }),
+    [],
+  );
+
+  function onHidden(): void {
+    onScreen.current = false;
+    settle(untilHidden.current);
+  }
+
+  return (
+    <SheetsContext value={sheets}>
+      {children}
+      {!sheet.open && <ToastOutlet edge="bottom" />}
+      <Modal
+        aria-label={t('common.sheet')}
+        isVisible={sheet.open}
+        hasBackdrop={false}
+        animationIn="fadeIn"
+        animationOut="fadeOut"
+        animationInTiming={SLIDE_MS / 2}
+        animationOutTiming={SLIDE_MS}
+        statusBarTranslucent
+        onBackButtonPress={sheets.close}
+        onModalHide={onHidden}
+        style={styles.modal}
+      >
+        <SheetPanel open={sheet.open} onClose={sheets.close}>
+          <Fragment key={sheet.turn}>{sheet.content}</Fragment>
+        </SheetPanel>
+        {sheet.open && <ToastOutlet edge="top" />}
+      </Modal>
+    </SheetsContext>
+  );
+}
+
+export function useSheets(): Sheets {
+  return useRequiredContext(SheetsContext);
+}
+
+const styles = StyleSheet.create({ modal: { margin: 0 } });

@@ -1,0 +1,92 @@
+/** The sheet's scrim and panel: it slides up, and can be dragged down by its handle. */
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+export const SLIDE_MS = 180;
+const SLIDE_DISTANCE = 160;
+const CLOSING_DRAG = 80;
+const CLOSING_VELOCITY = 800;
+const slide = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
+
+interface Props {
+  open: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function SheetPanel({ open, onClose, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const drop = useSharedValue(SLIDE_DISTANCE);
+  const dropped = useAnimatedStyle(() => ({
+    transform: [{ translateY: drop.get() }],
+  }));
+
+  useEffect(() => {
+    drop.set(withTiming(open ? 0 : drop.get() + SLIDE_DISTANCE, slide));
+  }, [drop, open]);
+
+  const drag = usePanGesture({
+    onUpdate: ({ translationY }) => {
+      'worklet';
+      drop.set(Math.max(0, translationY));
+    },
+    onDeactivate: ({ translationY, velocityY }) => {
+      'worklet';
+      if (translationY > CLOSING_DRAG || velocityY > CLOSING_VELOCITY) {
+        scheduleOnRN(onClose);
+      } else {
+        drop.set(withTiming(0));
+      }
+    },
+  });
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          className="grow"
+          style={{ height: insets.top + 56 }}
+        />
+        <Animated.View style={[styles.panel, dropped]}>
+          <View
+            onAccessibilityEscape={onClose}
+            className="shrink rounded-t-sheet bg-surface"
+            style={{ paddingBottom: Math.max(insets.bottom, 16) }}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} className="items-center pb-4 pt-2.5">
+                <View className="h-1 w-10 rounded-full bg-line-strong" />
+              </View>
+            </GestureDetector>
+            {children}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { flexShrink: 1 } });

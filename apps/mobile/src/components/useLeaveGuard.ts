@@ -1,0 +1,33 @@
+/** Asks before leaving a screen whose changes are not saved. */
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from './sheet/useConfirm';
+
+/** Returns a function that lifts the guard, to call after saving and before navigating. */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const lifted = useRef(false);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    const leave =
+      lifted.current ||
+      (await confirm({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        destructive: true,
+      }));
+    if (leave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return useCallback(() => {
+    lifted.current = true;
+  }, []);
+}
