@@ -1,0 +1,37 @@
+/** Every table that syncs. */
+import type { TableName } from '@surayomi/contract';
+
+import { chatMessages, chatThreads } from '../schema/chat';
+import {
+  authors,
+  finishes,
+  positions,
+  texts,
+  trainingSettings,
+} from '../schema/library';
+import { bookmarks, folders, notes } from '../schema/notebook';
+import { achievements, studyDays } from '../schema/study';
+import { kanjiTable, vocabTable } from './cardTables';
+import { phrasesTable } from './phrasesTable';
+import { plainTable } from './plainTable';
+import type { SyncedTable } from './syncedTable';
+import { wordChoicesTable } from './wordChoicesTable';
+
+export const syncedTables: { [T in TableName]: SyncedTable<T> } = {
+  authors: plainTable('authors', authors),
+  texts: plainTable('texts', texts),
+  phrases: phrasesTable,
+  positions: plainTable('positions', positions),
+  finishes: plainTable('finishes', finishes),
+  wordChoices: wordChoicesTable,
+  vocab: vocabTable,
+  kanji: kanjiTable,
+  bookmarks: plainTable('bookmarks', bookmarks),
+  folders: plainTable('folders', folders),
+  notes: plainTable('notes', notes),
+  chatThreads: plainTable('chatThreads', chatThreads),
+  chatMessages: plainTable('chatMessages', chatMessages),
+  achievements: plainTable('achievements', achievements),
+  studyDays: plainTable('studyDays', studyDays),
+  trainingSettings: plainTable('trainingSettings', trainingSettings),
+};

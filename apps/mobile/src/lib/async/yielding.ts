@@ -1,0 +1,16 @@
+/** Long loops that leave the interface time to draw and answer touches. */
+const SLICE_MS = 24;
+
+export async function forEachYielding<T>(
+  items: Iterable<T>,
+  visit: (item: T) => void,
+): Promise<void> {
+  let sliceStart = performance.now();
+  for (const item of items) {
+    visit(item);
+    if (performance.now() - sliceStart > SLICE_MS) {
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      sliceStart = performance.now();
+    }
+  }
+}

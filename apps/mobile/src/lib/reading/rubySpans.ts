@@ -1,0 +1,39 @@
+/** Sets readings over kanji as print does: a long reading overhangs the kana beside it before it widens its word. */
+import { furigana, isKanji, type Token } from '@surayomi/japanese';
+
+/** The size of a reading against its text. */
+export const RUBY_SCALE = 0.5;
+const MOST_OVERHANG = 0.4;
+
+export interface RubySpan {
+  text: string;
+  reading?: string;
+  /** How far the reading reaches past each side, in ems of the text. */
+  overhang: [left: number, right: number];
+}
+
+/** `content` is the phrase that the token's offset counts in. */
+export function rubySpans(token: Token, content: string): RubySpan[] {
+  const parts =
+    token.reading === ''
+      ? [{ text: token.surface, reading: undefined }]
+      : furigana(token.surface, token.reading);
+  let end = token.offset;
+  return parts.map(({ text, reading }) => {
+    const start = end;
+    end += text.length;
+    const excess = Math.max(
+      0,
+      (reading?.length ?? 0) * RUBY_SCALE - text.length,
+    );
+    const toward = (neighbour: string | undefined): number =>
+      neighbour !== undefined && isKanji(neighbour)
+        ? 0
+        : Math.min(excess / 2, MOST_OVERHANG);
+    return {
+      text,
+      reading,
+      overhang: [toward(content[start - 1]), toward(content[end])],
+    };
+  });
+}

@@ -1,0 +1,35 @@
+/** One account's data on this device, with the services that work on it. */
+import { openDatabase, type Database } from '../db/database';
+import { createAnalysis, type Analysis } from './analysis';
+import type { Services } from './services';
+
+export interface Learner extends Services {
+  userId: string;
+  database: Database;
+  analysis: Analysis;
+  close(): Promise<void>;
+}
+
+export function databaseName(userId: string): string {
+  return `learner-${userId}.db`;
+}
+
+export async function openLearner(
+  services: Services,
+  userId: string,
+): Promise<Learner> {
+  const { device } = services;
+  const connection = await device.databases.open(databaseName(userId));
+  const database = await openDatabase(connection, () => device.now());
+  const analysis = createAnalysis(database, services);
+  return {
+    ...services,
+    userId,
+    database,
+    analysis,
+    async close() {
+      await analysis.stop();
+      await database.close();
+    },
+  };
+}
