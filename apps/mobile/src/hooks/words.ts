@@ -1,0 +1,121 @@
+/** One word: its dictionary entry, its status, and what else it might be. */
+import type { Status } from '@surayomi/contract';
+import { kanjiIn, type Token, type Word } from '@surayomi/japanese';
+import { useQuery } from '@tanstack/react-query';
+
+import type { DictEntry, KanjiEntry } from '../db/dictionary/dictionary';
+import type { ShownPhrase } from '../db/texts/shownPhrases';
+import { chooseWord } from '../db/texts/wordChoices';
+import {
+  readStatuses,
+  setWordStatus,
+  type MetWord,
+  type VocabUndo,
+} from '../db/words/vocab';
+import { wordOf, type ShownToken } from '../lib/reading/shownToken';
+import { useLearner } from '../store/learner';
+import {
+  useLocalMutation,
+  useLocalQuery,
+  type Mutation,
+  type Query,
+} from './local';
+
+export type { DictEntry, KanjiEntry, MetWord };
+
+export interface WordLookup {
+  /** Null for a word that the dictionary lacks. */
+  entry: DictEntry | null;
+  kanji: KanjiEntry[];
+  status: Status;
+}
+
+/** `surface` is how a text spells the word, whose kanji may not be the headword's. */
+export function useWordLookup(word: Word, surface = ''): Query<WordLookup> {
+  return useLocalQuery(
+    ['words', word.lemma, word.reading, 'lookup', surface],
+    async (db, { dictionary }) => {
+      const [[entry], [status]] = await Promise.all([
+        dictionary.entries([word]),
+        readStatuses(db, [word]),
+      ]);
+      const kanji = await dictionary.kanji([
+        ...new Set(kanjiIn(surface + (entry?.headword ?? word.lemma))),
+      ]);
+      return {
+        entry: entry ?? null,
+        kanji: kanji.filter(found => found !== undefined),
+        status,
+      };
+    },
+  );
+}
+
+export function useSetWordStatus(): Mutation<
+  { words: readonly MetWord[]; status: Status },
+  VocabUndo
+> {
+  return useLocalMutation((tx, { words, status }) =>
+    setWordStatus(tx, words, status),
+  );
+}
+
+export function useUndoVocab(): Mutation<VocabUndo> {
+  return useLocalMutation((tx, undo) => tx.save('vocab', undo));
+}
+
+/** Japanese from outside the library, analysed and given the learner's statuses. */
+export function useShownTokens(content: string): Query<ShownToken[]> {
+  return useLocalQuery(['tokens', content], async (db, { analyser }) => {
+    const tokens = (await analyser()).analyse(content);
+    const statuses = await readStatuses(db, tokens.map(wordOf));
+    return tokens.map((token, at) => ({ ...token, status: statuses[at] }));
+  });
+}
+
+export interface Alternative {
+  token: Token;
+  entry: DictEntry | undefined;
+}
+
+export function useAlternatives(
+  content: string,
+  current: Token,
+): Query<Alternative[]> {
+  const { analyser, dictionary } = useLearner();
+  const { offset, surface, lemma, lemmaReading } = current;
+  return useQuery({
+    queryKey: ['alternatives', content, offset, surface, lemma, lemmaReading],
+    async queryFn() {
+      const tokens = (await analyser())
+        .alternatives(content, offset)
+        .filter(
+          other =>
+            other.surface !== surface ||
+            other.lemma !== lemma ||
+            other.lemmaReading !== lemmaReading,
+        );
+      const entries = await dictionary.entries(tokens.map(wordOf));
+      return tokens.map((token, at) => ({ token, entry: entries[at] }));
+    },
+  });
+}
+
+export function useChooseWord({
+  id: phraseId,
+  textId,
+}: ShownPhrase): Mutation<{ token: Token; throughout: boolean }> {
+  return useLocalMutation((tx, { token, throughout }) =>
+    chooseWord(
+      tx,
+      {
+        textId,
+        phraseId,
+        offset: token.offset,
+        surface: token.surface,
+        ...wordOf(token),
+      },
+      throughout,
+    ),
+  );
+}

@@ -1,0 +1,24 @@
+/** The five tabs. */
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <TabBar {...props} />;
+}
+
+export function BottomTabs(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen name="Library" component={LibraryScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,99 @@
+/** What the sheet says of a word, above the controls for its status. */
+import { useNavigation } from '@react-navigation/native';
+import type { Token, Word } from '@surayomi/japanese';
+import Replace from 'lucide-react-native/icons/replace';
+import TextQuote from 'lucide-react-native/icons/text-quote';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Row, SheetBody, Text, useSheets } from '../../../components';
+import type { ShownPhrase } from '../../../hooks/reading';
+import type { MetWord, WordLookup } from '../../../hooks/words';
+import { Headword } from './Headword';
+import { KanjiLines } from './KanjiLines';
+import { Senses } from './Senses';
+import { WordActions } from './WordActions';
+
+interface Props extends WordLookup {
+  word: Word;
+  token?: Token;
+  phrase?: ShownPhrase;
+  onDoubt?: () => void;
+}
+
+export function EntryPage({
+  word,
+  token,
+  phrase,
+  entry,
+  kanji,
+  status,
+  onDoubt,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sheets = useSheets();
+  const met: MetWord = {
+    ...word,
+    source: phrase && { textId: phrase.textId, phraseId: phrase.id },
+  };
+  const uncounted =
+    token && !token.counted
+      ? token.kind === 'numeral'
+        ? 'numeral'
+        : 'particle'
+      : null;
+
+  function openSentences(): void {
+    sheets.close();
+    navigation.navigate('Word', { lemma: word.lemma, reading: word.reading });
+  }
+
+  function openKanji(char: string): void {
+    sheets.close();
+    navigation.navigate('Kanji', { char });
+  }
+
+  const footer = uncounted ? (
+    <Text tone="ink-faint" className="text-center">
+      {t(`dictionary.uncounted.${uncounted}`)}
+    </Text>
+  ) : (
+    <WordActions word={met} status={status} />
+  );
+
+  return (
+    <>
+      <Headword word={met} entry={entry} token={token} />
+      <SheetBody flush footer={footer}>
+        <View className="px-4 pb-3">
+          {entry ? (
+            <Senses senses={entry.senses} />
+          ) : (
+            !uncounted && <Text tone="ink-soft">{t('dictionary.noEntry')}</Text>
+          )}
+        </View>
+        <KanjiLines kanji={kanji} onOpen={openKanji} />
+        <View className="border-y-hairline border-line">
+          {!uncounted && (
+            <Row
+              icon={TextQuote}
+              title={t('dictionary.sentences')}
+              leads
+              onPress={openSentences}
+            />
+          )}
+          {onDoubt && (
+            <Row
+              icon={Replace}
+              title={t('dictionary.alternatives.title')}
+              leads
+              onPress={onDoubt}
+            />
+          )}
+        </View>
+      </SheetBody>
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+/** The top of an entry: the word, its reading, how common it is, and the form that was tapped. */
+import { toHiragana, type Token } from '@surayomi/japanese';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, IconButton, Text } from '../../../components';
+import { useBookmark } from '../../../hooks/bookmarks';
+import type { DictEntry, MetWord } from '../../../hooks/words';
+import { vocabId } from '../../../lib/ids';
+import { frequencyBand } from '../../../lib/reading/commonness';
+import { useServices } from '../../../store/services';
+
+interface Props {
+  word: MetWord;
+  entry: DictEntry | null;
+  token?: Token;
+}
+
+export function Headword({ word, entry, token }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const headword = entry?.headword ?? word.lemma;
+  const reading = word.reading || token?.reading;
+  const band = frequencyBand(entry?.rank ?? null);
+  const forms = token?.forms
+    .map(form => t(`dictionary.forms.${form}`))
+    .join(', ');
+  const { bookmarked, toggle } = useBookmark({
+    kind: 'word',
+    targetId: vocabId(word),
+    snippet: headword,
+    word: { lemma: word.lemma, reading: word.reading },
+    textId: word.source?.textId ?? null,
+    phraseId: word.source?.phraseId ?? null,
+  });
+
+  return (
+    <View className="gap-1 pb-3 pl-4 pr-1.5">
+      <View className="flex-row items-start">
+        <Text
+          role="heading"
+          selectable
+          variant={headword.length > 6 ? 'title' : 'display'}
+          numberOfLines={3}
+          className="flex-1"
+        >
+          {headword}
+        </Text>
+        <IconButton
+          icon={Volume2}
+          label={t('dictionary.speak')}
+          onPress={() => device.speak(reading || headword)}
+        />
+        <IconButton
+          icon={Bookmark}
+          label={t(
+            bookmarked ? 'dictionary.removeBookmark' : 'dictionary.bookmark',
+          )}
+          tone={bookmarked ? 'amber-line' : undefined}
+          fill={bookmarked ? 'amber' : undefined}
+          onPress={toggle}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        {reading && reading !== toHiragana(headword) ? (
+          <Text variant="prose" tone="ink-soft">
+            {reading}
+          </Text>
+        ) : null}
+        {entry && (token?.kind ?? 'word') === 'word' && (
+          <Badge
+            label={
+              band === null
+                ? t('dictionary.rare')
+                : t('dictionary.rank', { count: band })
+            }
+          />
+        )}
+      </View>
+      {token && forms ? (
+        <Text tone="ink-soft" className="pr-2.5">
+          {t('dictionary.formOf', { surface: token.surface, forms, headword })}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

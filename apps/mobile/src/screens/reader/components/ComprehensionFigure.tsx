@@ -1,0 +1,45 @@
+/** The header's comprehension figure. It opens the text's overview. */
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Ring, Text } from '../../../components';
+import type { TextSummary } from '../../../hooks/reading';
+import { formatComprehension } from '../../../lib/reading/comprehension';
+
+export function ComprehensionFigure({
+  text,
+}: {
+  text: TextSummary;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (text.staleCount > 0) {
+    return (
+      <Text variant="footnote" tone="ink-faint">
+        {t('reader.analysing')}
+      </Text>
+    );
+  }
+  if (text.comprehension === null) {
+    return null;
+  }
+  const figure = formatComprehension(text.comprehension);
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('reader.comprehension', { figure })}
+      onPress={() => navigation.navigate('TextOverview', { textId: text.id })}
+      className="min-h-11 justify-center active:opacity-60"
+    >
+      <View className="flex-row items-center gap-1.5 rounded-full bg-accent-tint py-1.5 pl-2 pr-2.5">
+        <Ring share={text.comprehension / 100} size={16} stroke={3} />
+        <Text variant="footnote" weight="bold" tone="accent">
+          {figure}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

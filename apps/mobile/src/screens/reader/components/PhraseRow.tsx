@@ -1,0 +1,76 @@
+/** One phrase of the reader. A tap looks a word up, and a long press acts on the sentence. */
+import clsx from 'clsx';
+import { memo, useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  GestureDetector,
+  useLongPressGesture,
+} from 'react-native-gesture-handler';
+
+import { LONG_PRESS_MS, PhraseText, useSheets } from '../../../components';
+import type { ShownPhrase } from '../../../hooks/reading';
+import type { ShownToken } from '../../../lib/reading/shownToken';
+import { usePreferences } from '../../../store/preferences';
+import { useLookUp } from '../../dictionary/useLookUp';
+import { SentenceMenu } from './SentenceMenu';
+
+interface Props {
+  phrase: ShownPhrase;
+  highlighted: boolean;
+  onRead: (index: number) => void;
+}
+
+export const PhraseRow = memo(function PhraseRow({
+  phrase,
+  highlighted,
+  onRead,
+}: Props): ReactNode {
+  const [{ textSize, furigana }] = usePreferences();
+  const sheets = useSheets();
+  const lookUp = useLookUp();
+
+  const openMenu = useCallback(
+    () => sheets.show(<SentenceMenu phrase={phrase} />),
+    [sheets, phrase],
+  );
+  const longPress = useLongPressGesture({
+    minDuration: LONG_PRESS_MS,
+    disableReanimated: true,
+    onActivate: openMenu,
+  });
+
+  const openWord = useCallback(
+    (token: ShownToken) => {
+      lookUp(token, phrase);
+      onRead(phrase.index);
+    },
+    [lookUp, onRead, phrase],
+  );
+
+  const startsParagraph = phrase.index === 0 || phrase.lead.includes('\n');
+  return (
+    <GestureDetector gesture={longPress} touchAction="pan-y">
+      <View
+        testID={`phrase-${phrase.index}`}
+        collapsable={false}
+        className={clsx('px-4', startsParagraph && 'pt-4')}
+      >
+        <View>
+          {highlighted && (
+            <View
+              testID="highlight"
+              className="absolute -left-3 bottom-0 top-2 w-1 rounded-full bg-accent"
+            />
+          )}
+          <PhraseText
+            tokens={phrase.tokens}
+            size={textSize}
+            furigana={furigana}
+            onPressToken={openWord}
+            onSentenceAction={openMenu}
+          />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+});

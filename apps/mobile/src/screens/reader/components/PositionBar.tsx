@@ -1,0 +1,81 @@
+/** The slider that jumps through the text, between Find and the display settings. */
+import Slider from '@react-native-community/slider';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton, Text, useSheets, useShowToast } from '../../../components';
+import { usePalette } from '../../../theme/palette';
+import type { ReadingPlace } from '../useReadingPlace';
+import { DisplaySheet } from './DisplaySheet';
+
+interface Props {
+  phraseCount: number;
+  place: ReadingPlace;
+  onFind: () => void;
+}
+
+const thumbHigh = { height: 44 };
+
+export function PositionBar({ phraseCount, place, onFind }: Props): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const sheets = useSheets();
+  const showToast = useShowToast();
+  const [dragged, setDragged] = useState<number | null>(null);
+
+  function jump(index: number): void {
+    const from = place.index;
+    setDragged(null);
+    if (index !== from) {
+      place.jumpTo(index, false);
+      showToast(t('reader.jumped', { phrase: index + 1 }), {
+        label: t('reader.goBack'),
+        onPress: () => place.jumpTo(from, false),
+      });
+    }
+  }
+
+  return (
+    <View className="flex-row items-center gap-1 px-1.5">
+      <IconButton
+        icon={Search}
+        label={t('reader.find.label')}
+        onPress={onFind}
+      />
+      <View className="flex-1">
+        <Slider
+          aria-label={t('reader.position')}
+          aria-valuenow={place.index}
+          style={thumbHigh}
+          disabled={phraseCount < 2}
+          maximumValue={Math.max(1, phraseCount - 1)}
+          step={1}
+          tapToSeek
+          value={place.index}
+          minimumTrackTintColor={palette.accent}
+          maximumTrackTintColor={palette.line}
+          thumbTintColor={palette.accent}
+          onSlidingStart={setDragged}
+          onValueChange={index =>
+            setDragged(current => (current === null ? null : index))
+          }
+          onSlidingComplete={jump}
+        />
+      </View>
+      <Text variant="caption" tone="ink-faint" className="pl-1">
+        {t('reader.positionValue', {
+          phrase: (dragged ?? place.index) + 1,
+          total: phraseCount,
+        })}
+      </Text>
+      <IconButton
+        icon={ALargeSmall}
+        label={t('reader.display.title')}
+        onPress={() => sheets.show(<DisplaySheet />)}
+      />
+    </View>
+  );
+}

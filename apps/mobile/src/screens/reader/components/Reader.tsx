@@ -1,0 +1,64 @@
+/** An open text: its header, its phrases and the bars below them. */
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton, Screen, useSheets } from '../../../components';
+import { useAnalyseFirst, type TextSummary } from '../../../hooks/reading';
+import { useReadingPlace } from '../useReadingPlace';
+import { ComprehensionFigure } from './ComprehensionFigure';
+import { FindBar } from './FindBar';
+import { PhraseList } from './PhraseList';
+import { PositionBar } from './PositionBar';
+import { TextMenu } from './TextMenu';
+import { Toolbar } from './Toolbar';
+
+interface Props {
+  text: TextSummary;
+  /** The phrase to show highlighted, in place of the one where the learner stopped. */
+  soughtIndex: number | null;
+}
+
+export function Reader({ text, soughtIndex }: Props): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const place = useReadingPlace(text, soughtIndex);
+  const [finding, setFinding] = useState(false);
+  useAnalyseFirst(text);
+
+  const actions = (
+    <>
+      <ComprehensionFigure text={text} />
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.more')}
+        onPress={() => sheets.show(<TextMenu text={text} />)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={text.title} actions={actions}>
+      <View className="flex-1 border-y-hairline border-line">
+        <PhraseList key={place.destination.turn} text={text} place={place} />
+      </View>
+      {finding ? (
+        <FindBar
+          textId={text.id}
+          place={place}
+          onClose={() => setFinding(false)}
+        />
+      ) : (
+        <>
+          <PositionBar
+            phraseCount={text.phraseCount}
+            place={place}
+            onFind={() => setFinding(true)}
+          />
+          <Toolbar textId={text.id} phraseIndex={place.index} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+/** What a long press offers for a sentence. */
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuSheet, Text, useShowToast } from '../../../components';
+import type { ShownPhrase } from '../../../hooks/reading';
+import { useServices } from '../../../store/services';
+import { useBookmarkItem } from './useBookmarkItem';
+
+export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { device } = useServices();
+  const { id, textId, index: phraseIndex, content } = phrase;
+  const bookmark = useBookmarkItem(t('reader.sentence.bookmark'), {
+    kind: 'sentence',
+    targetId: id,
+    snippet: content,
+    word: null,
+    textId,
+    phraseId: id,
+  });
+
+  async function copy(): Promise<void> {
+    await device.copyText(content);
+    showToast(t('common.copied'));
+  }
+
+  return (
+    <MenuSheet
+      items={[
+        bookmark,
+        { icon: Copy, title: t('reader.sentence.copy'), onPress: copy },
+        phrase.startMs !== null && {
+          icon: Headphones,
+          title: t('reader.sentence.train'),
+          onPress: () =>
+            navigation.navigate('Training', { textId, phraseIndex }),
+        },
+        {
+          icon: Pencil,
+          title: t('reader.sentence.edit'),
+          onPress: () =>
+            navigation.navigate('TextEditor', { textId, phraseIndex }),
+        },
+      ]}
+    >
+      <Text
+        variant="prose"
+        tone="ink-soft"
+        numberOfLines={3}
+        className="mb-2 px-4"
+      >
+        {content}
+      </Text>
+    </MenuSheet>
+  );
+}

@@ -1,0 +1,36 @@
+/** What follows the last phrase: the offer to mark the text as finished. */
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Text } from '../../../components';
+import { useSetFinished } from '../../../hooks/reading';
+
+interface Props {
+  textId: string;
+  finished: boolean;
+}
+
+export function TextEnd({ textId, finished }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { mutate: setFinished } = useSetFinished(textId);
+  return (
+    <View className="items-center gap-4 px-4 py-10">
+      <View className="flex-row items-center gap-3 self-stretch">
+        <View className="flex-1 border-t-hairline border-line" />
+        <Text variant="footnote" tone="ink-faint">
+          {t(finished ? 'reader.end.finished' : 'reader.end.reached')}
+        </Text>
+        <View className="flex-1 border-t-hairline border-line" />
+      </View>
+      <Button
+        look={finished ? 'outlined' : 'tinted'}
+        size="small"
+        icon={finished ? undefined : Check}
+        label={t(finished ? 'reader.end.unfinish' : 'reader.end.finish')}
+        onPress={() => setFinished(!finished)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+/** The reader's toolbar. */
+import { useNavigation } from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
+import Copy from 'lucide-react-native/icons/copy';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BarButton, useShowToast } from '../../../components';
+import { useCopyText } from '../../../hooks/reading';
+
+interface Props {
+  textId: string;
+  phraseIndex: number;
+}
+
+export function Toolbar({ textId, phraseIndex }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const copyText = useCopyText(textId);
+
+  function copy(): void {
+    copyText.mutate(undefined, {
+      onSuccess: () => showToast(t('reader.textCopied')),
+    });
+  }
+
+  return (
+    <View role="toolbar" className="flex-row">
+      <BarButton
+        icon={Pencil}
+        label={t('reader.toolbar.edit')}
+        onPress={() =>
+          navigation.navigate('TextEditor', { textId, phraseIndex })
+        }
+      />
+      <BarButton icon={Copy} label={t('reader.toolbar.copy')} onPress={copy} />
+      <BarButton
+        icon={Headphones}
+        label={t('reader.toolbar.training')}
+        onPress={() => navigation.navigate('Training', { textId })}
+      />
+      <BarButton
+        icon={Award}
+        label={t('reader.toolbar.achievements')}
+        onPress={() => navigation.navigate('Achievements', { textId })}
+      />
+    </View>
+  );
+}
