@@ -5,12 +5,12 @@ export async function forEachYielding<T>(
   items: Iterable<T>,
   visit: (item: T) => void,
 ): Promise<void> {
-  let sliceStart = performance.now();
+  let sliceStart = Date.now();
   for (const item of items) {
     visit(item);
-    if (performance.now() - sliceStart > SLICE_MS) {
+    if (Date.now() - sliceStart > SLICE_MS) {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
-      sliceStart = performance.now();
+      sliceStart = Date.now();
     }
   }
 }
