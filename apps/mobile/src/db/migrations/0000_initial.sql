@@ -43,15 +43,25 @@ CREATE TABLE `meta` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `remains` (
+	`table_name` text NOT NULL,
+	`row_id` text NOT NULL,
+	`payload_json` text NOT NULL,
+	PRIMARY KEY(`table_name`, `row_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`table_name` text NOT NULL,
 	`row_id` text NOT NULL,
 	`dirty` integer NOT NULL,
 	`updated_at` integer NOT NULL,
+	`seen_stamp` integer DEFAULT 0 NOT NULL,
+	`sent_stamp` integer,
+	`refusal` text,
 	PRIMARY KEY(`table_name`, `row_id`)
 );
 --> statement-breakpoint
-CREATE INDEX `sync_state_dirty` ON `sync_state` (`dirty`);--> statement-breakpoint
+CREATE INDEX `sync_state_dirty` ON `sync_state` (`dirty`,`row_id`);--> statement-breakpoint
 CREATE TABLE `chat_messages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`thread_id` text NOT NULL,
