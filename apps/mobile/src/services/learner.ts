@@ -1,5 +1,6 @@
 /** One account's data on this device, with the services that work on it. */
 import { openDatabase, type Database } from '../db/database';
+import { createSync, type Sync } from '../sync/sync';
 import { createAnalysis, type Analysis } from './analysis';
 import type { Services } from './services';
 
@@ -7,6 +8,7 @@ export interface Learner extends Services {
   userId: string;
   database: Database;
   analysis: Analysis;
+  sync: Sync;
   close(): Promise<void>;
 }
 
@@ -22,13 +24,15 @@ export async function openLearner(
   const connection = await device.databases.open(databaseName(userId));
   const database = await openDatabase(connection, () => device.now());
   const analysis = createAnalysis(database, services);
+  const sync = await createSync({ database, api: services.api }, device);
   return {
     ...services,
     userId,
     database,
     analysis,
+    sync,
     async close() {
-      await analysis.stop();
+      await Promise.all([sync.stop(), analysis.stop()]);
       await database.close();
     },
   };

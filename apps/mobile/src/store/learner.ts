@@ -1,6 +1,7 @@
 /** The signed-in learner's data. */
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { createQueue } from '../lib/async/queue';
 import { useRequiredContext } from '../react/useRequiredContext';
@@ -38,9 +39,17 @@ export function useOpenLearner(
       learner.database.onChange(tables => refreshQueriesOf(client, tables));
       setOpening({ learner });
       learner.analysis.keepUp();
+      learner.sync.start();
     }).catch((error: unknown) => setOpening({ error }));
+    // On leaving too, since the system may end the app before its next round.
+    const appState = AppState.addEventListener('change', state => {
+      if (state !== 'inactive') {
+        learner?.sync.nudge();
+      }
+    });
 
     return () => {
+      appState.remove();
       client.removeQueries();
       inTurn(async () => learner?.close());
     };

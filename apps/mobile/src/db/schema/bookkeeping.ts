@@ -8,20 +8,39 @@ import {
   text,
 } from 'drizzle-orm/sqlite-core';
 
-/** A row for every synced row, deleted ones included. */
+/**
+ * A row for every synced row, deleted ones included. Stamps are milliseconds
+ * since the epoch, by the server's clock as far as we know it.
+ */
 export const syncState = sqliteTable(
   'sync_state',
   {
     table: text('table_name').$type<TableName>().notNull(),
     rowId: text('row_id').notNull(),
     dirty: integer('dirty', { mode: 'boolean' }).notNull(),
-    /** Milliseconds since the epoch, by the server's clock as far as we know it. */
     updatedAt: integer('updated_at').notNull(),
+    /** The stamp of the newest version that the server has shown us. */
+    seenStamp: integer('seen_stamp').notNull().default(0),
+    /** The stamp of the version last sent, whether or not a reply came. */
+    sentStamp: integer('sent_stamp'),
+    /** Why the server last refused it. */
+    refusal: text('refusal'),
   },
   table => [
     primaryKey({ columns: [table.table, table.rowId] }),
-    index('sync_state_dirty').on(table.dirty),
+    index('sync_state_dirty').on(table.dirty, table.rowId),
   ],
+);
+
+/** What a deleted row held, kept until sync has made sure that no other device's edit needs it. */
+export const remains = sqliteTable(
+  'remains',
+  {
+    table: text('table_name').$type<TableName>().notNull(),
+    rowId: text('row_id').notNull(),
+    payloadJson: text('payload_json').notNull(),
+  },
+  table => [primaryKey({ columns: [table.table, table.rowId] })],
 );
 
 export const meta = sqliteTable('meta', {

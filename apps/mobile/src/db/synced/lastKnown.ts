@@ -1,0 +1,20 @@
+/** A row as it stands, or as it stood if it has just been deleted. */
+import type { Payload, TableName } from '@surayomi/contract';
+import { eq } from 'drizzle-orm';
+
+import type { Db } from '../orm';
+import { remains } from '../schema/bookkeeping';
+import { readRemains } from './remains';
+import { syncedTables } from './syncedTables';
+
+export async function readLastKnown<T extends TableName>(
+  db: Db,
+  table: T,
+  rowId: string,
+): Promise<Payload<T> | undefined> {
+  const live = await syncedTables[table].read(db, [rowId]);
+  return (
+    live.get(rowId) ??
+    (await readRemains(db, table, eq(remains.rowId, rowId))).at(0)?.payload
+  );
+}

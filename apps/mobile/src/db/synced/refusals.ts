@@ -1,0 +1,30 @@
+/** The waiting rows that the server has refused. */
+import type { TableName } from '@surayomi/contract';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+
+import type { Db } from '../orm';
+import { syncState } from '../schema/bookkeeping';
+import { texts } from '../schema/library';
+import { notes } from '../schema/notebook';
+
+export interface Refusal {
+  table: TableName;
+  rowId: string;
+  /** Of the text or note that the row belongs to. */
+  title: string | null;
+  reason: string | null;
+}
+
+export function listRefusals(db: Db): Promise<Refusal[]> {
+  return db
+    .select({
+      table: syncState.table,
+      rowId: syncState.rowId,
+      title: sql<string | null>`coalesce(${texts.title}, ${notes.title})`,
+      reason: syncState.refusal,
+    })
+    .from(syncState)
+    .leftJoin(texts, eq(texts.id, syncState.rowId))
+    .leftJoin(notes, eq(notes.id, syncState.rowId))
+    .where(and(eq(syncState.dirty, true), isNotNull(syncState.refusal)));
+}
