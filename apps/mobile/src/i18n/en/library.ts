@@ -1,1 +1,145 @@
-export const library = {};
+export const library = {
+  addText: 'Add text',
+  achievements: 'Achievements',
+  empty: {
+    title: 'Add your first text',
+    message:
+      'Paste a story, or bring in a text or subtitle file. Surayomi shows how much of it you already understand.',
+  },
+  status: {
+    known_zero: 'Every word starts out new.',
+    known_one: 'You know {{count, number}} word.',
+    known_other: 'You know {{count, number}} words.',
+    due_one: '{{count, number}} is due for review',
+    due_other: '{{count, number}} are due for review',
+    noneDue: 'Nothing to review today.',
+    noneMarked: 'Tap one as you read.',
+  },
+  continueReading: 'Continue reading',
+  headStart: {
+    title: 'Already know some Japanese?',
+    subtitle: 'Check your level or import a word list',
+  },
+  bestWords: {
+    title: 'Best words to learn next',
+    subtitle: 'The ones that open up most of your library',
+  },
+  tabs: { all: 'Texts', recommended: 'Recommended' },
+  sort: {
+    title: 'Sort by',
+    current: 'Sort by: {{sort}}',
+    recent: 'Recent',
+    comprehension: 'Comprehension',
+  },
+  search: {
+    open: 'Search',
+    label: 'Search titles, authors and tags',
+    none: 'No texts match',
+    noneHint: 'Try another word or tag.',
+  },
+  row: {
+    comprehension: '{{figure}} comprehension',
+    kanji: '{{count, number}} kanji',
+    analysing: 'Analysing…',
+    read: '{{percent}}% read',
+    finished: 'Finished',
+    audio: 'With audio',
+    video: 'With video',
+    actions: 'Actions for {{name}}',
+  },
+  fit: {
+    justRight: 'Just right',
+    stretch: 'A stretch',
+    easy: 'Easy',
+    allKnown: 'You know every word',
+    mostlyNew: 'Most words are new',
+    oneIn: '1 word in {{count, number}} is new',
+  },
+  recommended: {
+    noTexts: {
+      title: 'Nothing to recommend yet',
+      message:
+        'Add a few texts, and those closest to your level will come first here.',
+    },
+    allFinished: {
+      title: "You've finished everything",
+      message: 'Add another text to keep going.',
+    },
+  },
+  menu: { details: 'Edit details', wording: 'Edit wording and timings' },
+  deleteText: {
+    title: 'Delete “{{title}}”?',
+    message:
+      'It goes from all your devices. The words you marked, your notes and your bookmarks stay.',
+    done: 'Text deleted',
+  },
+  form: {
+    source: 'Source',
+    paste: 'Paste',
+    file: 'File',
+    text: 'Text',
+    textPlaceholder: 'Paste or type Japanese here',
+    chooseFile: 'Choose a .txt or .srt file',
+    chooseFileHint: 'A story, an Aozora Bunko book or subtitles',
+    fileMissing: 'Choose a file, or paste the text instead',
+    changeFile: 'Change',
+    readingFile: 'Reading the file…',
+    phrases_one: '{{count, number}} phrase',
+    phrases_other: '{{count, number}} phrases',
+    cuesSkipped: '{{skipped, number}} cues skipped',
+    title: 'Title',
+    titleMissing: 'Enter a title',
+    author: 'Author',
+    chosenAuthor: 'Author: {{name}}',
+    noAuthor: 'No author',
+    authorName: "New author's name",
+    tags: 'Tags',
+    tagsPlaceholder: 'novel, anime, news',
+    tagsHint: 'Separate tags with commas',
+    tagTooLong: 'Keep each tag to {{count}} characters',
+    tooManyTags: 'Use at most {{count}} tags',
+    analysing: 'Finding the words…',
+    saved: 'Changes saved',
+  },
+  refused: {
+    emptyFile: 'This file has no text in it.',
+    noText: 'Paste or type the text',
+    fileTooLarge:
+      'This file is over {{limit}} MB, too large to be a text. Choose a smaller .txt or .srt file.',
+    tooLong:
+      'This text is longer than {{limit, number}} characters. Split it and add each part.',
+    notText:
+      "This isn't plain text, or it is damaged. Save it again as text in UTF-8.",
+    otherFormat:
+      "Surayomi can't read this format. Save it as .txt or .srt, or paste the text.",
+    noCues:
+      'No subtitles were found. Each cue needs text under a timing such as 00:00:01,000 --> 00:00:03,000.',
+    unreadable:
+      "Couldn't read this file. Check that it has downloaded, and try again.",
+  },
+  authors: {
+    title: 'Authors',
+    add: 'New author',
+    rename: 'Rename author',
+    taken: 'You already have an author with this name',
+    texts_zero: 'No texts',
+    texts_one: '{{count, number}} text',
+    texts_other: '{{count, number}} texts',
+    empty: {
+      title: 'No authors yet',
+      message: 'Add an author here, or while adding one of their texts.',
+    },
+    confirmDelete: {
+      title: 'Delete {{name}}?',
+      message: 'No text uses this author.',
+    },
+    inUse: {
+      title: "Can't delete {{name}}",
+      message_one:
+        '{{count, number}} text uses this author. Change its author or delete it first.',
+      message_other:
+        '{{count, number}} texts use this author. Change their author or delete them first.',
+      dismiss: 'OK',
+    },
+  },
+};

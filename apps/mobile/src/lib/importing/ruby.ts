@@ -1,0 +1,56 @@
+/**
+ * The author's readings. Each notation is first rewritten with Unicode's
+ * annotation marks, which clean text never holds, so that other markup can be
+ * removed around them before their offsets are counted.
+ */
+import type { Phrase } from '@surayomi/contract';
+
+export type Wording = Pick<Phrase, 'content' | 'ruby'>;
+
+/** For use inside a character class. 〓 stands for a kanji that the file could not encode. */
+export const KANJI =
+  '\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{3ffff}々〆〇ヶ〓';
+export const KANA = 'ぁ-ゖゝゞァ-ヺーヽヾ';
+
+const scripts = [
+  KANJI,
+  'ァ-ヺーヽヾ',
+  'ぁ-ゖゝゞ',
+  '0-9A-Za-zÀ-ӿ０-９Ａ-Ｚａ-ｚ',
+];
+const lastRun = new RegExp(
+  `$(?<=(${scripts.map(script => `[${script}]+`).join('|')}))`,
+  'uy',
+);
+const annotation = /(?:\ufff9([^\ufff9-\ufffb]*))?\ufffa([^\ufffb]*)\ufffb/g;
+
+/** Without a `base`, the reading belongs to the run of one script just before it. */
+export function annotate(reading: string, base?: string): string {
+  return `${base === undefined ? '' : `\ufff9${base}`}\ufffa${reading}\ufffb`;
+}
+
+/** No kanji is read with less than one kana, which bounds how far back a reading reaches. */
+function impliedBase(before: string, reading: string): string {
+  lastRun.lastIndex = before.length;
+  const run = lastRun.exec(before)?.[1] ?? '';
+  return run.length > reading.length && /[\u3400-\u9fff]/.test(run)
+    ? [...run].slice(-reading.length).join('')
+    : run;
+}
+
+export function liftRuby(annotated: string): Wording {
+  const ruby: Phrase['ruby'] = [];
+  let content = '';
+  let from = 0;
+  for (const match of annotated.matchAll(annotation)) {
+    const [whole, base, reading] = match;
+    const before = annotated.slice(from, match.index);
+    const { length } = base ?? impliedBase(before, reading);
+    content += before + (base ?? '');
+    from = match.index + whole.length;
+    if (length > 0 && reading !== '') {
+      ruby.push({ offset: content.length - length, length, reading });
+    }
+  }
+  return { content: content + annotated.slice(from), ruby };
+}
