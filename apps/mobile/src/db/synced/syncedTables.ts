@@ -14,13 +14,14 @@ import { achievements, studyDays } from '../schema/study';
 import { kanjiTable, vocabTable } from './cardTables';
 import { phrasesTable } from './phrasesTable';
 import { plainTable } from './plainTable';
+import { keepingRemains } from './remains';
 import type { SyncedTable } from './syncedTable';
 import { wordChoicesTable } from './wordChoicesTable';
 
 export const syncedTables: { [T in TableName]: SyncedTable<T> } = {
-  authors: plainTable('authors', authors),
-  texts: plainTable('texts', texts),
-  phrases: phrasesTable,
+  authors: keepingRemains('authors', plainTable('authors', authors)),
+  texts: keepingRemains('texts', plainTable('texts', texts)),
+  phrases: keepingRemains('phrases', phrasesTable),
   positions: plainTable('positions', positions),
   finishes: plainTable('finishes', finishes),
   wordChoices: wordChoicesTable,
