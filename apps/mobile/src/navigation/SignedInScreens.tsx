@@ -1,7 +1,9 @@
 /** The tabs, and every screen that opens over them. */
 import type { ReactNode } from 'react';
 
+import { AuthorsScreen } from '../screens/authors/AuthorsScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
+import { TextFormScreen } from '../screens/textForm/TextFormScreen';
 import { BottomTabs } from './BottomTabs';
 import { Stack, type StackProps } from './stack';
 
@@ -9,6 +11,8 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
   return (
     <Stack.Navigator screenOptions={options}>
       <Stack.Screen name="Tabs" component={BottomTabs} />
+      <Stack.Screen name="TextForm" component={TextFormScreen} />
+      <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
     </Stack.Navigator>
   );

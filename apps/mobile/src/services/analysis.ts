@@ -18,7 +18,7 @@ import { forEachYielding } from '../lib/async/yielding';
 import { choicesFor } from '../lib/reading/wordChoices';
 import type { Services } from './services';
 
-interface Watch {
+export interface Watch {
   /** From 0 to 1. */
   onProgress?: (share: number) => void;
   /** Makes the call settle early. The background carries on with a text that still exists. */
