@@ -142,6 +142,14 @@ CREATE TABLE `word_choices` (
 	`reading` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `attachments` (
+	`text_id` text PRIMARY KEY NOT NULL,
+	`media_path` text NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`size` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `bookmarks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
