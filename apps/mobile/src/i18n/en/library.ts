@@ -2,18 +2,30 @@ export const library = {
   addText: 'Add text',
   achievements: 'Achievements',
   empty: {
-    title: 'Add your first text',
-    message:
-      'Paste a story, or bring in a text or subtitle file. Surayomi shows how much of it you already understand.',
+    noTexts: {
+      title: 'Add your first text',
+      message:
+        'Paste a story, or bring in a text or subtitle file. Surayomi shows how much of it you already understand.',
+    },
+    noMatch: { title: 'No texts match', message: 'Try another word or tag.' },
+    noRecommendation: {
+      title: 'Nothing to recommend yet',
+      message:
+        'Add a few texts, and those closest to your level will come first here.',
+    },
+    allFinished: {
+      title: "You've finished everything",
+      message: 'Add another text to keep going.',
+    },
   },
   status: {
-    known_zero: 'Every word starts out new.',
-    known_one: 'You know {{count, number}} word.',
-    known_other: 'You know {{count, number}} words.',
+    known_zero: 'No known words yet',
+    known_one: 'You know {{count, number}} word',
+    known_other: 'You know {{count, number}} words',
     due_one: '{{count, number}} is due for review',
     due_other: '{{count, number}} are due for review',
-    noneDue: 'Nothing to review today.',
-    noneMarked: 'Tap one as you read.',
+    noneDue: 'Nothing due today',
+    noneMarked: 'Mark them as you read',
   },
   continueReading: 'Continue reading',
   headStart: {
@@ -22,7 +34,7 @@ export const library = {
   },
   bestWords: {
     title: 'Best words to learn next',
-    subtitle: 'The ones that open up most of your library',
+    subtitle: 'They open up the most of your library',
   },
   tabs: { all: 'Texts', recommended: 'Recommended' },
   sort: {
@@ -31,12 +43,7 @@ export const library = {
     recent: 'Recent',
     comprehension: 'Comprehension',
   },
-  search: {
-    open: 'Search',
-    label: 'Search titles, authors and tags',
-    none: 'No texts match',
-    noneHint: 'Try another word or tag.',
-  },
+  search: { open: 'Search', label: 'Title, author or tag' },
   row: {
     comprehension: '{{figure}} comprehension',
     kanji: '{{count, number}} kanji',
@@ -55,23 +62,15 @@ export const library = {
     mostlyNew: 'Most words are new',
     oneIn: '1 word in {{count, number}} is new',
   },
-  recommended: {
-    noTexts: {
-      title: 'Nothing to recommend yet',
-      message:
-        'Add a few texts, and those closest to your level will come first here.',
-    },
-    allFinished: {
-      title: "You've finished everything",
-      message: 'Add another text to keep going.',
-    },
+  menu: {
+    details: 'Edit details',
+    wording: 'Edit wording and timings',
+    delete: 'Delete text',
   },
-  menu: { details: 'Edit details', wording: 'Edit wording and timings' },
   deleteText: {
     title: 'Delete “{{title}}”?',
     message:
       'It goes from all your devices. The words you marked, your notes and your bookmarks stay.',
-    done: 'Text deleted',
   },
   form: {
     source: 'Source',
@@ -94,8 +93,7 @@ export const library = {
     noAuthor: 'No author',
     authorName: "New author's name",
     tags: 'Tags',
-    tagsPlaceholder: 'novel, anime, news',
-    tagsHint: 'Separate tags with commas',
+    tagsPlaceholder: 'New tags, with commas between',
     tagTooLong: 'Keep each tag to {{count}} characters',
     tooManyTags: 'Use at most {{count}} tags',
     analysing: 'Finding the words…',
@@ -121,6 +119,8 @@ export const library = {
     title: 'Authors',
     add: 'New author',
     rename: 'Rename author',
+    renameOne: 'Rename {{name}}',
+    deleteOne: 'Delete {{name}}',
     taken: 'You already have an author with this name',
     texts_zero: 'No texts',
     texts_one: '{{count, number}} text',

@@ -57,25 +57,22 @@ export function textToContinue<T extends ListedText>(
 }
 
 function searchKey(text: string): string {
-  return toHiragana(nameKey(text), {
-    passRomaji: true,
-    convertLongVowelMark: false,
-  });
+  return nameKey(text).replace(/[ァ-ヶ]+/g, katakana => toHiragana(katakana));
 }
 
-/** Texts whose title, author or tags hold every word of `query`, in either kana. */
-export function searchTexts<T extends ListedText>(
+/** Finds the texts whose title, author or tags hold every word of a query, in either kana. */
+export function createSearch<T extends ListedText>(
   texts: readonly T[],
-  query: string,
-): readonly T[] {
-  const words = query.split(/\s/).filter(Boolean).map(searchKey);
-  if (words.length === 0) {
-    return texts;
-  }
-  return texts.filter(({ title, authorName, tags }) => {
-    const details = searchKey([title, authorName, ...tags].join());
-    return words.every(word => details.includes(word));
-  });
+): (query: string) => T[] {
+  const keys: string[] = [];
+  const keyOf = ({ title, authorName, tags }: T, index: number): string =>
+    (keys[index] ??= searchKey([title, authorName, ...tags].join()));
+  return query => {
+    const words = query.split(/\s/).filter(Boolean).map(searchKey);
+    return texts.filter((text, index) =>
+      words.every(word => keyOf(text, index).includes(word)),
+    );
+  };
 }
 
 /** Every tag in use, the commonest first. */

@@ -1,25 +1,101 @@
-/** The learner's texts. */
+/** Library, the home screen. */
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Row, Screen } from '../../components';
-import { readTextSummaries } from '../../db/texts/textSummaries';
-import { useLocalQuery } from '../../hooks/local';
+import {
+  Button,
+  IconButton,
+  Loaded,
+  Screen,
+  SearchField,
+} from '../../components';
+import { useTexts } from '../../hooks/library';
+import { FirstSyncProgress } from '../account/FirstSyncProgress';
+import { TextList } from './components/TextList';
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const texts = useLocalQuery(['texts'], db => readTextSummaries(db));
+  const library = useTexts();
+  const [query, setQuery] = useState<string | null>(null);
+
   return (
-    <Screen title={t('common.tabs.library')}>
-      {texts.data?.map(text => (
-        <Row
-          key={text.id}
-          title={text.title}
-          onPress={() => navigation.navigate('TextView', { textId: text.id })}
+    <Screen
+      title={query === null ? t('common.tabs.library') : undefined}
+      actions={
+        <Actions
+          hasTexts={Boolean(library.data?.length)}
+          onSearch={() => setQuery('')}
         />
-      ))}
+      }
+    >
+      {query !== null && (
+        <View className="min-h-14 flex-row items-center pl-4">
+          <View className="flex-1">
+            <SearchField
+              autoFocus
+              label={t('library.search.label')}
+              onSearch={setQuery}
+            />
+          </View>
+          <Button
+            look="bare"
+            size="small"
+            label={t('common.cancel')}
+            onPress={() => setQuery(null)}
+          />
+        </View>
+      )}
+      <FirstSyncProgress />
+      <Loaded query={library}>
+        {texts => <TextList texts={texts} query={query} />}
+      </Loaded>
     </Screen>
+  );
+}
+
+interface ActionsProps {
+  hasTexts: boolean;
+  onSearch: () => void;
+}
+
+function Actions({ hasTexts, onSearch }: ActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {hasTexts && (
+        <IconButton
+          icon={Search}
+          label={t('library.search.open')}
+          onPress={onSearch}
+        />
+      )}
+      <IconButton
+        icon={Users}
+        label={t('library.authors.title')}
+        onPress={() => navigation.navigate('Authors')}
+      />
+      <IconButton
+        icon={Trophy}
+        label={t('library.achievements')}
+        onPress={() => navigation.navigate('Achievements', {})}
+      />
+      {hasTexts && (
+        <Button
+          look="tinted"
+          size="small"
+          icon={Plus}
+          label={t('common.add')}
+          onPress={() => navigation.navigate('TextForm', {})}
+          className="ml-1.5 mr-2.5"
+        />
+      )}
+    </>
   );
 }

@@ -1,0 +1,55 @@
+/** Authors: the registry that texts choose from. */
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  IconButton,
+  Loaded,
+  Screen,
+  useSheets,
+} from '../../components';
+import { useAuthors } from '../../hooks/authors';
+import { AuthorNameSheet } from './components/AuthorNameSheet';
+import { AuthorRow } from './components/AuthorRow';
+
+export function AuthorsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const query = useAuthors();
+  const add = {
+    icon: Plus,
+    label: t('library.authors.add'),
+    onPress: () => sheets.show(<AuthorNameSheet />),
+  };
+
+  return (
+    <Screen
+      title={t('library.authors.title')}
+      actions={query.data?.length ? <IconButton tone="ink" {...add} /> : null}
+    >
+      <Loaded query={query}>
+        {authors =>
+          authors.length === 0 ? (
+            <EmptyState
+              icon={Users}
+              title={t('library.authors.empty.title')}
+              message={t('library.authors.empty.message')}
+              action={add}
+            />
+          ) : (
+            <FlashList
+              data={authors}
+              keyExtractor={author => author.id}
+              renderItem={({ item }) => <AuthorRow author={item} />}
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

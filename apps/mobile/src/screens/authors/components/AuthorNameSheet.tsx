@@ -1,0 +1,31 @@
+/** Asks for the name of a new author, or a new name for `author`. */
+import { limits } from '@surayomi/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NameSheet } from '../../../components';
+import { useNameAuthor, type Author } from '../../../hooks/authors';
+import { cleanLine } from '../../../lib/importing/cleanText';
+
+export function AuthorNameSheet({ author }: { author?: Author }): ReactNode {
+  const { t } = useTranslation();
+  const nameAuthor = useNameAuthor(author);
+
+  async function save(typed: string): Promise<string | undefined> {
+    const name = cleanLine(typed);
+    if (name === '') {
+      return t('common.nameMissing');
+    }
+    const saved = await nameAuthor.mutateAsync(name);
+    return saved ? undefined : t('library.authors.taken');
+  }
+
+  return (
+    <NameSheet
+      title={t(author ? 'library.authors.rename' : 'library.authors.add')}
+      initialName={author?.name}
+      maxLength={limits.authorNameLength}
+      onSave={save}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+/** An author, with the buttons that rename and delete them. */
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton, Row, useConfirm, useSheets } from '../../../components';
+import { useDeleteAuthor, type ListedAuthor } from '../../../hooks/authors';
+import { AuthorInUseSheet } from './AuthorInUseSheet';
+import { AuthorNameSheet } from './AuthorNameSheet';
+
+export function AuthorRow({ author }: { author: ListedAuthor }): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const confirm = useConfirm();
+  const deleteAuthor = useDeleteAuthor();
+  const { id, name, textCount } = author;
+
+  function explainIfUsed(uses: number): void {
+    if (uses > 0) {
+      sheets.show(<AuthorInUseSheet name={name} textCount={uses} />);
+    }
+  }
+
+  async function askToDelete(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('library.authors.confirmDelete.title', { name }),
+      message: t('library.authors.confirmDelete.message'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (confirmed) {
+      // A text of theirs may have synced while the question was open.
+      deleteAuthor.mutate(id, { onSuccess: explainIfUsed });
+    }
+  }
+
+  return (
+    <View className="border-b-hairline border-line">
+      <Row
+        title={name}
+        subtitle={t('library.authors.texts', { count: textCount })}
+        trailing={
+          <View className="-mr-2.5 flex-row">
+            <IconButton
+              icon={Pencil}
+              tone="ink-faint"
+              label={t('library.authors.renameOne', { name })}
+              onPress={() => sheets.show(<AuthorNameSheet author={author} />)}
+            />
+            <IconButton
+              icon={Trash}
+              tone="ink-faint"
+              label={t('library.authors.deleteOne', { name })}
+              onPress={
+                textCount > 0 ? () => explainIfUsed(textCount) : askToDelete
+              }
+            />
+          </View>
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+/** A text's comprehension inside a ring, which turns green once the text is within reach. */
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Glyph, Ring, Text } from '../../../components';
+import type { TextSummary } from '../../../hooks/reading';
+import { settledComprehension } from '../../../lib/library/listing';
+import { fitOf } from '../../../lib/library/recommendation';
+import { formatComprehension } from '../../../lib/reading/comprehension';
+
+const SIZE = 56;
+
+export function ComprehensionRing({ text }: { text: TextSummary }): ReactNode {
+  const { t } = useTranslation();
+  const percent = settledComprehension(text);
+  if (percent === null) {
+    return (
+      <Ring share={0} size={SIZE}>
+        <Glyph
+          icon={text.staleCount > 0 ? Hourglass : Minus}
+          tone="ink-faint"
+          size={16}
+        />
+      </Ring>
+    );
+  }
+  const figure = formatComprehension(percent);
+  return (
+    <View role="img" aria-label={t('library.row.comprehension', { figure })}>
+      <Ring
+        share={percent / 100}
+        size={SIZE}
+        tone={fitOf(percent) === 'stretch' ? 'info-line' : 'accent'}
+      >
+        <Text variant="micro" weight="bold" maxFontSizeMultiplier={1.15}>
+          {figure}
+        </Text>
+      </Ring>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+/** The screen's main action: back into the text that was read last. */
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Glyph, Springy, Text } from '../../../components';
+import type { TextSummary } from '../../../hooks/reading';
+import { percentRead } from '../../../lib/library/listing';
+
+export function ContinueCard({ text }: { text: TextSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const percent = percentRead(text) ?? 0;
+  return (
+    <Springy
+      onPress={() => navigation.navigate('TextView', { textId: text.id })}
+      className="mx-4 mb-2"
+    >
+      <View className="gap-3 rounded-card bg-accent p-4">
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 gap-1">
+            <Text variant="footnote" weight="medium" tone="on-accent">
+              {t('library.continueReading')}
+            </Text>
+            <Text variant="heading" tone="on-accent" numberOfLines={1}>
+              {text.title}
+            </Text>
+          </View>
+          <View className="size-10 items-center justify-center rounded-full bg-on-accent">
+            <Glyph icon={ArrowRight} tone="accent" size={20} />
+          </View>
+        </View>
+        <View className="flex-row items-center gap-3">
+          <View className="h-1 flex-1 overflow-hidden rounded-full">
+            <View className="absolute inset-0 bg-on-accent opacity-25" />
+            <View
+              className="h-1 rounded-full bg-on-accent"
+              style={{ width: `${percent}%` }}
+            />
+          </View>
+          <Text variant="caption" weight="medium" tone="on-accent">
+            {t('library.row.read', { percent })}
+          </Text>
+        </View>
+      </View>
+    </Springy>
+  );
+}

@@ -1,0 +1,40 @@
+/** The tabs, the order and the tags above the list. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip, ChipStrip, Tabs } from '../../../components';
+import { libraryTabs, type Listing } from '../useListing';
+import { SortButton } from './SortButton';
+
+export function Filters({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const { tab, total, tags, tag: chosen, setTab, setTag } = listing;
+  return (
+    <>
+      <Tabs
+        options={libraryTabs.map(value => ({
+          value,
+          label: t(`library.tabs.${value}`),
+        }))}
+        value={tab}
+        onChange={setTab}
+        trailing={tab === 'all' && total > 0 && <SortButton />}
+      />
+      {tags.length > 0 && total > 0 && (
+        <View className="pt-2">
+          <ChipStrip>
+            {[null, ...tags].map(tag => (
+              <Chip
+                key={tag ?? ''}
+                label={tag ?? t('common.all')}
+                selected={tag === chosen}
+                onPress={() => setTag(tag === chosen ? null : tag)}
+              />
+            ))}
+          </ChipStrip>
+        </View>
+      )}
+    </>
+  );
+}

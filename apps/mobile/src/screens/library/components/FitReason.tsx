@@ -1,0 +1,39 @@
+/** Why a text stands where it does among the recommendations. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, Text } from '../../../components';
+import type { TextSummary } from '../../../hooks/reading';
+import { fitOf } from '../../../lib/library/recommendation';
+
+const tones = {
+  justRight: 'accent',
+  stretch: 'info',
+  easy: 'ink-soft',
+} as const;
+
+export function FitReason({ text }: { text: TextSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { comprehension, knownCount, wordCount } = text;
+  const fit = fitOf(comprehension ?? 0);
+  const toLearn = wordCount - knownCount;
+
+  function reason(): string {
+    if (toLearn === 0) {
+      return t('library.fit.allKnown');
+    }
+    return toLearn > knownCount
+      ? t('library.fit.mostlyNew')
+      : t('library.fit.oneIn', { count: Math.round(wordCount / toLearn) });
+  }
+
+  return (
+    <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <Badge label={t(`library.fit.${fit}`)} tone={tones[fit]} />
+      <Text variant="caption" tone="ink-soft">
+        {reason()}
+      </Text>
+    </View>
+  );
+}

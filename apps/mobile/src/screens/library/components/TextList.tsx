@@ -1,0 +1,61 @@
+/** The library's texts, under everything that scrolls away with them. */
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TextSummary } from '../../../hooks/reading';
+import { useListing } from '../useListing';
+import { Filters } from './Filters';
+import { NothingListed } from './NothingListed';
+import { Overview } from './Overview';
+import { Shortcut } from './Shortcut';
+import { TextRow } from './TextRow';
+
+interface Props {
+  texts: TextSummary[];
+  /** Null unless the search is open. */
+  query: string | null;
+}
+
+export function TextList({ texts, query }: Props): ReactNode {
+  const list = useRef<FlashListRef<TextSummary>>(null);
+  const listing = useListing(texts, query ?? '');
+  const recommended = listing.tab === 'recommended';
+  const browsing = query === null && texts.length > 0;
+
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [query]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={listing.shown}
+      keyExtractor={text => text.id}
+      renderItem={({ item }) => (
+        <TextRow text={item} recommended={recommended} />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <>
+          {browsing && <Overview texts={texts} />}
+          <Filters listing={listing} />
+          {browsing && recommended && listing.total > 0 && (
+            <View className="pt-2">
+              <Shortcut to="BestWords" />
+            </View>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <View className={texts.length === 0 ? 'gap-4 py-12' : undefined}>
+          <NothingListed texts={texts} listing={listing} />
+          {texts.length === 0 && <Shortcut to="HeadStart" />}
+        </View>
+      }
+    />
+  );
+}

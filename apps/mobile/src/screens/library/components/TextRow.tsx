@@ -1,0 +1,93 @@
+/** One text of the library. A tap opens it. */
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Film from 'lucide-react-native/icons/film';
+import Headphones from 'lucide-react-native/icons/headphones';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Glyph, IconButton, Text, useSheets } from '../../../components';
+import type { TextSummary } from '../../../hooks/reading';
+import { percentRead } from '../../../lib/library/listing';
+import { ComprehensionRing } from './ComprehensionRing';
+import { FitReason } from './FitReason';
+import { TextActions } from './TextActions';
+
+const mediaIcons = { audio: Headphones, video: Film };
+
+interface Props {
+  text: TextSummary;
+  /** Says how well it suits the learner. */
+  recommended: boolean;
+}
+
+export const TextRow = memo(function TextRow({
+  text,
+  recommended,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sheets = useSheets();
+  const showActions = (): void => sheets.show(<TextActions text={text} />);
+
+  return (
+    <View className="flex-row items-center border-b-hairline border-line pr-1.5">
+      <Pressable
+        role="button"
+        testID="text-row"
+        onPress={() => navigation.navigate('TextView', { textId: text.id })}
+        onLongPress={showActions}
+        className="flex-1 flex-row-reverse items-center gap-3.5 py-3.5 pl-4 active:opacity-60"
+      >
+        <View className="flex-1 gap-0.5">
+          <Text variant="subheading" numberOfLines={2}>
+            {text.title}
+          </Text>
+          {text.authorName !== null && (
+            <Text tone="ink-soft" numberOfLines={1}>
+              {text.authorName}
+            </Text>
+          )}
+          <Counts text={text} />
+          {recommended && <FitReason text={text} />}
+        </View>
+        {/* Drawn first, but read out after the title. */}
+        <ComprehensionRing text={text} />
+      </Pressable>
+      <IconButton
+        icon={EllipsisVertical}
+        tone="ink-faint"
+        label={t('library.row.actions', { name: text.title })}
+        onPress={showActions}
+      />
+    </View>
+  );
+});
+
+function Counts({ text }: { text: TextSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { staleCount, wordCount, uniqueKanji, finishedAt, mediaKind } = text;
+  const percent = percentRead(text);
+  const facts = [
+    staleCount > 0
+      ? t('library.row.analysing')
+      : t('common.words', { count: wordCount }),
+    t('library.row.kanji', { count: uniqueKanji }),
+    finishedAt
+      ? t('library.row.finished')
+      : percent && t('library.row.read', { percent }),
+  ];
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Text variant="caption" tone="ink-faint" className="shrink">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      {mediaKind && (
+        <View role="img" aria-label={t(`library.row.${mediaKind}`)}>
+          <Glyph icon={mediaIcons[mediaKind]} tone="ink-faint" size={13} />
+        </View>
+      )}
+    </View>
+  );
+}

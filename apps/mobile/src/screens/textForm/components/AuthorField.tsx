@@ -1,0 +1,50 @@
+/** Picks an author from the registry. "New author" opens a line below, since iOS could not show a sheet while the list closes. */
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '../../../components';
+import { useAuthors } from '../../../hooks/authors';
+import type { DetailsControl } from '../useDetailsForm';
+import { AuthorDropdown, NEW_AUTHOR, NO_AUTHOR } from './AuthorDropdown';
+import { DetailsInput } from './DetailsInput';
+
+export function AuthorField({
+  control,
+}: {
+  control: DetailsControl;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'authorName' });
+  const { data: authors = [], isPending } = useAuthors();
+  // Keeps the line open while what is typed is empty, or is for a moment a known name.
+  const [typing, setTyping] = useState(false);
+  const listed = authors.find(author => author.name === field.value);
+  const isNew = typing || (field.value !== '' && !listed && !isPending);
+
+  function choose(id: string): void {
+    field.onChange(authors.find(author => author.id === id)?.name ?? '');
+    setTyping(id === NEW_AUTHOR);
+  }
+
+  return (
+    <>
+      <Field label={t('library.form.author')}>
+        <AuthorDropdown
+          authors={authors}
+          chosenId={isNew ? NEW_AUTHOR : (listed?.id ?? NO_AUTHOR)}
+          onChange={choose}
+        />
+      </Field>
+      {isNew && (
+        <DetailsInput
+          control={control}
+          name="authorName"
+          label={t('library.form.authorName')}
+          autoFocus={typing}
+          onFocus={() => setTyping(true)}
+        />
+      )}
+    </>
+  );
+}

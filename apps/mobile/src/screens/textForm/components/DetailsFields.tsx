@@ -1,0 +1,27 @@
+/** A text's title, author and tags. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DetailsControl } from '../useDetailsForm';
+import { AuthorField } from './AuthorField';
+import { DetailsInput } from './DetailsInput';
+import { TagsField } from './TagsField';
+
+export function DetailsFields({
+  control,
+}: {
+  control: DetailsControl;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DetailsInput
+        control={control}
+        name="title"
+        label={t('library.form.title')}
+      />
+      <AuthorField control={control} />
+      <TagsField control={control} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+/** The form for the details of a text in the library. Its wording is changed in the editor. */
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, useLeaveGuard, useShowToast } from '../../../components';
+import { useEditDetails } from '../../../hooks/library';
+import { useMediaDraft } from '../../../hooks/media';
+import type { TextSummary } from '../../../hooks/reading';
+import { MediaField } from '../../media/MediaField';
+import { useDetailsForm } from '../useDetailsForm';
+import { DetailsFields } from './DetailsFields';
+import { FormFrame } from './FormFrame';
+
+export function EditForm({ text }: { text: TextSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { id: textId, title, authorName, tags } = text;
+  const form = useDetailsForm({ title, authorName: authorName ?? '', tags });
+  const media = useMediaDraft(textId);
+  const edit = useEditDetails(textId);
+  const liftGuard = useLeaveGuard(
+    form.formState.isDirty || media.change !== undefined,
+  );
+
+  function leave(): void {
+    liftGuard();
+    navigation.goBack();
+    showToast(t('library.form.saved'));
+  }
+
+  const save = form.handleSubmit(details =>
+    edit.mutate({ details, media: media.change }, { onSuccess: leave }),
+  );
+
+  return (
+    <FormFrame
+      locked={edit.isPending}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={edit.isPending}
+          disabled={media.busy}
+          onPress={save}
+        />
+      }
+    >
+      <DetailsFields control={form.control} />
+      <MediaField draft={media} />
+      <Button
+        look="outlined"
+        icon={Pencil}
+        label={t('library.menu.wording')}
+        onPress={() => navigation.navigate('TextEditor', { textId })}
+      />
+    </FormFrame>
+  );
+}

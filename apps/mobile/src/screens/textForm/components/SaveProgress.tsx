@@ -1,0 +1,26 @@
+/** How far the analysis of a new text has come, with the way to call it off. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Meter, Text } from '../../../components';
+
+interface Props {
+  share: number;
+  onCancel: () => void;
+}
+
+export function SaveProgress({ share, onCancel }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-4">
+      <View className="flex-1 gap-2">
+        <Text variant="footnote" tone="ink-soft" aria-live="polite">
+          {t('library.form.analysing')}
+        </Text>
+        <Meter label={t('library.form.analysing')} share={share} />
+      </View>
+      <Button look="quiet" label={t('common.cancel')} onPress={onCancel} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+/** Takes a new text as a paste or as a file. */
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice, Segments, TextField } from '../../../components';
+import type { Source } from '../useSource';
+import { FileChooser } from './FileChooser';
+import { FilePreview } from './FilePreview';
+
+const kinds = ['paste', 'file'] as const;
+
+interface Props {
+  source: Source;
+}
+
+export function SourceField({ source }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-4">
+      <Segments
+        label={t('library.form.source')}
+        options={kinds.map(value => ({
+          value,
+          label: t(`library.form.${value}`),
+        }))}
+        value={source.kind}
+        onChange={source.show}
+      />
+      {source.kind === 'paste' ? (
+        <PasteBox source={source} />
+      ) : (
+        <FileBox source={source} />
+      )}
+    </View>
+  );
+}
+
+function PasteBox({ source }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [initial] = useState(source.pasted);
+  return (
+    <TextField
+      multiline
+      label={t('library.form.text')}
+      placeholder={t('library.form.textPlaceholder')}
+      defaultValue={initial}
+      error={source.error}
+      spellCheck={false}
+      onChangeText={source.paste}
+      className="h-40"
+    />
+  );
+}
+
+function FileBox({ source }: Props): ReactNode {
+  const { file, picking, error, pickFile } = source;
+  return (
+    <View className="gap-2">
+      {error ? <Notice look="error" message={error} /> : null}
+      {file ? (
+        <FilePreview file={file} busy={picking} onChange={pickFile} />
+      ) : (
+        <FileChooser busy={picking} onPress={pickFile} />
+      )}
+    </View>
+  );
+}

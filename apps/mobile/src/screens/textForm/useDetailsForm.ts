@@ -1,0 +1,64 @@
+/** The rules and state of a text's title, author and tags. */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { countCharacters, limits } from '@surayomi/contract';
+import type { TFunction } from 'i18next';
+import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useTags, type TextDetails } from '../../hooks/library';
+import { cleanLine } from '../../lib/importing/cleanText';
+import { parseTags } from '../../lib/library/names';
+
+export interface TypedDetails extends TextDetails {
+  /** As typed, with commas between. */
+  newTags: string;
+}
+
+export type DetailsForm = UseFormReturn<TypedDetails, unknown, TextDetails>;
+export type DetailsControl = Control<TypedDetails, unknown, TextDetails>;
+
+function detailsSchema(
+  t: TFunction,
+  knownTags: readonly string[],
+): z.ZodType<TextDetails, TypedDetails> {
+  const line = (count: number): z.ZodString =>
+    z
+      .string()
+      .overwrite(cleanLine)
+      .refine(
+        typed => countCharacters(typed) <= count,
+        t('common.tooLong', { count }),
+      );
+  const tagsAreShort = (typed: string): boolean =>
+    parseTags(typed, []).every(tag => countCharacters(tag) <= limits.tagLength);
+
+  return z
+    .object({
+      title: line(limits.titleLength).min(1, t('library.form.titleMissing')),
+      authorName: line(limits.authorNameLength),
+      tags: z.array(z.string()),
+      newTags: z
+        .string()
+        .refine(
+          tagsAreShort,
+          t('library.form.tagTooLong', { count: limits.tagLength }),
+        ),
+    })
+    .transform(({ tags, newTags, ...details }) => ({
+      ...details,
+      tags: [...new Set([...tags, ...parseTags(newTags, knownTags)])],
+    }))
+    .refine(({ tags }) => tags.length <= limits.tagsPerText, {
+      path: ['newTags'],
+      error: t('library.form.tooManyTags', { count: limits.tagsPerText }),
+    });
+}
+
+export function useDetailsForm(initial: TextDetails): DetailsForm {
+  const { t } = useTranslation();
+  return useForm({
+    defaultValues: { ...initial, newTags: '' },
+    resolver: zodResolver(detailsSchema(t, useTags().data ?? [])),
+  });
+}
