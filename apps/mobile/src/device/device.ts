@@ -1,5 +1,6 @@
 /** Everything the app needs from the phone. The entry point builds one and hands it in. */
 import type { Documents } from './documents';
+import type { Media } from './media';
 import type { BundledDictionary, DatabaseFiles } from './sql';
 import type { KeyStore, SettingsStore } from './storage';
 
@@ -16,6 +17,7 @@ export interface Device {
   settings: SettingsStore;
   network: Network;
   documents: Documents;
+  media: Media;
   copyText(text: string): Promise<void>;
   /** Says Japanese text aloud, cutting off whatever it was saying. */
   speak(text: string): void;

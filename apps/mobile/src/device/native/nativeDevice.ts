@@ -9,6 +9,7 @@ import { tieToInstallation } from '../tieToInstallation';
 import { dictionary } from './dictionary';
 import { createDocuments } from './documents';
 import { keychain } from './keychain';
+import { createNativeMedia } from './media/nativeMedia';
 import { createNetwork } from './network';
 import { createSettingsStore } from './settings';
 import { speak } from './speech';
@@ -22,6 +23,7 @@ export function createNativeDevice(): Device {
     settings: createSettingsStore('settings'),
     network: createNetwork(),
     documents: createDocuments(),
+    media: createNativeMedia(),
     copyText: async text => Clipboard.setString(text),
     speak,
     now: Date.now,

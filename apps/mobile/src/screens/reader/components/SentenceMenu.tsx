@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet, Text, useShowToast } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import { useServices } from '../../../store/services';
+import { PhrasePlayer } from '../../media/PhrasePlayer';
 import { useBookmarkItem } from './useBookmarkItem';
 
 export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
@@ -58,6 +59,7 @@ export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
       >
         {content}
       </Text>
+      <PhrasePlayer phrase={phrase} className="mx-4 mb-2" />
     </MenuSheet>
   );
 }
