@@ -9,6 +9,7 @@ import {
   createSessionStore,
   type SessionStore,
 } from '../../apps/mobile/src/api/sessionStore';
+import { seedText } from '../../dev/seed/rows';
 import { author, crash } from '../support/sampleRows';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { FakeBackend } from './fake/fakeBackend';
@@ -219,6 +220,20 @@ describe.each(services)('the $name client', ({ connect, codeFor, restore }) => {
       ),
     ).toBe('cancelled');
   });
+});
+
+test('the real client gets a novel through after its access token lapses', async () => {
+  const sessions = createSessionStore(memoryKeyStore());
+  const api = createHttpClient({ baseUrl: server.url, sessions });
+  const session = await api.register({
+    email: 'a@example.com',
+    password: 'first password',
+  });
+  await sessions.save({ ...session, accessToken: 'lapsed' });
+  const { results } = await api.push(
+    seedText('小説', '猫が寝た。'.repeat(40_000)).rows,
+  );
+  expect(results.map(({ outcome }) => outcome)).toEqual(['stored', 'stored']);
 });
 
 test('the fake gives canned AI replies, and can be made slow or to refuse', async () => {

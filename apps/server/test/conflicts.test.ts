@@ -28,6 +28,24 @@ test('the stored row wins a tie, a retry and an older push, and the reply carrie
   expect(await pull(cursor)).toEqual({ rows: [], cursor, more: false });
 });
 
+test('a row that says what it is based on does not overwrite an edit it has not seen', async () => {
+  const { push } = await signUp(server.url);
+  const { rowId, updatedAt: basedOn } = author('元', 1);
+  const unseen = author('他', 3, rowId);
+  await push(unseen);
+  expect(
+    await push(
+      { ...author('古', 2, rowId), basedOn },
+      { ...author('新', 4, rowId), basedOn },
+      { ...author('新', 4, rowId), basedOn: unseen.updatedAt },
+    ),
+  ).toMatchObject([
+    { outcome: 'lost' },
+    { outcome: 'refused' },
+    { outcome: 'stored' },
+  ]);
+});
+
 test('a deletion is pulled, and an older edit does not undo it', async () => {
   const { push, pull } = await signUp(server.url);
   const edit = author('漱石', 1);

@@ -29,6 +29,8 @@ export type SyncRow<T extends TableName = TableName> = {
     rowId: string;
     updatedAt: string;
     payload: Payload<Name> | null;
+    /** In a push: refuse to overwrite a version later than this, the last that the device saw. */
+    basedOn?: string;
   };
 }[T];
 
@@ -38,6 +40,7 @@ const [firstTable, ...otherTables] = tableNames.map(table =>
     rowId: id,
     updatedAt: instant,
     payload: payloadSchemas[table].nullable(),
+    basedOn: instant.optional(),
   }),
 );
 

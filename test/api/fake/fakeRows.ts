@@ -36,12 +36,22 @@ export class FakeRows {
       return { outcome: 'refused', reason: row.reason };
     }
     const stored = this.rows.get(keyOf(row));
-    const won = settle(row.stamp, stored, Date.now());
-    if (!won) {
+    const verdict = settle(row, stored, Date.now());
+    if (verdict === 'lost') {
       return { outcome: 'lost', winner: onTheWire(stored ?? row) };
     }
-    this.rows.set(keyOf(row), { ...row, ...won, sequence: ++this.sequence });
-    return { outcome: 'stored', updatedAt: new Date(won.stamp).toISOString() };
+    if ('reason' in verdict) {
+      return { outcome: 'refused', reason: verdict.reason };
+    }
+    this.rows.set(keyOf(row), {
+      ...row,
+      ...verdict,
+      sequence: ++this.sequence,
+    });
+    return {
+      outcome: 'stored',
+      updatedAt: new Date(verdict.stamp).toISOString(),
+    };
   }
 
   pull(since: string): PullReply {

@@ -20,10 +20,14 @@ export class ApiError extends Error {
   }
 }
 
-/** Whether `error` is an ApiError with one of `codes`. */
+/** Whether a call failed with one of `codes`. */
 export function hasErrorCode(
   error: unknown,
   ...codes: ApiErrorCode[]
 ): boolean {
-  return error instanceof ApiError && codes.includes(error.code);
+  return (
+    error instanceof Error &&
+    'code' in error &&
+    codes.some(code => code === error.code)
+  );
 }

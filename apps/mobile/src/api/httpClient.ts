@@ -10,7 +10,7 @@ import {
   session,
   user,
 } from '@surayomi/contract';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { ApiClient } from './apiClient';
 import { hasErrorCode } from './apiError';
@@ -29,6 +29,8 @@ const transferTimeoutMs = 120_000;
 const exportTimeoutMs = 600_000;
 
 const done = doneReply.transform(() => undefined);
+/** A row that this version cannot read must not keep the learner from their data. */
+const wholeExport = accountExport.extend({ rows: z.array(z.unknown()) });
 
 function post(url: string, data: object = {}, options?: Call): Call {
   return { method: 'POST', url, data, ...options };
@@ -60,7 +62,7 @@ export function createHttpClient({
       url: '/export',
       timeout: exportTimeoutMs,
     });
-    readReply(accountExport, file);
+    readReply(wholeExport, file);
     return file;
   }
 

@@ -5,15 +5,14 @@ import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { ownRow, updateUser } from '../accounts/users';
 import { inTransaction, type Database, type Queryable } from '../db/database';
-import { settle, type Stamps } from './lastWriteWins';
+import { settle, type Stamps, type Verdict } from './lastWriteWins';
 import { readRows, readStamps, writeRows } from './queries';
-import { readSentRow } from './sentRow';
+import { readSentRow, type SentRow, type Unfit } from './sentRow';
 import { keyOf, rowJson, type StoredRow } from './storedRow';
 
 interface Outcomes {
-  /** The stamp that each winning row was stored with. */
-  stamps: Map<StoredRow, number>;
-  /** What the others lost to, by key. */
+  verdicts: Map<SentRow, Verdict>;
+  /** What the losers lost to, by key. */
   winners: Map<string, StoredRow>;
 }
 
@@ -33,34 +32,38 @@ async function lockSequence(tx: Queryable, userId: string): Promise<number> {
 async function store(
   tx: Queryable,
   userId: string,
-  rows: StoredRow[],
+  rows: SentRow[],
 ): Promise<Outcomes> {
   const lastSequence = await lockSequence(tx, userId);
   const stored = new Map(
     (await readStamps(tx, userId, rows)).map(row => [keyOf(row), row]),
   );
   const writes = new Map<string, StoredRow & Stamps>();
-  const stamps = new Map<StoredRow, number>();
+  const verdicts = new Map<SentRow, Verdict>();
   const now = Date.now();
 
   for (const row of rows) {
     const key = keyOf(row);
-    const won = settle(row.stamp, writes.get(key) ?? stored.get(key), now);
-    if (won) {
-      writes.set(key, { ...row, ...won });
-      stamps.set(row, won.stamp);
+    const verdict = settle(row, writes.get(key) ?? stored.get(key), now);
+    verdicts.set(row, verdict);
+    if (verdict !== 'lost' && 'stamp' in verdict) {
+      writes.set(key, { ...row, ...verdict });
     }
   }
   if (writes.size > 0) {
     await writeRows(tx, userId, lastSequence, [...writes.values()]);
     await updateUser(tx, userId, { syncSequence: lastSequence + writes.size });
   }
-  const losers = rows.filter(row => !stamps.has(row));
+  const losers = rows.filter(row => verdicts.get(row) === 'lost');
   const winners = await readRows(tx, userId, losers);
-  return { stamps, winners: new Map(winners.map(row => [keyOf(row), row])) };
+  return { verdicts, winners: new Map(winners.map(row => [keyOf(row), row])) };
 }
 
-function resultJson(result: PushResult): string {
+function resultJson(verdict: Stamps | Unfit): string {
+  const result: PushResult =
+    'reason' in verdict
+      ? { outcome: 'refused', reason: verdict.reason }
+      : { outcome: 'stored', updatedAt: new Date(verdict.stamp).toISOString() };
   return JSON.stringify(result);
 }
 
@@ -72,7 +75,7 @@ export async function push(
 ): Promise<string> {
   const checked = sent.map(readSentRow);
   const sound = checked.filter(row => 'rowId' in row);
-  const { stamps, winners } = await inTransaction(db, tx =>
+  const { verdicts, winners } = await inTransaction(db, tx =>
     store(tx, userId, sound),
   );
   // Small rows can lose to very large ones, so the reply needs a bound of its own.
@@ -80,21 +83,15 @@ export async function push(
 
   const results = checked.map(row => {
     if ('reason' in row) {
-      return resultJson({ outcome: 'refused', reason: row.reason });
+      return resultJson(row);
     }
-    const stamp = stamps.get(row);
-    if (stamp !== undefined) {
-      return resultJson({
-        outcome: 'stored',
-        updatedAt: new Date(stamp).toISOString(),
-      });
+    const verdict = verdicts.get(row);
+    if (verdict && verdict !== 'lost') {
+      return resultJson(verdict);
     }
     const winner = winners.get(keyOf(row));
     if (!winner || room <= 0) {
-      return resultJson({
-        outcome: 'refused',
-        reason: 'The reply is full. Send this row again.',
-      });
+      return resultJson({ reason: 'The reply is full. Send this row again.' });
     }
     room -= winner.payload?.length ?? 0;
     return `{"outcome":"lost","winner":${rowJson(winner)}}`;

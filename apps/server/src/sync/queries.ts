@@ -1,26 +1,31 @@
-/** The SQL of sync. No statement's cost grows with the rows that it does not touch. */
+/**
+ * The SQL of sync. An account can fill up between two of PostgreSQL's ANALYZE
+ * runs, so each statement is written to stay quick when the statistics are stale.
+ */
 import { syncLimits } from '@surayomi/contract';
-import { and, eq, lt, sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database';
 import type { Stamps } from './lastWriteWins';
 import type { RowKey, StoredRow } from './storedRow';
 import { syncRows } from './tables';
 
-const { tableName, rowId, stamp, clampedFrom, sequence, payload } = syncRows;
-const payloadBytes = sql<number>`coalesce(octet_length(${payload}), 0)`;
+const { tableName, rowId, stamp, clampedFrom } = syncRows;
 
 /** One field of every row, as a single array parameter. */
 function column<Row>(rows: Row[], field: keyof Row): SQL {
   return sql`${sql.param(rows.map(row => row[field]))}`;
 }
 
-function withKeys(userId: string, keys: RowKey[]): SQL | undefined {
-  return and(
-    eq(syncRows.userId, userId),
-    sql`(${tableName}, ${rowId}) in (
-      select * from unnest(${column(keys, 'tableName')}::text[], ${column(keys, 'rowId')}::uuid[]))`,
-  );
+/** One look-up for each key. As a join, it may be planned as a walk through the whole account. */
+function withKeys(userId: string, keys: RowKey[]): SQL {
+  return sql`ctid = any(array(
+    select (
+      select ctid from sync_rows
+      where (user_id, table_name, row_id) = (${userId}, wanted.table_name, wanted.row_id)
+    )
+    from unnest(${column(keys, 'tableName')}::text[], ${column(keys, 'rowId')}::uuid[])
+      as wanted (table_name, row_id)))`;
 }
 
 export async function readStamps(
@@ -34,6 +39,8 @@ export async function readStamps(
     .where(withKeys(userId, keys));
 }
 
+type PageRow = Pick<typeof syncRows.$inferSelect, keyof StoredRow | 'sequence'>;
+
 interface PageSize {
   rows: number;
   bytes: number;
@@ -45,38 +52,22 @@ export async function readPage(
   where: SQL | undefined,
   order: Column[],
   size: PageSize = { rows: syncLimits.pageRows, bytes: syncLimits.pageBytes },
-): Promise<(StoredRow & { sequence: number })[]> {
+): Promise<PageRow[]> {
   const ordering = sql.join(order, sql`, `);
-  const bytesBefore = sql`sum(${payloadBytes}) over (order by ${ordering} rows unbounded preceding) - ${payloadBytes}`;
-  const page = db
-    .select({
-      tableName,
-      rowId,
-      stamp,
-      sequence,
-      payload,
-      place:
-        sql`row_number() over (order by ${ordering} rows unbounded preceding)`.as(
-          'place',
-        ),
-      bytesBefore: bytesBefore.as('bytes_before'),
-    })
-    .from(syncRows)
-    .where(where)
-    .orderBy(ordering)
-    .limit(size.rows)
-    .as('page');
-  return db
-    .select({
-      tableName: page.tableName,
-      rowId: page.rowId,
-      stamp: page.stamp,
-      sequence: page.sequence,
-      payload: page.payload,
-    })
-    .from(page)
-    .where(lt(page.bytesBefore, size.bytes))
-    .orderBy(page.place);
+  // A limit hidden in a subquery makes the planner follow the index, not sort all that is left.
+  const { rows } = await db.execute<PageRow>(sql`
+    select table_name as "tableName", row_id as "rowId", stamp::float8, sequence::float8, payload
+    from (
+      select *, sum(octet_length(payload)) over earlier as bytes_before
+      from sync_rows
+      where ${where}
+      window earlier as (order by ${ordering} rows between unbounded preceding and 1 preceding)
+      order by ${ordering}
+      limit (select ${size.rows}::int)
+    ) as sync_rows
+    where coalesce(bytes_before, 0) < ${size.bytes}
+    order by ${ordering}`);
+  return rows;
 }
 
 /** As many of the rows as fit in a reply the size of the largest push. */
@@ -88,7 +79,7 @@ export async function readRows(
   const size = { rows: keys.length, bytes: syncLimits.pushBytes };
   return keys.length === 0
     ? []
-    : readPage(db, withKeys(userId, keys), [stamp, rowId], size);
+    : readPage(db, withKeys(userId, keys), [syncRows.sequence], size);
 }
 
 /** Numbers the rows upwards from `lastSequence`. No two of them may share a key. */

@@ -4,6 +4,15 @@ import { z } from 'zod';
 
 import type { StoredRow } from './storedRow';
 
+export interface SentRow extends StoredRow {
+  basedOn: number | null;
+}
+
+/** Why a row is refused. */
+export interface Unfit {
+  reason: string;
+}
+
 const rowSchema = z.compile(syncRow);
 
 /** Earlier than this, a stamp could not be written back as the contract spells it. */
@@ -20,7 +29,7 @@ function firstFault(sent: unknown): string {
     : 'payload: Invalid item in a list';
 }
 
-export function readSentRow(sent: unknown): StoredRow | { reason: string } {
+export function readSentRow(sent: unknown): SentRow | Unfit {
   if (!z.validate(rowSchema, sent)) {
     return { reason: firstFault(sent) };
   }
@@ -40,5 +49,6 @@ export function readSentRow(sent: unknown): StoredRow | { reason: string } {
     rowId: row.rowId.toLowerCase(),
     stamp,
     payload,
+    basedOn: row.basedOn ? Date.parse(row.basedOn) : null,
   };
 }

@@ -1,5 +1,6 @@
 /** The newest version of every row that a user's devices have sent. */
 import type { TableName } from '@surayomi/contract';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   index,
@@ -33,6 +34,9 @@ export const syncRows = pgTable(
       name: 'sync_rows_pkey',
       columns: [table.userId, table.tableName, table.rowId],
     }),
-    index('sync_rows_by_sequence').on(table.userId, table.sequence),
+    // The condition always holds. It keeps look-ups by key from being planned on this index.
+    index('sync_rows_by_sequence')
+      .on(table.userId, table.sequence)
+      .where(sql`sequence > 0`),
   ],
 );
