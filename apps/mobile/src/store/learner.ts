@@ -5,6 +5,8 @@ import { AppState } from 'react-native';
 
 import { createQueue } from '../lib/async/queue';
 import { useRequiredContext } from '../react/useRequiredContext';
+import { refreshAccount } from '../services/account';
+import { wipeDeletedAccounts } from '../services/deletedAccounts';
 import { openLearner, type Learner } from '../services/learner';
 import { refreshQueriesOf } from './queries';
 import { useServices } from './services';
@@ -40,6 +42,7 @@ export function useOpenLearner(
       setOpening({ learner });
       learner.analysis.keepUp();
       learner.sync.start();
+      refreshAccount(learner);
     }).catch((error: unknown) => setOpening({ error }));
     // On leaving too, since the system may end the app before its next round.
     const appState = AppState.addEventListener('change', state => {
@@ -52,6 +55,7 @@ export function useOpenLearner(
       appState.remove();
       client.removeQueries();
       inTurn(async () => learner?.close());
+      inTurn(() => wipeDeletedAccounts(services.device));
     };
   }, [services, client, userId, attempt]);
 

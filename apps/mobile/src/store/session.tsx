@@ -10,6 +10,11 @@ import {
 } from 'react';
 
 import { useRequiredContext } from '../react/useRequiredContext';
+import { signOut } from '../services/account';
+import {
+  noteDeletedAccount,
+  wipeDeletedAccounts,
+} from '../services/deletedAccounts';
 import { useServices } from './services';
 
 export interface SessionState {
@@ -17,28 +22,63 @@ export interface SessionState {
   user: User | null;
 }
 
-const SessionContext = createContext<SessionState | null>(null);
+type Ending = 'expired' | 'deleted' | null;
+
+interface SessionControls extends SessionState {
+  /** Once nobody is signed in: why, unless the learner signed out. */
+  ending: Ending;
+  signOut(): Promise<void>;
+}
+
+const SessionContext = createContext<SessionControls | null>(null);
 
 export function SessionProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactNode {
-  const { sessions } = useServices();
+  const services = useServices();
+  const { sessions, device } = services;
   const [loaded, setLoaded] = useState(false);
+  const [ending, setEnding] = useState<Ending>(null);
   const user = useSyncExternalStore(
     sessions.subscribe,
     () => sessions.current()?.user ?? null,
   );
 
   useEffect(() => {
-    sessions.load().finally(() => setLoaded(true));
-  }, [sessions]);
+    wipeDeletedAccounts(device)
+      .finally(sessions.load)
+      .finally(() => setLoaded(true));
+    return sessions.onAccountDeleted(userId => {
+      noteDeletedAccount(device, userId);
+      setEnding('deleted');
+    });
+  }, [sessions, device]);
 
-  const state = useMemo(() => ({ loaded, user }), [loaded, user]);
-  return <SessionContext value={state}>{children}</SessionContext>;
+  const signedIn = user !== null;
+  useEffect(() => {
+    if (signedIn) {
+      // Expiry is the one ending that nothing announces.
+      setEnding('expired');
+    }
+  }, [signedIn]);
+
+  const controls = useMemo<SessionControls>(
+    () => ({
+      loaded,
+      user,
+      ending,
+      signOut() {
+        setEnding(null);
+        return signOut(services);
+      },
+    }),
+    [loaded, user, ending, services],
+  );
+  return <SessionContext value={controls}>{children}</SessionContext>;
 }
 
-export function useSession(): SessionState {
+export function useSession(): SessionControls {
   return useRequiredContext(SessionContext);
 }

@@ -7,7 +7,7 @@ import {
 } from '@surayomi/contract';
 
 import { readLastKnown } from '../db/synced/lastKnown';
-import type { Change } from '../db/synced/syncedTable';
+import type { Change, SyncedTable } from '../db/synced/syncedTable';
 import { syncedTables } from '../db/synced/syncedTables';
 import type { Transaction } from '../db/transaction';
 import { i18n } from '../i18n/i18n';
@@ -84,7 +84,8 @@ export async function keepLoser<T extends TableName>(
     return;
   }
   const originalId = theirs.rowId;
-  const stored = await syncedTables[table].read(tx.db, [originalId]);
+  const local: SyncedTable<T> = syncedTables[table];
+  const stored = await local.read(tx.db, [originalId]);
   const ours = stored.get(originalId) ?? null;
   const [loser, winner] = weLose
     ? [ours, theirs.payload]

@@ -1,14 +1,59 @@
-/** Sign in. */
+/** Sign in, by e-mail and password or with Apple. */
+import { loginRequest } from '@surayomi/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Screen, Text } from '../../components';
+import { Button, Notice, Text } from '../../components';
+import { useSignIn } from '../../hooks/account';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../store/services';
+import { useSession } from '../../store/session';
+import { AccountField } from './components/AccountField';
+import { AppleOption } from './components/AppleOption';
+import { FormPage } from './components/FormPage';
+import { SubmitButton } from './components/SubmitButton';
+import { Wordmark } from './components/Wordmark';
+import { useAccountForm } from './useAccountForm';
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
+  const { appleSignIn } = useServices().device;
+  const { ending } = useSession();
+  const form = useAccountForm({
+    schema: loginRequest,
+    defaultValues: { email: '', password: '' },
+    send: useSignIn().mutateAsync,
+    blame: { wrong_credentials: 'password' },
+  });
+
   return (
-    <Screen>
-      <Text variant="display">{t('common.appName')}</Text>
-    </Screen>
+    <FormPage>
+      <Wordmark caption={t('account.tagline')} />
+      {ending && <Notice message={t(`account.signIn.${ending}`)} />}
+      <AccountField form={form} name="email" kind="email" next="password" />
+      <AccountField form={form} name="password" kind="password" />
+      <SubmitButton form={form} label={t('account.signIn.submit')}>
+        <Button
+          look="bare"
+          size="small"
+          label={t('account.signIn.forgot')}
+          onPress={() =>
+            navigation.navigate('ResetPassword', { email: form.values().email })
+          }
+        />
+      </SubmitButton>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 border-t-hairline border-line" />
+        <Text tone="ink-faint">{t('account.or')}</Text>
+        <View className="flex-1 border-t-hairline border-line" />
+      </View>
+      {appleSignIn && <AppleOption apple={appleSignIn} />}
+      <Button
+        look="outlined"
+        label={t('account.create.title')}
+        onPress={() => navigation.navigate('CreateAccount')}
+      />
+    </FormPage>
   );
 }

@@ -1,0 +1,32 @@
+/** Asks for another mailed code, and says how that went. */
+import { useTransition, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, useShowToast } from '../../../components';
+import { describeFailure } from '../describeFailure';
+
+export function ResendButton({
+  send,
+}: {
+  send: () => Promise<void>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const [busy, start] = useTransition();
+
+  const resend = (): Promise<void> =>
+    send().then(
+      () => showToast(t('account.code.resent')),
+      (error: unknown) => showToast(describeFailure(t, error)),
+    );
+
+  return (
+    <Button
+      look="bare"
+      size="small"
+      label={t('account.code.resend')}
+      busy={busy}
+      onPress={() => start(resend)}
+    />
+  );
+}
