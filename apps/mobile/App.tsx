@@ -13,6 +13,7 @@ import {
 
 import { ToastHost, useShowToast } from './src/components';
 import { Root } from './src/navigation/Root';
+import { CrashBoundary } from './src/screens/account/CrashBoundary';
 import type { Services } from './src/services/services';
 import { PreferencesProvider, usePreferences } from './src/store/preferences';
 import { QueryProvider } from './src/store/queries';
@@ -34,7 +35,9 @@ export function App({ services, stackOptions }: Props): ReactNode {
           <PreferencesProvider>
             <Look>
               <Data>
-                <Root stackOptions={stackOptions} />
+                <CrashBoundary>
+                  <Root stackOptions={stackOptions} />
+                </CrashBoundary>
               </Data>
             </Look>
           </PreferencesProvider>

@@ -3,6 +3,7 @@ import type { Device } from '../../apps/mobile/src/device/device';
 import { hideNotice, showNotice } from '../preview/notice';
 import { setAppearance } from './appearance';
 import { now } from './clock';
+import { crashes } from './crashes';
 import { loadDictionary } from './dictionary';
 import { documents } from './documents';
 import { media } from './media/media';
@@ -23,6 +24,7 @@ export async function createBrowserDevice(): Promise<Device> {
     network,
     documents,
     media,
+    crashes,
     copyText: text => navigator.clipboard.writeText(text),
     speak,
     setAppearance,

@@ -66,23 +66,35 @@ export function Field({
   );
 }
 
+interface TextFieldProps extends FieldProps, InputProps {
+  /** An IconButton inside the frame's right end. */
+  trailing?: ReactNode;
+}
+
 export function TextField({
   error,
   hint,
+  trailing,
   className,
   ...input
-}: FieldProps & InputProps): ReactNode {
+}: TextFieldProps): ReactNode {
   return (
     <Field label={input.label} error={error} hint={hint}>
-      <Input
-        className={clsx(
-          'min-h-[52px] rounded-control border bg-surface px-3.5',
-          input.multiline ? 'py-3' : 'py-0',
-          error ? 'border-danger' : 'border-line-strong focus:border-accent',
-          className,
-        )}
-        {...input}
-      />
+      <View className="justify-center">
+        <Input
+          className={clsx(
+            'min-h-[52px] rounded-control border bg-surface pl-3.5',
+            trailing ? 'pr-12' : 'pr-3.5',
+            input.multiline ? 'py-3' : 'py-0',
+            error
+              ? 'border-danger focus:border-danger'
+              : 'border-line-strong focus:border-accent',
+            className,
+          )}
+          {...input}
+        />
+        {trailing ? <View className="absolute right-1">{trailing}</View> : null}
+      </View>
     </Field>
   );
 }

@@ -1,4 +1,6 @@
 /** Everything the app needs from the phone. The entry point builds one and hands it in. */
+import type { AppleSignIn } from './appleSignIn';
+import type { Crashes } from './crashes';
 import type { Documents } from './documents';
 import type { Media } from './media';
 import type { BundledDictionary, DatabaseFiles } from './sql';
@@ -18,6 +20,9 @@ export interface Device {
   network: Network;
   documents: Documents;
   media: Media;
+  crashes: Crashes;
+  /** Missing where the system does not offer it. */
+  appleSignIn?: AppleSignIn;
   copyText(text: string): Promise<void>;
   /** Says Japanese text aloud, cutting off whatever it was saying. */
   speak(text: string): void;

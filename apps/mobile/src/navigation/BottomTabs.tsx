@@ -6,6 +6,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -19,6 +20,7 @@ export function BottomTabs(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,8 +1,11 @@
 /** The tabs, and every screen that opens over them. */
 import type { ReactNode } from 'react';
 
+import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
+import { VerifyEmailScreen } from '../screens/account/VerifyEmailScreen';
 import { AuthorsScreen } from '../screens/authors/AuthorsScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
 import { TextFormScreen } from '../screens/textForm/TextFormScreen';
 import { BottomTabs } from './BottomTabs';
 import { Stack, type StackProps } from './stack';
@@ -14,6 +17,9 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="TextForm" component={TextFormScreen} />
       <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
+      <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

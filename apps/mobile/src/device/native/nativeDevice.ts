@@ -6,6 +6,8 @@ import BootSplash from 'react-native-bootsplash';
 
 import type { Device } from '../device';
 import { tieToInstallation } from '../tieToInstallation';
+import { appleSignIn } from './appleSignIn';
+import { createCrashes } from './crashes';
 import { dictionary } from './dictionary';
 import { createDocuments } from './documents';
 import { keychain } from './keychain';
@@ -24,6 +26,8 @@ export function createNativeDevice(): Device {
     network: createNetwork(),
     documents: createDocuments(),
     media: createNativeMedia(),
+    crashes: createCrashes(),
+    appleSignIn,
     copyText: async text => Clipboard.setString(text),
     speak,
     now: Date.now,
