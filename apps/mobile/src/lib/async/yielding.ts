@@ -1,6 +1,10 @@
 /** Long loops that leave the interface time to draw and answer touches. */
 const SLICE_MS = 24;
 
+export function yieldNow(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 export async function forEachYielding<T>(
   items: Iterable<T>,
   visit: (item: T) => void,
@@ -9,7 +13,7 @@ export async function forEachYielding<T>(
   for (const item of items) {
     visit(item);
     if (Date.now() - sliceStart > SLICE_MS) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldNow();
       sliceStart = Date.now();
     }
   }
