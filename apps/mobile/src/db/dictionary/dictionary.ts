@@ -13,6 +13,7 @@ export interface DictEntry extends Word {
   id: number;
   /** The spelling to show: kana for a word usually written so, otherwise the lemma. */
   headword: string;
+  /** The spellings with kanji, the lemma first. Empty for a word that has only kana. */
   spellings: string[];
   readings: string[];
   senses: Sense[];
@@ -31,6 +32,8 @@ export interface KanjiEntry {
 
 /** Calls that take a list answer in its order, in one round trip. */
 export interface Dictionary {
+  /** The same as the version of the analyser that was built with it. */
+  version(): Promise<string>;
   entries(words: readonly Word[]): Promise<(DictEntry | undefined)[]>;
   kanji(chars: readonly string[]): Promise<(KanjiEntry | undefined)[]>;
   /** Entries for kanji, kana, romaji or English, exact and common ones first. */

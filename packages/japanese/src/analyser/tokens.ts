@@ -1,0 +1,83 @@
+/** Turns matches into tokens. */
+import type { Lexicon } from '../lexicon/lexicon';
+import { countedReadings } from '../numbers/counters';
+import { numeralReading } from '../numbers/numerals';
+import { isKana, toHiragana } from '../text/script';
+import type { AnalysedToken } from '../token';
+import type { Match } from './match';
+import type { Phrase } from './phrase';
+import { runs } from './runs';
+
+const RUN_COUNT = runs.length;
+
+export function tokenOf(
+  lexicon: Lexicon,
+  phrase: Phrase,
+  match: Match,
+): AnalysedToken {
+  const { start, end, key, ending } = match;
+  const { written, origins } = phrase;
+  const offset = origins ? origins[start] : start;
+  const surface = written.slice(offset, origins ? origins[end] : end);
+  const word = lexicon.wordOf(key);
+  const { kind } = word;
+  const token = {
+    offset,
+    surface,
+    reading: word.reading + ending.kana,
+    lemma: word.lemma,
+    lemmaReading: word.lemmaReading,
+    kind,
+    wordClass: word.wordClass,
+    counted: kind === 'word' || kind === 'name' || kind === 'unmatched',
+    forms: ending.forms,
+  };
+  if (key < RUN_COUNT) {
+    token.lemma = surface;
+    if (kind !== 'punctuation') {
+      const text = phrase.text.slice(start, end);
+      token.reading =
+        kind === 'numeral' ? numeralReading(text) : kanaReading(text);
+      token.lemmaReading = token.reading;
+    }
+  }
+  return token;
+}
+
+function kanaReading(text: string): string {
+  return isKana(text) ? toHiragana(text) : '';
+}
+
+export function tokensOf(
+  lexicon: Lexicon,
+  phrase: Phrase,
+  matches: Match[],
+): AnalysedToken[] {
+  const tokens: AnalysedToken[] = [];
+  let previous: AnalysedToken | undefined;
+  for (let i = 0; i < matches.length; i++) {
+    const token = tokenOf(lexicon, phrase, matches[i]);
+    if (previous?.kind === 'numeral') {
+      readAsCounter(previous, token);
+    }
+    tokens.push(token);
+    previous = token;
+  }
+  return tokens;
+}
+
+function readAsCounter(number: AnalysedToken, counter: AnalysedToken): void {
+  const counts = counter.wordClass === 'counter' || counter.surface.length <= 2;
+  if (
+    counts &&
+    number.reading &&
+    counter.kind === 'word' &&
+    !/[ぁ-ヴ]/.test(counter.surface.slice(-1))
+  ) {
+    [number.reading, counter.reading] = countedReadings(
+      number.reading,
+      counter.reading,
+      counter.surface,
+    );
+  }
+}

@@ -1,0 +1,87 @@
+/** Names the weights that add up to how likely a key is, whatever its neighbours. */
+import type { Run } from '@surayomi/japanese/internals';
+import { isUsuallyKana, wordId } from '../entry';
+import type { Key } from './keys';
+
+const TELLING_TAGS = new Set([
+  'arch',
+  'obs',
+  'rare',
+  'abbr',
+  'col',
+  'sl',
+  'id',
+  'proverb',
+  'on-mim',
+  'hist',
+  'Buddh',
+]);
+
+/** 0, 1, 2–3, 4–7 and so on. */
+const band = (count: number): number => 32 - Math.clz32(Math.max(0, count));
+
+/**
+ * Uses to take off the counts. Training takes off the use that it is looking at, or it would
+ * learn that a word never met before cannot be right.
+ */
+export interface Unseen {
+  entry: number;
+  spelling: number;
+}
+const allSeen: Unseen = { entry: 0, spelling: 0 };
+
+export function keyFeatures(
+  { entry, spelling, script, wordClass }: Key,
+  unseen = allSeen,
+): string[] {
+  const { written, reading, source } = spelling;
+  const look = `${script} ${source}${isUsuallyKana(entry) ? ' uk' : ''}`;
+  const uses = band(entry.count - unseen.entry);
+  const spelt = band(spelling.count - unseen.spelling);
+  const length = Math.min(written.length, 7);
+  const features = [
+    `uses ${uses} ${look}`,
+    `spelt ${spelt} ${script}`,
+    `share ${uses - spelt} ${Math.min(spelt, 2)} ${source}`,
+    `marks ${look} ${entry.common} ${spelling.common} ${spelling.oddness} ${spelt > 0}`,
+    `main ${source} ${written === entry.lemma} ${reading === entry.reading} ${spelt > 0}`,
+    `length ${length} ${script} ${spelt > 0}`,
+    `class ${wordClass} ${length} ${script} ${uses > 0}`,
+    `senses ${band(entry.senses.length)} ${uses > 0}`,
+  ];
+  for (const tag of entry.senses[0].tags) {
+    if (TELLING_TAGS.has(tag)) {
+      features.push(`tag ${tag}`);
+    }
+  }
+  if (entry.senses[0].pos.includes('exp')) {
+    features.push(`phrase ${length} ${script} ${Math.min(uses, 3)}`);
+  }
+  if (entry.nameRank !== undefined) {
+    features.push(`name ${band(entry.nameRank)} ${script}`);
+  }
+  features.push(`word ${entry.id} ${wordId(written, reading)}`);
+  return features;
+}
+
+/** What is added in a phrase with hardly any kanji, where kana is no reason to doubt a word. */
+export function kanaPhraseFeatures(
+  { entry, spelling, script }: Key,
+  unseen = allSeen,
+): string[] {
+  if (script !== 'hiragana') {
+    return [];
+  }
+  const uses = band(entry.count - unseen.entry);
+  const spelt = band(spelling.count - unseen.spelling);
+  const look = `${spelling.source} ${isUsuallyKana(entry)}`;
+  return [
+    `kana share ${uses - spelt} ${spelt > 0} ${look}`,
+    `kana length ${Math.min(spelling.written.length, 7)} ${look}`,
+    `kana main ${spelling.reading === entry.reading} ${spelling.common} ${look}`,
+  ];
+}
+
+export function runFeatures({ name }: Run): string[] {
+  return [`run ${name}`];
+}
