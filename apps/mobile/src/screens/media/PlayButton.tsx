@@ -1,0 +1,50 @@
+/** The large round button that plays and pauses. */
+import clsx from 'clsx';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Glyph, Springy } from '../../components';
+
+interface Props {
+  playing: boolean;
+  onPress: () => void;
+  /** For when another button is the screen's main one. */
+  quiet?: boolean;
+  disabled?: boolean;
+}
+
+export function PlayButton({
+  playing,
+  onPress,
+  quiet,
+  disabled,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const plain = quiet || disabled;
+  const tone = plain ? 'ink' : 'on-accent';
+  return (
+    <Springy
+      aria-label={t(playing ? 'media.pause' : 'media.play')}
+      disabled={disabled}
+      onPress={() => onPress()}
+    >
+      <View
+        className={clsx(
+          'size-16 items-center justify-center rounded-full',
+          plain ? 'bg-fill' : 'bg-accent',
+          disabled && 'opacity-40',
+        )}
+      >
+        <Glyph
+          icon={playing ? Pause : Play}
+          tone={tone}
+          fill={tone}
+          size={26}
+        />
+      </View>
+    </Springy>
+  );
+}

@@ -1,0 +1,98 @@
+/** Times a text by ear: the media plays, and the learner taps as each phrase ends. */
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Button, EmptyState, Loaded, Text } from '../../components';
+import { useTextMedia, type Attachment } from '../../hooks/media';
+import { formatTime } from '../../lib/media/time';
+import { TimingControls } from './components/TimingControls';
+import { MediaDeck } from './MediaDeck';
+import { MediaWanted } from './MediaWanted';
+import { useTapToTime, type TimingTask } from './useTapToTime';
+
+interface Props extends TimingTask {
+  textId: string;
+  onClose: () => void;
+}
+
+export function TapToTime({ textId, onClose, ...task }: Props): ReactNode {
+  const { t } = useTranslation();
+  const media = useTextMedia(textId);
+  return (
+    <View className="flex-1">
+      <View className="flex-row items-center border-b-hairline border-line pl-4">
+        <Text tone="ink-soft" className="flex-1">
+          {t('media.timing.help')}
+        </Text>
+        <Button
+          look="bare"
+          size="small"
+          label={t('common.done')}
+          onPress={onClose}
+        />
+      </View>
+      <Loaded query={media}>
+        {file =>
+          typeof file === 'string' ? (
+            <MediaWanted
+              textId={textId}
+              why={file}
+              invitation={t('media.timing.noMedia')}
+            />
+          ) : (
+            <Timing file={file} {...task} />
+          )
+        }
+      </Loaded>
+    </View>
+  );
+}
+
+function Timing({
+  file,
+  ...task
+}: TimingTask & { file: Attachment }): ReactNode {
+  const { t } = useTranslation();
+  const tapping = useTapToTime(task);
+  const { index, startMs, player } = tapping;
+  const [current, ...coming] = task.phrases.slice(index, index + 3);
+  return (
+    <>
+      <MediaDeck file={file} player={player} className="h-1/4" />
+      <ScrollView contentContainerClassName="grow gap-3 p-4">
+        {current ? (
+          <>
+            <View className="flex-row flex-wrap justify-between gap-x-4">
+              <Text variant="footnote" tone="ink-soft">
+                {t('media.timing.count', {
+                  phrase: index + 1,
+                  total: task.phrases.length,
+                })}
+              </Text>
+              <Text variant="footnote" tone="ink-faint">
+                {t('media.timing.startsAt', { time: formatTime(startMs) })}
+              </Text>
+            </View>
+            <Text variant="title" weight="regular">
+              {current.content}
+            </Text>
+            {coming.map(({ content }, at) => (
+              <Text key={at} variant="prose" tone="ink-faint" numberOfLines={2}>
+                {content}
+              </Text>
+            ))}
+          </>
+        ) : (
+          <EmptyState
+            icon={CircleCheck}
+            title={t('media.timing.finished')}
+            message={t('media.timing.finishedHelp')}
+          />
+        )}
+      </ScrollView>
+      <TimingControls tapping={tapping} finished={!current} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+/** The transport of Tap to time, over the button that ends a phrase. */
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, IconButton, Notice, Text } from '../../../components';
+import { useTicking } from '../../../hooks/player';
+import { formatTime } from '../../../lib/media/time';
+import { PlayButton } from '../PlayButton';
+import type { Tapping } from '../useTapToTime';
+
+const SKIP_MS = 5000;
+
+interface Props {
+  tapping: Tapping;
+  finished: boolean;
+}
+
+export function TimingControls({ tapping, finished }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { playing, failure } = tapping;
+  return (
+    <View className="gap-2 border-t-hairline border-line px-4 py-3">
+      {failure && (
+        <Notice
+          message={t(
+            failure === 'pastEnd'
+              ? 'media.timing.ended'
+              : 'media.failures.failed',
+          )}
+        />
+      )}
+      <Position {...tapping} />
+      <View className="flex-row items-center justify-center gap-6 pb-1">
+        <IconButton
+          icon={RotateCcw}
+          label={t('media.timing.back')}
+          onPress={() => tapping.skip(-SKIP_MS)}
+        />
+        <PlayButton
+          playing={playing}
+          quiet={playing}
+          disabled={finished}
+          onPress={tapping.toggle}
+        />
+        <IconButton
+          icon={RotateCw}
+          label={t('media.timing.forward')}
+          onPress={() => tapping.skip(SKIP_MS)}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          look="quiet"
+          size="small"
+          label={t('media.timing.redo')}
+          disabled={tapping.index === 0}
+          onPress={tapping.redoPrevious}
+          className="flex-1"
+        />
+        <Button
+          look="quiet"
+          size="small"
+          label={t('media.timing.starts')}
+          disabled={finished}
+          onPress={tapping.markStart}
+          className="flex-1"
+        />
+      </View>
+      <Button
+        size="large"
+        label={t('media.timing.ends')}
+        disabled={!playing}
+        onPress={tapping.markEnd}
+      />
+    </View>
+  );
+}
+
+function Position({ playing, positionMs }: Tapping): ReactNode {
+  useTicking(playing);
+  return (
+    <Text role="timer" variant="label" tone="ink-soft" className="text-center">
+      {formatTime(positionMs())}
+    </Text>
+  );
+}

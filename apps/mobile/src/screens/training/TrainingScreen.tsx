@@ -1,0 +1,76 @@
+/** Training Mode: finds the text's timings and media, and says what is lacking. */
+import FileX from 'lucide-react-native/icons/file-x';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Loaded, Screen } from '../../components';
+import { useTextMedia } from '../../hooks/media';
+import { useText } from '../../hooks/reading';
+import { useCues, useTrainingSettings } from '../../hooks/training';
+import type { ScreenProps } from '../../navigation/routes';
+import { MediaWanted } from '../media/MediaWanted';
+import { Trainer } from './components/Trainer';
+
+export function TrainingScreen({
+  route,
+  navigation,
+}: ScreenProps<'Training'>): ReactNode {
+  const { t } = useTranslation();
+  const { textId, phraseIndex } = route.params;
+  const queries = [
+    useText(textId),
+    useCues(textId),
+    useTextMedia(textId),
+    useTrainingSettings(textId),
+  ] as const;
+  const [
+    { data: text },
+    { data: cues = [] },
+    { data: media = 'none' },
+    { data: remembered = null },
+  ] = queries;
+  const unsettled = queries.find(query => query.data === undefined);
+
+  let lacking: ReactNode;
+  if (unsettled) {
+    lacking = <Loaded<unknown> query={unsettled}>{() => null}</Loaded>;
+  } else if (!text) {
+    lacking = (
+      <EmptyState
+        icon={FileX}
+        title={t('reader.gone.title')}
+        message={t('reader.gone.message')}
+      />
+    );
+  } else if (cues.length === 0) {
+    lacking = (
+      <EmptyState
+        icon={Timer}
+        title={t('media.training.untimed.title')}
+        message={t('media.training.untimed.message')}
+        action={{
+          label: t('media.training.untimed.action'),
+          onPress: () => navigation.navigate('TextEditor', { textId }),
+        }}
+      />
+    );
+  } else if (typeof media === 'string') {
+    lacking = (
+      <MediaWanted
+        textId={textId}
+        why={media}
+        invitation={t('media.training.noMedia.message')}
+      />
+    );
+  } else {
+    return (
+      <Trainer
+        key={`${textId} ${phraseIndex}`}
+        file={media}
+        source={{ text, cues, remembered, phraseIndex }}
+      />
+    );
+  }
+  return <Screen title={t('media.training.title')}>{lacking}</Screen>;
+}

@@ -1,0 +1,110 @@
+/** Chooses the phrase range by number, showing the phrase at each end. */
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Notice,
+  SheetBody,
+  Text,
+  TextField,
+  useSheets,
+} from '../../../components';
+import { PHRASES_PER_PAGE, usePhraseWindow } from '../../../hooks/reading';
+import {
+  isPhraseNumber,
+  rangeProblem,
+  type Range,
+} from '../../../lib/training/settings';
+import type { TrainingSource } from '../useTraining';
+
+interface Props {
+  source: TrainingSource;
+  range: Range;
+  onSet: (range: Range) => void;
+}
+
+export function RangeSheet({
+  source: { text, cues },
+  range,
+  onSet,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const [typed, setTyped] = useState(range);
+  const total = text.phraseCount;
+  const problem = rangeProblem(typed, total, cues);
+
+  function set(chosen: Range): void {
+    sheets.close();
+    onSet(chosen);
+  }
+
+  return (
+    <SheetBody
+      title={t('media.training.range.title')}
+      footer={
+        <View className="flex-row gap-2">
+          <Button
+            look="quiet"
+            label={t('media.training.range.all')}
+            onPress={() => set({ start: 1, end: total })}
+          />
+          <Button
+            label={t('media.training.range.apply')}
+            disabled={problem !== null}
+            onPress={() => set(typed)}
+            className="flex-1"
+          />
+        </View>
+      }
+    >
+      <View className="flex-row gap-3">
+        {(['start', 'end'] as const).map(edge => (
+          <View key={edge} className="flex-1 gap-2">
+            <TextField
+              label={t(`media.training.range.${edge}`)}
+              inputMode="numeric"
+              selectTextOnFocus
+              defaultValue={`${range[edge]}`}
+              // A Japanese keyboard may give full-width digits.
+              onChangeText={digits =>
+                setTyped({ ...typed, [edge]: Number(digits.normalize('NFKC')) })
+              }
+            />
+            <View className="min-h-11">
+              {isPhraseNumber(typed[edge], total) && (
+                <Excerpt textId={text.id} index={typed[edge] - 1} />
+              )}
+            </View>
+          </View>
+        ))}
+      </View>
+      {problem && (
+        <Notice
+          look="error"
+          message={t(`media.training.range.${problem}`, { total })}
+        />
+      )}
+    </SheetBody>
+  );
+}
+
+function Excerpt({
+  textId,
+  index,
+}: {
+  textId: string;
+  index: number;
+}): ReactNode {
+  const { byIndex } = usePhraseWindow(
+    textId,
+    Math.floor(index / PHRASES_PER_PAGE),
+  );
+  return (
+    <Text tone="ink-soft" numberOfLines={2}>
+      {byIndex.get(index)?.content}
+    </Text>
+  );
+}

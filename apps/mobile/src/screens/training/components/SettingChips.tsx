@@ -1,0 +1,63 @@
+/** The range, the repeat count and the pause after each phrase. */
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipStrip, MenuSheet, useSheets } from '../../../components';
+import { repeats } from '../../../lib/training/settings';
+import type { Training, TrainingSource } from '../useTraining';
+import { RangeSheet } from './RangeSheet';
+
+interface Props {
+  source: TrainingSource;
+  training: Training;
+}
+
+export function SettingChips({ source, training }: Props): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const { start, end, repeat, pauseAfterPhrase } = training.settings;
+
+  function chooseRange(): void {
+    sheets.show(
+      <RangeSheet
+        source={source}
+        range={{ start, end }}
+        onSet={training.setRange}
+      />,
+    );
+  }
+
+  function chooseRepeat(): void {
+    sheets.show(
+      <MenuSheet
+        title={t('media.training.repeat.title')}
+        items={repeats.map(count => ({
+          title: t('media.training.repeat.times', { count }),
+          chosen: count === repeat,
+          onPress: () => training.change({ repeat: count }),
+        }))}
+      />,
+    );
+  }
+
+  return (
+    <ChipStrip>
+      <Chip
+        label={t('media.training.range.label', { start, end })}
+        trailingIcon={ChevronDown}
+        onPress={chooseRange}
+      />
+      <Chip
+        label={t('media.training.repeat.label', { repeat })}
+        trailingIcon={ChevronDown}
+        onPress={chooseRepeat}
+      />
+      <Chip
+        label={t('media.training.pauseAfterPhrase')}
+        selected={pauseAfterPhrase}
+        onPress={() => training.change({ pauseAfterPhrase: !pauseAfterPhrase })}
+      />
+    </ChipStrip>
+  );
+}

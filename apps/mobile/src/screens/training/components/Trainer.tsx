@@ -1,0 +1,57 @@
+/** Training Mode at work: the video, the phrases, and the controls beneath them. */
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton, Screen } from '../../../components';
+import type { Attachment } from '../../../hooks/media';
+import { useAnalyseFirst } from '../../../hooks/reading';
+import { MediaDeck } from '../../media/MediaDeck';
+import { useTraining, type TrainingSource } from '../useTraining';
+import { RecordBar } from './RecordBar';
+import { SettingChips } from './SettingChips';
+import { StatusLine } from './StatusLine';
+import { TrainingList } from './TrainingList';
+import { Transport } from './Transport';
+
+interface Props {
+  source: TrainingSource;
+  file: Attachment;
+}
+
+export function Trainer({ source, file }: Props): ReactNode {
+  const { t } = useTranslation();
+  const training = useTraining(source);
+  const { hideText } = training.settings;
+  useAnalyseFirst(source.text);
+
+  return (
+    <Screen
+      title={t('media.training.title')}
+      actions={
+        <IconButton
+          icon={hideText ? EyeOff : Eye}
+          label={t(
+            hideText ? 'media.training.showText' : 'media.training.hideText',
+          )}
+          onPress={() => training.change({ hideText: !hideText })}
+        />
+      }
+    >
+      <MediaDeck file={file} player={training.player} className="h-[28%]" />
+      <SettingChips source={source} training={training} />
+      <View className="flex-1 border-y-hairline border-line">
+        <TrainingList source={source} training={training} />
+      </View>
+      <View className="gap-2 px-4 pb-2 pt-1">
+        <StatusLine training={training} />
+        <Transport training={training} />
+        {training.current && (
+          <RecordBar training={training} cue={training.current} />
+        )}
+      </View>
+    </Screen>
+  );
+}

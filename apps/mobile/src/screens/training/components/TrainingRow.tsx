@@ -1,0 +1,110 @@
+/** One numbered phrase. Outside the range it is only a faint line. */
+import clsx from 'clsx';
+import { memo, useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { PhraseText, Text } from '../../../components';
+import type { ShownPhrase } from '../../../hooks/reading';
+import { isTimed } from '../../../lib/media/time';
+import type { ShownToken } from '../../../lib/reading/shownToken';
+import { usePreferences } from '../../../store/preferences';
+import { useLookUp } from '../../dictionary/useLookUp';
+
+interface Props {
+  phrase: ShownPhrase;
+  current: boolean;
+  inRange: boolean;
+  hidden: boolean;
+  onLookUp: () => void;
+  onMenu: (index: number) => void;
+}
+
+export const TrainingRow = memo(function TrainingRow(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const { phrase, current, inRange, onMenu } = props;
+  return (
+    <View
+      testID={current ? 'current-phrase' : undefined}
+      className={clsx(
+        'flex-row items-start border-l-4 pr-4',
+        current ? 'border-accent' : 'border-page',
+      )}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('media.training.phrase', { phrase: phrase.index + 1 })}
+        onPress={() => onMenu(phrase.index)}
+        className="min-h-11 min-w-11 items-center justify-center self-stretch active:opacity-60"
+      >
+        <View
+          className={clsx(
+            'min-h-6 min-w-6 items-center justify-center rounded-full px-1.5',
+            inRange ? 'bg-fill' : 'bg-page',
+          )}
+        >
+          <Text
+            variant="caption"
+            weight="bold"
+            tone={current ? 'accent' : 'ink-faint'}
+          >
+            {phrase.index + 1}
+          </Text>
+        </View>
+      </Pressable>
+      <View className="min-h-11 flex-1 justify-center py-1.5">
+        <Wording {...props} />
+        {inRange && !isTimed(phrase) && (
+          <Text variant="caption" tone="ink-faint" className="pt-1">
+            {t('media.training.noTiming')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+});
+
+function Wording({ phrase, inRange, hidden, onLookUp }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [{ textSize, furigana }] = usePreferences();
+  const lookUp = useLookUp();
+  // By id, since the list hands this row on to other phrases.
+  const [revealedId, setRevealedId] = useState<string>();
+  if (!hidden && revealedId) {
+    setRevealedId(undefined);
+  }
+  const openWord = useCallback(
+    (token: ShownToken) => {
+      onLookUp();
+      lookUp(token, phrase);
+    },
+    [lookUp, onLookUp, phrase],
+  );
+
+  if (hidden && revealedId !== phrase.id) {
+    return (
+      <Pressable
+        role="button"
+        onPress={() => setRevealedId(phrase.id)}
+        className={clsx(
+          'min-h-11 justify-center rounded-small px-3 active:opacity-60',
+          inRange ? 'bg-fill' : 'bg-page',
+        )}
+      >
+        <Text tone="ink-faint">{t('media.training.reveal')}</Text>
+      </Pressable>
+    );
+  }
+  return inRange ? (
+    <PhraseText
+      tokens={phrase.tokens}
+      size={textSize}
+      furigana={furigana}
+      onPressToken={openWord}
+    />
+  ) : (
+    <Text variant="prose" tone="ink-faint" numberOfLines={1}>
+      {phrase.content}
+    </Text>
+  );
+}

@@ -1,0 +1,5 @@
+/** The test login's e-mail and password. */
+export const testLogin = {
+  email: 'reader@surayomi.test',
+  password: 'surasura-yomu',
+};
