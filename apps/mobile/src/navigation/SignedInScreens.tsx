@@ -7,6 +7,7 @@ import { AuthorsScreen } from '../screens/authors/AuthorsScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { TextFormScreen } from '../screens/textForm/TextFormScreen';
+import { TrainingScreen } from '../screens/training/TrainingScreen';
 import { BottomTabs } from './BottomTabs';
 import { Stack, type StackProps } from './stack';
 
@@ -17,6 +18,7 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="TextForm" component={TextFormScreen} />
       <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
+      <Stack.Screen name="Training" component={TrainingScreen} />
       <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
