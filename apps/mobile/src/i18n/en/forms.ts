@@ -1,4 +1,32 @@
 /** What each conjugation is called. */
 import type { FormName } from '@surayomi/japanese';
 
-export const forms: Record<FormName, string> = {};
+export const forms: Record<FormName, string> = {
+  polite: 'polite',
+  negative: 'negative',
+  past: 'past',
+  te: 'te-form',
+  potential: 'potential',
+  passive: 'passive',
+  potentialOrPassive: 'potential or passive',
+  causative: 'causative',
+  conditional: 'conditional',
+  volitional: 'volitional',
+  imperative: 'imperative',
+  desire: '“want to” form',
+  progressive: 'continuous',
+  completion: '“end up” form',
+  preparation: '“in advance” form',
+  going: '“go on” form',
+  favour: '“for someone” form',
+  listing: 'listing form',
+  seeming: '“looks like” form',
+  showing: '“shows signs” form',
+  stem: 'stem',
+  adverbial: 'adverbial form',
+  attributive: 'before-noun form',
+  noun: 'noun form',
+  casual: 'casual form',
+  literary: 'literary form',
+  kansai: 'Kansai form',
+};
