@@ -57,6 +57,7 @@ CREATE TABLE `sync_state` (
 	`updated_at` integer NOT NULL,
 	`seen_stamp` integer DEFAULT 0 NOT NULL,
 	`sent_stamp` integer,
+	`sent_print` integer,
 	`refusal` text,
 	PRIMARY KEY(`table_name`, `row_id`)
 );
