@@ -17,6 +17,7 @@ export async function wipeDeletedAccounts(device: Device): Promise<void> {
   for (const note of keysFrom(NOTE)) {
     const userId = note.slice(NOTE.length);
     await device.databases.remove(databaseName(userId));
+    await device.media.files.removeAll(userId);
     keysFrom(`${userId}.`).forEach(key => settings.remove(key));
     settings.remove(note);
   }

@@ -2,12 +2,14 @@
 import { openDatabase, type Database } from '../db/database';
 import { createSync, type Sync } from '../sync/sync';
 import { createAnalysis, type Analysis } from './analysis';
+import { createMediaStore, type MediaStore } from './mediaStore';
 import type { Services } from './services';
 
 export interface Learner extends Services {
   userId: string;
   database: Database;
   analysis: Analysis;
+  media: MediaStore;
   sync: Sync;
   close(): Promise<void>;
 }
@@ -24,15 +26,17 @@ export async function openLearner(
   const connection = await device.databases.open(databaseName(userId));
   const database = await openDatabase(connection, () => device.now());
   const analysis = createAnalysis(database, services);
+  const media = createMediaStore(database, device, userId);
   const sync = await createSync({ database, api: services.api }, device);
   return {
     ...services,
     userId,
     database,
     analysis,
+    media,
     sync,
     async close() {
-      await Promise.all([sync.stop(), analysis.stop()]);
+      await Promise.all([sync.stop(), analysis.stop(), media.stop()]);
       await database.close();
     },
   };

@@ -41,6 +41,7 @@ export function useOpenLearner(
       learner.database.onChange(tables => refreshQueriesOf(client, tables));
       setOpening({ learner });
       learner.analysis.keepUp();
+      learner.media.keepUp();
       learner.sync.start();
       refreshAccount(learner);
     }).catch((error: unknown) => setOpening({ error }));

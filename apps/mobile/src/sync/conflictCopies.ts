@@ -7,10 +7,12 @@ import {
 } from '@surayomi/contract';
 
 import { readLastKnown } from '../db/synced/lastKnown';
+import { readStates, type RowState } from '../db/synced/syncQueue';
 import type { Change, SyncedTable } from '../db/synced/syncedTable';
 import { syncedTables } from '../db/synced/syncedTables';
 import type { Transaction } from '../db/transaction';
 import { i18n } from '../i18n/i18n';
+import { fingerprint } from '../lib/fingerprint';
 import { derivedId } from '../lib/ids';
 
 interface Copy<T extends TableName> {
@@ -66,17 +68,28 @@ export function keepsCopies(table: TableName): boolean {
   return table in copiers;
 }
 
+/** Equal for versions that say the same. Null for a deletion, and for tables that keep no copies. */
+export function printOf<T extends TableName>(
+  table: T,
+  payload: Payload<T> | null,
+): number | null {
+  const copier: Copier<T> | undefined = copiers[table];
+  return copier && payload !== null
+    ? fingerprint(JSON.stringify(copier.writing(payload)))
+    : null;
+}
+
 interface Conflict<T extends TableName> {
-  table: T;
-  theirs: Change<T>;
+  ours: RowState;
+  theirs: Change<T> & { updatedAt: string };
   weLose: boolean;
-  loserStamp: number;
 }
 
 /** Call it before the winner is written. */
 export async function keepLoser<T extends TableName>(
   tx: Transaction,
-  { table, theirs, weLose, loserStamp }: Conflict<T>,
+  table: T,
+  { ours, theirs, weLose }: Conflict<T>,
   randomId: () => string,
 ): Promise<void> {
   const copier: Copier<T> | undefined = copiers[table];
@@ -85,17 +98,21 @@ export async function keepLoser<T extends TableName>(
   }
   const originalId = theirs.rowId;
   const local: SyncedTable<T> = syncedTables[table];
-  const stored = await local.read(tx.db, [originalId]);
-  const ours = stored.get(originalId) ?? null;
-  const [loser, winner] = weLose
-    ? [ours, theirs.payload]
-    : [theirs.payload, ours];
-  const [lost, kept] = [loser, winner].map(version =>
-    JSON.stringify(version && copier.writing(version)),
-  );
-  if (loser && lost !== kept) {
-    // Named after the loser, so that two devices that copy it make one copy.
-    const rowId = derivedId(table, originalId, loserStamp);
+  const edit: Payload<T> | null =
+    (await local.read(tx.db, [originalId])).get(originalId) ?? null;
+  const loser: Payload<T> | null = weLose ? edit : theirs.payload;
+  const print = printOf(table, loser);
+  const saysTheSame = print === printOf(table, weLose ? theirs.payload : edit);
+  // Our own earlier version comes back as a stranger's when the reply to its push was lost.
+  const isOurEcho = !weLose && print === ours.sentPrint;
+  if (loser === null || saysTheSame || isOurEcho) {
+    return;
+  }
+
+  // Named after the loser, so that two devices that copy it make one copy.
+  const stamp = weLose ? ours.updatedAt : Date.parse(theirs.updatedAt);
+  const rowId = derivedId(table, originalId, stamp, print);
+  if (!(await readStates(tx.db, table, [{ rowId }])).has(rowId)) {
     await copier.save(tx, { originalId, rowId, loser, randomId });
   }
 }

@@ -2,11 +2,16 @@
 import type { SyncRow } from '@surayomi/contract';
 
 import type { Db } from '../db/orm';
-import { listWaitingIds, markSent } from '../db/synced/syncQueue';
+import {
+  listWaitingIds,
+  readWaiting,
+  writeStates,
+  type RowState,
+} from '../db/synced/syncQueue';
 import { syncedTables } from '../db/synced/syncedTables';
 import { chunks } from '../lib/async/chunks';
 import { groupBy } from '../lib/groupBy';
-import { keepsCopies } from './conflictCopies';
+import { keepsCopies, printOf } from './conflictCopies';
 
 /**
  * The rows that share an id. They travel in one push, so that no device sees
@@ -29,25 +34,38 @@ export async function planReads(db: Db): Promise<string[][]> {
   ];
 }
 
+/** Gives the waiting rows of these ids, having noted which version of each is on its way. */
 export async function takeParcels(db: Db, rowIds: string[]): Promise<Parcel[]> {
-  const waiting = await markSent(db, rowIds);
+  const waiting = await readWaiting(db, rowIds);
   const rows: SyncRow[] = [];
+  const sent: RowState[] = [];
   for (const [table, states] of groupBy(waiting, state => state.table)) {
     const payloads = await syncedTables[table].read(
       db,
       states.map(state => state.rowId),
     );
-    for (const { rowId, updatedAt, seenStamp } of states) {
-      // The payload is this table's, which the type of the loop cannot say.
-      rows.push({
-        table,
-        rowId,
-        updatedAt: toInstant(updatedAt),
-        payload: payloads.get(rowId) ?? null,
-        // The server then won't replace a version of which we have made no copy.
-        ...(keepsCopies(table) && { basedOn: toInstant(seenStamp) }),
-      } as SyncRow);
+    for (const state of states) {
+      const payload = payloads.get(state.rowId) ?? null;
+      const sentPrint = printOf(table, payload);
+      rows.push(toRow(state, payload));
+      sent.push({ ...state, sentStamp: state.updatedAt, sentPrint });
     }
   }
+  await writeStates(db, sent);
   return [...groupBy(rows, row => row.rowId).values()];
+}
+
+function toRow(
+  { table, rowId, updatedAt, seenStamp }: RowState,
+  payload: SyncRow['payload'],
+): SyncRow {
+  // The payload is this table's, which their types cannot say.
+  return {
+    table,
+    rowId,
+    updatedAt: toInstant(updatedAt),
+    payload,
+    // The server then won't replace a version of which we have made no copy.
+    basedOn: keepsCopies(table) ? toInstant(seenStamp) : undefined,
+  } as SyncRow;
 }

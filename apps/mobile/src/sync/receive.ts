@@ -43,8 +43,7 @@ async function receiveTable<T extends TableName>(
 
     if (ours && (verdict === 'editLoses' || verdict === 'editWins')) {
       const weLose = verdict === 'editLoses';
-      const loserStamp = weLose ? ours.updatedAt : stamp;
-      await keepLoser(tx, { table, theirs: row, weLose, loserStamp }, randomId);
+      await keepLoser(tx, table, { ours, theirs: row, weLose }, randomId);
     }
     if (verdict === 'newer' || verdict === 'editLoses') {
       winners.push(row);
@@ -74,6 +73,7 @@ export function settledState(
     updatedAt: stamp,
     seenStamp: stamp,
     sentStamp: null,
+    sentPrint: null,
     refusal: null,
   };
 }

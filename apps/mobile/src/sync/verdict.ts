@@ -31,6 +31,5 @@ export function judge(
   ) {
     return ours.updatedAt === ours.seenStamp ? 'newer' : 'editLoses';
   }
-  const known = stamp <= ours.seenStamp || stamp === ours.sentStamp;
-  return known ? 'older' : 'editWins';
+  return stamp <= ours.seenStamp ? 'older' : 'editWins';
 }

@@ -23,6 +23,8 @@ export const syncState = sqliteTable(
     seenStamp: integer('seen_stamp').notNull().default(0),
     /** The stamp of the version last sent, whether or not a reply came. */
     sentStamp: integer('sent_stamp'),
+    /** The fingerprint of that version, if it is a note or a text's phrases. */
+    sentPrint: integer('sent_print'),
     /** Why the server last refused it. */
     refusal: text('refusal'),
   },

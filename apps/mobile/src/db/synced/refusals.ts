@@ -1,5 +1,4 @@
 /** The waiting rows that the server has refused. */
-import type { TableName } from '@surayomi/contract';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Db } from '../orm';
@@ -8,7 +7,6 @@ import { texts } from '../schema/library';
 import { notes } from '../schema/notebook';
 
 export interface Refusal {
-  table: TableName;
   rowId: string;
   /** Of the text or note that the row belongs to. */
   title: string | null;
@@ -18,7 +16,6 @@ export interface Refusal {
 export function listRefusals(db: Db): Promise<Refusal[]> {
   return db
     .select({
-      table: syncState.table,
       rowId: syncState.rowId,
       title: sql<string | null>`coalesce(${texts.title}, ${notes.title})`,
       reason: syncState.refusal,
@@ -26,5 +23,6 @@ export function listRefusals(db: Db): Promise<Refusal[]> {
     .from(syncState)
     .leftJoin(texts, eq(texts.id, syncState.rowId))
     .leftJoin(notes, eq(notes.id, syncState.rowId))
-    .where(and(eq(syncState.dirty, true), isNotNull(syncState.refusal)));
+    .where(and(eq(syncState.dirty, true), isNotNull(syncState.refusal)))
+    .groupBy(syncState.rowId);
 }

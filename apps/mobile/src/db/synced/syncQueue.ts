@@ -55,13 +55,11 @@ export function listWaitingIds(
     .groupBy(syncState.rowId);
 }
 
-/** Gives the waiting rows of these ids, having noted that they are on their way. */
-export function markSent(db: Db, rowIds: string[]): Promise<RowState[]> {
+export function readWaiting(db: Db, rowIds: string[]): Promise<RowState[]> {
   return db
-    .update(syncState)
-    .set({ sentStamp: sql`updated_at` })
-    .where(and(isDirty, isAnyOf(syncState.rowId, rowIds)))
-    .returning();
+    .select()
+    .from(syncState)
+    .where(and(isDirty, isAnyOf(syncState.rowId, rowIds)));
 }
 
 /** Queues rows that sync itself changed, with the least stamp that wins, so that any real edit beats them. */

@@ -23,20 +23,18 @@ export function SyncGroup(): ReactNode {
     <RowGroup label={t('settings.sync.label')}>
       <Summary />
       {problem && <Problem problem={problem} />}
-      {refusals
-        .slice(0, REFUSALS_SHOWN)
-        .map(({ table, rowId, title, reason }) => (
-          <Row
-            key={table + rowId}
-            icon={CircleAlert}
-            title={
-              title
-                ? t('settings.sync.refused', { title })
-                : t('settings.sync.refusedUntitled')
-            }
-            subtitle={reason ?? undefined}
-          />
-        ))}
+      {refusals.slice(0, REFUSALS_SHOWN).map(({ rowId, title, reason }) => (
+        <Row
+          key={rowId}
+          icon={CircleAlert}
+          title={
+            title
+              ? t('settings.sync.refused', { title })
+              : t('settings.sync.refusedUntitled')
+          }
+          subtitle={reason ?? undefined}
+        />
+      ))}
       {unlisted > 0 && (
         <Row title={t('settings.sync.moreRefused', { count: unlisted })} />
       )}
