@@ -8,6 +8,7 @@ import type { Db } from '../orm';
 import { wordChoices } from '../schema/library';
 import type { Transaction } from '../transaction';
 
+/** Choices for one spot come last, which lets them win. */
 export function readWordChoices(
   db: Db,
   textId: string,
@@ -16,7 +17,7 @@ export function readWordChoices(
     .select()
     .from(wordChoices)
     .where(eq(wordChoices.textId, textId))
-    .orderBy(wordChoices.id);
+    .orderBy(wordChoices.offset, wordChoices.id);
 }
 
 /** Saves the choice made at one spot, for that spot or for the whole text. */
@@ -33,13 +34,21 @@ export async function chooseWord(
       .map(choice => choice.id),
   );
 
-  const payload = throughout ? { ...here, phraseId: null, offset: null } : here;
-  const rowId = derivedId(
+  // A choice for the whole text never cuts a longer word, so the tapped spot needs its own.
+  const payloads = throughout
+    ? [here, { ...here, phraseId: null, offset: null }]
+    : [here];
+  await tx.save(
     'wordChoices',
-    payload.textId,
-    payload.phraseId,
-    payload.offset,
-    payload.surface,
+    payloads.map(payload => ({
+      rowId: derivedId(
+        'wordChoices',
+        payload.textId,
+        payload.phraseId,
+        payload.offset,
+        payload.surface,
+      ),
+      payload,
+    })),
   );
-  await tx.save('wordChoices', [{ rowId, payload }]);
 }

@@ -11,7 +11,7 @@ const mayNotEndLine = /[「『（(［[｛{〈《【〔〝‘“｢]$/;
 /** Keeps a row of ……… from running off the page. */
 const MOST_PIECES = 6;
 
-/** Punctuation is taken a character at a time, so that 」「 can part and a long run can wrap. */
+/** What is not Japanese is taken a sign or a Latin word at a time, so that 」「 can part and a long run can wrap. */
 function pieces(token: ShownToken): ShownToken[] {
   if (
     token.kind !== 'punctuation' ||
@@ -21,7 +21,9 @@ function pieces(token: ShownToken): ShownToken[] {
     return [token];
   }
   return [
-    ...token.surface.matchAll(/[^](?:\p{M}|\p{Emoji_Modifier}|\u200d[^])*/gu),
+    ...token.surface.matchAll(
+      /[A-Za-zÀ-ɏ']+|[^](?:\p{M}|\p{Emoji_Modifier}|\u200d[^])*/gu,
+    ),
   ].map(match => ({
     ...fillGaps(match[0], [])[0],
     offset: token.offset + match.index,

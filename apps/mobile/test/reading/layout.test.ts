@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+
+import { comprehension } from '../../src/lib/reading/comprehension';
+import { lineUnits } from '../../src/lib/reading/lineUnits';
+import { afterScroll } from '../../src/lib/reading/readingPlace';
+import { rubySpans } from '../../src/lib/reading/rubySpans';
+import { fillGaps } from '../../src/lib/reading/shownToken';
+
+function units(content) {
+  const words = [...content.matchAll(/\p{L}+/gu)].map(match => ({
+    offset: match.index,
+    surface: match[0],
+    kind: 'word',
+  }));
+  return lineUnits(fillGaps(content, words)).map(unit =>
+    unit.map(token => token.surface).join(''),
+  );
+}
+
+describe('line breaks', () => {
+  it.each([
+    ['「はい」「いいえ」。', ['「はい」', '「いいえ」。']],
+    ['猫、犬……！', ['猫、', '犬……！']],
+    ['猫\n犬', ['猫', '', '犬']],
+    ['👩‍👧猫', ['👩‍👧', '猫']],
+  ])('%j may break only between %j', (content, expected) => {
+    expect(units(content)).toEqual(expected);
+  });
+});
+
+it('lets a long reading overhang kana but not kanji', () => {
+  const [span] = rubySpans(
+    { offset: 1, surface: '私', reading: 'わたし' },
+    '今私は',
+  );
+  expect(span).toEqual({ text: '私', reading: 'わたし', overhang: [0, 0.25] });
+});
+
+it.each([
+  [1, 3, 33.3],
+  [2, 3, 66.7],
+  [1, 16, 6.3],
+  [0, 0, null],
+])('%i of %i words known is a comprehension of %s', (known, all, expected) => {
+  expect(comprehension(known, all)).toBe(expected);
+});
+
+describe('the reading position', () => {
+  const stageAfter = (lookingUp, ...firsts) =>
+    firsts.reduce((visit, first) => afterScroll(visit, first, first + 5), {
+      anchor: 100,
+      lookingUp,
+      stage: 'arriving',
+    }).stage;
+
+  it('is not moved by opening', () =>
+    expect(stageAfter(false, 0, 97, 100)).toBe('arrived'));
+  it('is moved by scrolling on', () =>
+    expect(stageAfter(false, 100, 101)).toBe('reading'));
+  it('is not moved by looking around a bookmark', () =>
+    expect(stageAfter(true, 100, 60, 105)).toBe('arrived'));
+  it('is moved by reading on from a bookmark', () =>
+    expect(stageAfter(true, 100, 120)).toBe('reading'));
+});
