@@ -5,7 +5,7 @@ import { pickFile } from '../browser/system';
 
 type File = Parameters<typeof pickFile>[1];
 
-/** Library's rows from the top, or only those that mention `title`. */
+/** Library's rows, or only those that mention `title`. */
 export function textRows(page: Page, title?: string): Locator {
   return page
     .getByRole('button')

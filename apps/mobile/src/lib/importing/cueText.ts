@@ -14,9 +14,16 @@ const rubyTag = /<\/?(?:ruby|rt)(?:\s[^<>]*)?>/gi;
 const entity = /&#?\w+;/g;
 /** The last part leaves alone what is already inside an annotation. */
 const inlineReading = new RegExp(
-  `[(（](?<=[${KANJI}].)([${KANA}]{1,20})[)）](?![^\\ufff9]{0,100}[\\ufffa\\ufffb])`,
+  `([${KANJI}]{1,12})[(（]([${KANA}]{1,20})[)）](?![^\\ufff9]{0,100}[\\ufffa\\ufffb])`,
   'gu',
 );
+
+/** Brackets do not say where a reading starts, but no kanji is read with less than a syllable. */
+function annotateRun(kanji: string, reading: string): string {
+  const syllables = reading.replace(/[ゃゅょっんャュョッンー]/g, '').length;
+  const base = [...kanji].slice(-Math.max(1, syllables)).join('');
+  return kanji.slice(0, -base.length) + annotate(reading, base);
+}
 
 export function readCueText(lines: readonly string[]): Wording {
   const annotated = lines
@@ -29,7 +36,7 @@ export function readCueText(lines: readonly string[]): Wording {
     )
     .replace(rubyTag, '')
     .replace(entity, found => cleanText(decodeHTMLStrict(found)))
-    .replace(inlineReading, (_, reading) => annotate(reading));
+    .replace(inlineReading, (_, kanji, reading) => annotateRun(kanji, reading));
   return liftRuby(
     annotated
       .split('\n')

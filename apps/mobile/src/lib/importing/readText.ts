@@ -2,6 +2,7 @@
 import Encoding from 'encoding-japanese';
 
 import type { PickedDocument } from '../../device/documents';
+import { yieldNow } from '../async/yielding';
 import { cleanText, refuseUnlessText } from './cleanText';
 import { ImportRefusal } from './refusal';
 
@@ -19,6 +20,8 @@ export async function readText(
     to: 'UNICODE',
     type: 'string',
   });
+  // Decoding is the one step that cannot be done in slices.
+  await yieldNow();
   refuseUnlessText(decoded);
   const text = cleanText(decoded);
   if (!/\S/.test(text)) {

@@ -29,13 +29,9 @@ export function annotate(reading: string, base?: string): string {
   return `${base === undefined ? '' : `\ufff9${base}`}\ufffa${reading}\ufffb`;
 }
 
-/** No kanji is read with less than one kana, which bounds how far back a reading reaches. */
-function impliedBase(before: string, reading: string): string {
-  lastRun.lastIndex = before.length;
-  const run = lastRun.exec(before)?.[1] ?? '';
-  return run.length > reading.length && /[\u3400-\u9fff]/.test(run)
-    ? [...run].slice(-reading.length).join('')
-    : run;
+function lastRunOf(text: string): string {
+  lastRun.lastIndex = text.length;
+  return lastRun.exec(text)?.[1] ?? '';
 }
 
 export function liftRuby(annotated: string): Wording {
@@ -45,7 +41,7 @@ export function liftRuby(annotated: string): Wording {
   for (const match of annotated.matchAll(annotation)) {
     const [whole, base, reading] = match;
     const before = annotated.slice(from, match.index);
-    const { length } = base ?? impliedBase(before, reading);
+    const { length } = base ?? lastRunOf(before);
     content += before + (base ?? '');
     from = match.index + whole.length;
     if (length > 0 && reading !== '') {

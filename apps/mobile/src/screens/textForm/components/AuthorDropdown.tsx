@@ -1,7 +1,7 @@
 /** The list of authors as a dropdown, drawn like the fields around it. */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
@@ -68,7 +68,7 @@ export function AuthorDropdown({
   );
 }
 
-function renderChoice({ id, name }: Choice, chosen?: boolean): ReactNode {
+function renderChoice({ id, name }: Choice, chosen?: boolean): ReactElement {
   return (
     <Row
       title={name}
@@ -79,7 +79,7 @@ function renderChoice({ id, name }: Choice, chosen?: boolean): ReactNode {
 }
 
 /** Its height is what makes the whole field answer to a tap. */
-function renderArrow(): ReactNode {
+function renderArrow(): ReactElement {
   return (
     <View className="min-h-[50px] justify-center px-3.5">
       <Glyph icon={ChevronDown} tone="ink-faint" size={20} />
