@@ -26,8 +26,8 @@ export async function openLearner(
   const connection = await device.databases.open(databaseName(userId));
   const database = await openDatabase(connection, () => device.now());
   const analysis = createAnalysis(database, services);
-  const media = createMediaStore(database, device, userId);
   const sync = await createSync({ database, api: services.api }, device);
+  const media = createMediaStore(database, device, userId, sync);
   return {
     ...services,
     userId,
