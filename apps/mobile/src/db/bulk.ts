@@ -16,6 +16,12 @@ export function isAnyOf(
   return sql`${column} in (select value from ${jsonValues(list)})`;
 }
 
+/** The drivers read text only up to a NUL, which would cut off the rest. */
+function toCell(column: SQLiteColumn, value: unknown): unknown {
+  const cell = value === null ? null : column.mapToDriverValue(value);
+  return typeof cell === 'string' ? cell.replaceAll('\0', '\ufffd') : cell;
+}
+
 function insertion(
   table: SQLiteTable,
   rows: readonly Record<string, unknown>[],
@@ -24,9 +30,7 @@ function insertion(
   const fields = Object.keys(rows[0]).filter(field => field in columns);
   const names = fields.map(field => sql.identifier(columns[field].name));
   const tuples = rows.map(row =>
-    fields.map(field =>
-      row[field] === null ? null : columns[field].mapToDriverValue(row[field]),
-    ),
+    fields.map(field => toCell(columns[field], row[field])),
   );
   const cells = sql.raw(fields.map((_, at) => `value ->> ${at}`).join());
   const statement = sql`insert into ${table} (${sql.join(names, sql`, `)}) select ${cells} from ${jsonValues(tuples)} where true`;
