@@ -203,6 +203,7 @@ CREATE TABLE `words` (
 	`lemma` text NOT NULL,
 	`reading` text NOT NULL,
 	`seen_count` integer DEFAULT 0 NOT NULL,
+	`recency` integer DEFAULT 0 NOT NULL,
 	`id` text,
 	`status` text DEFAULT 'unknown' NOT NULL,
 	`due_at` text,
@@ -215,4 +216,8 @@ CREATE TABLE `words` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `words_name` ON `words` (`lemma`,`reading`);--> statement-breakpoint
 CREATE INDEX `words_id` ON `words` (`id`);--> statement-breakpoint
-CREATE INDEX `words_status` ON `words` (`status`,`seen_count`);
+CREATE INDEX `words_frequency` ON `words` ("seen_count" desc);--> statement-breakpoint
+CREATE INDEX `words_status` ON `words` (`status`,"seen_count" desc);--> statement-breakpoint
+CREATE INDEX `words_recency` ON `words` (`recency`);--> statement-breakpoint
+CREATE INDEX `words_status_recency` ON `words` (`status`,`recency`);--> statement-breakpoint
+CREATE INDEX `words_due` ON `words` (`status`,`due_at`) WHERE due_at is not null;
