@@ -1,5 +1,6 @@
 /** Words, kanji and the record of study. */
 import { statuses } from '@surayomi/contract';
+import { desc, sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -32,6 +33,8 @@ export const words = sqliteTable(
     reading: text('reading').notNull(),
     /** Counted tokens across the library. */
     seenCount: integer('seen_count').notNull().default(0),
+    /** Higher for a word that was first met, or acted on, later. */
+    recency: integer('recency').notNull().default(0),
     /** The id of its synced row. Null until the learner acts on the word. */
     id: text('id'),
     ...cardColumns,
@@ -42,7 +45,13 @@ export const words = sqliteTable(
   table => [
     uniqueIndex('words_name').on(table.lemma, table.reading),
     index('words_id').on(table.id),
-    index('words_status').on(table.status, table.seenCount),
+    index('words_frequency').on(desc(table.seenCount)),
+    index('words_status').on(table.status, desc(table.seenCount)),
+    index('words_recency').on(table.recency),
+    index('words_status_recency').on(table.status, table.recency),
+    index('words_due')
+      .on(table.status, table.dueAt)
+      .where(sql`due_at is not null`),
   ],
 );
 
