@@ -1,0 +1,2 @@
+/** The preview is compiled as the app is. */
+module.exports = require('../apps/mobile/babel.config');
