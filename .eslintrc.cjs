@@ -32,6 +32,11 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx'],
       rules: {
+        // Allows `const Row = memo(function Row() {})`.
+        '@typescript-eslint/no-shadow': [
+          'error',
+          { ignoreOnInitialization: true },
+        ],
         '@typescript-eslint/no-unused-vars': [
           'error',
           { argsIgnorePattern: '^_', ignoreRestSiblings: true },

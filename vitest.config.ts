@@ -4,6 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['**/test/**/*.test.ts'],
+    globalSetup: 'test/support/prepareDictionary.ts',
     // Many tests open a real database or the whole dictionary.
     testTimeout: 60_000,
     hookTimeout: 120_000,
