@@ -1,9 +1,11 @@
 /** The two hooks that every read and write of the local database is built on. */
 import { useIsFocused } from '@react-navigation/native';
 import {
+  hashKey,
   keepPreviousData,
   useMutation,
   useQuery,
+  type QueryFunctionContext,
   type QueryKey,
   type UseMutationResult,
   type UseQueryOptions,
@@ -26,26 +28,34 @@ export type Mutation<Input = void, Result = void> = UseMutationResult<
 /** It gives null, never undefined, for what is not there. */
 type Read<T> = (db: Db, learner: Learner) => Promise<T>;
 
+/** Runs a query's read, and notes the tables that it depends on. */
+export function readLocal<T>(
+  learner: Learner,
+  {
+    client,
+    queryKey,
+    signal,
+  }: Pick<QueryFunctionContext, 'client' | 'queryKey' | 'signal'>,
+  read: Read<T>,
+): Promise<T> {
+  const query = client.getQueryCache().get(hashKey(queryKey));
+  const tables = new Set<string>();
+  return learner.database.read(db => {
+    // A search that the next keystroke has replaced need not hold up the queue.
+    if (signal.aborted || !query) {
+      throw new Error('The query is no longer wanted');
+    }
+    tablesOfQuery.set(query, tables);
+    return read(db, learner);
+  }, tables);
+}
+
 export function localQuery<T>(
   learner: Learner,
   queryKey: QueryKey,
   read: Read<T>,
 ): UseQueryOptions<T> {
-  return {
-    queryKey,
-    queryFn({ client, signal }) {
-      const query = client.getQueryCache().find({ queryKey });
-      const tables = new Set<string>();
-      return learner.database.read(db => {
-        // A search that the next keystroke has replaced need not hold up the queue.
-        if (signal.aborted || !query) {
-          throw new Error('The query is no longer wanted');
-        }
-        tablesOfQuery.set(query, tables);
-        return read(db, learner);
-      }, tables);
-    },
-  };
+  return { queryKey, queryFn: context => readLocal(learner, context, read) };
 }
 
 interface Options {

@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Status } from '@surayomi/contract';
 import type { Word } from '@surayomi/japanese';
 
+import type { ReviewScope } from '../lib/review/scope';
+
 export type TabRoutes = {
   Library: undefined;
   Study: undefined;
@@ -11,12 +13,6 @@ export type TabRoutes = {
   Chat: undefined;
   Settings: undefined;
 };
-
-/** What a sitting of review is drawn from. */
-export type ReviewScope =
-  | { deck: 'words'; status?: Status; textId?: string }
-  | { deck: 'chosenWords'; words: Word[]; textId?: string }
-  | { deck: 'kanji'; status?: Status };
 
 export type Routes = {
   SignIn: undefined;

@@ -5,6 +5,7 @@ import { newCard } from '../../lib/review/card';
 import { isAnyOf, upsertAll } from '../bulk';
 import type { Db } from '../orm';
 import { kanji, words } from '../schema/study';
+import { asMostRecent } from '../words/recency';
 import { isAnyWordOf } from '../words/wordKeys';
 import { plainTable } from './plainTable';
 import { splitChanges, type SyncedTable } from './syncedTable';
@@ -45,7 +46,7 @@ export const vocabTable: SyncedTable<'vocab'> = {
     const keys = changed.map(word => word.key);
 
     await shiftStatusCounts(db, keys, -1);
-    await upsertAll(db, words, stored);
+    await upsertAll(db, words, await asMostRecent(db, stored));
     if (deletedIds.length > 0) {
       await db
         .update(words)

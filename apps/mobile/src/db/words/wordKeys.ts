@@ -6,6 +6,7 @@ import { wordName } from '../../lib/ids';
 import { insertAll, jsonValues } from '../bulk';
 import type { Db } from '../orm';
 import { words } from '../schema/study';
+import { asMostRecent } from './recency';
 
 export function isAnyWordOf(list: readonly Word[]): SQL {
   const names = list.map(word => [word.lemma, word.reading]);
@@ -19,7 +20,7 @@ export async function ensureWordKeys(
   db: Db,
   list: readonly Word[],
 ): Promise<Map<string, number>> {
-  await insertAll(db, words, list);
+  await insertAll(db, words, await asMostRecent(db, list));
   const rows = await db
     .select({ key: words.key, lemma: words.lemma, reading: words.reading })
     .from(words)
