@@ -29,5 +29,4 @@ export { Field, Input, TextField } from './TextField';
 export { ToastHost, useShowToast } from './toast/ToastHost';
 export { Toggle } from './Toggle';
 export { useLeaveGuard } from './useLeaveGuard';
-export { LONG_PRESS_MS } from './phrase/TokenView';
 export { Tile, WordRow } from './WordRow';

@@ -8,8 +8,6 @@ import { rubySpans, type RubySpan } from '../../lib/reading/rubySpans';
 import type { ShownToken } from '../../lib/reading/shownToken';
 import type { TokenStyles } from './tokenStyles';
 
-export const LONG_PRESS_MS = 400;
-
 interface Props {
   token: ShownToken;
   content: string;
@@ -19,9 +17,6 @@ interface Props {
   onPress?: (token: ShownToken) => void;
   onSentenceAction?: () => void;
 }
-
-/** Having a handler keeps the sentence's long press from also counting as a tap on the word. */
-function ignoreLongPress(): void {}
 
 export const TokenView = memo(function TokenView({
   token,
@@ -110,8 +105,6 @@ export const TokenView = memo(function TokenView({
       onAccessibilityAction={onSentenceAction}
       testID={token.counted ? `word-${token.status}` : undefined}
       cssInterop={false}
-      delayLongPress={LONG_PRESS_MS}
-      onLongPress={ignoreLongPress}
       onPress={() => onPress(token)}
       style={({ pressed }) => [styles.word, pressed && styles.pressed]}
     >

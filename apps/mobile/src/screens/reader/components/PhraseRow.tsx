@@ -1,18 +1,20 @@
 /** One phrase of the reader. A tap looks a word up, and a long press acts on the sentence. */
 import clsx from 'clsx';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
   useLongPressGesture,
 } from 'react-native-gesture-handler';
 
-import { LONG_PRESS_MS, PhraseText, useSheets } from '../../../components';
+import { PhraseText, useSheets } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import type { ShownToken } from '../../../lib/reading/shownToken';
 import { usePreferences } from '../../../store/preferences';
 import { useLookUp } from '../../dictionary/useLookUp';
 import { SentenceMenu } from './SentenceMenu';
+
+const LONG_PRESS_MS = 400;
 
 interface Props {
   phrase: ShownPhrase;
@@ -33,16 +35,26 @@ export const PhraseRow = memo(function PhraseRow({
     () => sheets.show(<SentenceMenu phrase={phrase} />),
     [sheets, phrase],
   );
+  // Lifting the finger after a long press would also count as a tap on the word under it.
+  const heldDown = useRef(false);
   const longPress = useLongPressGesture({
     minDuration: LONG_PRESS_MS,
     disableReanimated: true,
-    onActivate: openMenu,
+    onActivate() {
+      heldDown.current = true;
+      openMenu();
+      sheets.dismissed().then(() => {
+        heldDown.current = false;
+      });
+    },
   });
 
   const openWord = useCallback(
     (token: ShownToken) => {
-      lookUp(token, phrase);
-      onRead(phrase.index);
+      if (!heldDown.current) {
+        lookUp(token, phrase);
+        onRead(phrase.index);
+      }
     },
     [lookUp, onRead, phrase],
   );
