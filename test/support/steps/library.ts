@@ -2,6 +2,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { pickFile } from '../browser/system';
+import { button } from './reader';
 
 type File = Parameters<typeof pickFile>[1];
 
@@ -19,7 +20,7 @@ export async function openText(page: Page, title: string): Promise<void> {
 }
 
 export async function openAddText(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Add', exact: true }).first().click();
+  await button(page, 'Add').first().click();
 }
 
 export function formField(page: Page, name: string): Locator {
@@ -27,7 +28,7 @@ export function formField(page: Page, name: string): Locator {
 }
 
 export function saveButton(page: Page): Locator {
-  return page.getByRole('button', { name: 'Save', exact: true });
+  return button(page, 'Save');
 }
 
 /** In the open form. */

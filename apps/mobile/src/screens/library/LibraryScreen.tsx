@@ -16,11 +16,15 @@ import {
   SearchField,
 } from '../../components';
 import { useTexts } from '../../hooks/library';
+import { useWordsKnownAndDue } from '../../hooks/tallies';
 import { FirstSyncProgress } from '../account/FirstSyncProgress';
+import { Overview } from './components/Overview';
 import { TextList } from './components/TextList';
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
+  // Asked for first, so that the list never draws without it and then jumps.
+  const words = useWordsKnownAndDue().data;
   const library = useTexts();
   const [query, setQuery] = useState<string | null>(null);
 
@@ -53,7 +57,13 @@ export function LibraryScreen(): ReactNode {
       )}
       <FirstSyncProgress />
       <Loaded query={library}>
-        {texts => <TextList texts={texts} query={query} />}
+        {texts => (
+          <TextList
+            texts={texts}
+            query={query}
+            overview={<Overview texts={texts} words={words} />}
+          />
+        )}
       </Loaded>
     </Screen>
   );

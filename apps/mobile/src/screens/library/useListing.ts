@@ -1,5 +1,5 @@
 /** Which of the library's texts are showing, and in what order. */
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { TextSummary } from '../../hooks/reading';
 import { createSearch, sortTexts, tagsOf } from '../../lib/library/listing';
@@ -20,11 +20,11 @@ export interface Listing {
   setTag(tag: string | null): void;
 }
 
-export function useListing(texts: TextSummary[], typed: string): Listing {
+/** Don't defer `query`: FlashList changes its layout while rendering, so an interrupted render breaks it. */
+export function useListing(texts: TextSummary[], query: string): Listing {
   const [{ librarySort }] = usePreferences();
   const [tab, setTab] = useState<Tab>('all');
   const [chosenTag, setTag] = useState<string | null>(null);
-  const query = useDeferredValue(typed);
 
   const tags = useMemo(() => tagsOf(texts), [texts]);
   // A tag goes when its last text does.

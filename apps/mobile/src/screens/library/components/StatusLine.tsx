@@ -23,7 +23,9 @@ export function StatusLine({ known, due }: Props): ReactNode {
       {due > 0 ? (
         <Pressable
           role="button"
-          onPress={() => navigation.navigate('Review', { deck: 'words' })}
+          onPress={() =>
+            navigation.navigate('Review', { deck: 'words', status: 'learning' })
+          }
           className="min-h-11 max-w-full flex-row items-center active:opacity-60"
         >
           <Text variant="title" tone="accent" className="shrink">

@@ -8,7 +8,6 @@ import type { TextSummary } from '../../../hooks/reading';
 import { useListing } from '../useListing';
 import { Filters } from './Filters';
 import { NothingListed } from './NothingListed';
-import { Overview } from './Overview';
 import { Shortcut } from './Shortcut';
 import { TextRow } from './TextRow';
 
@@ -16,13 +15,15 @@ interface Props {
   texts: TextSummary[];
   /** Null unless the search is open. */
   query: string | null;
+  /** Makes way for the results of a search. */
+  overview: ReactNode;
 }
 
-export function TextList({ texts, query }: Props): ReactNode {
+export function TextList({ texts, query, overview }: Props): ReactNode {
   const list = useRef<FlashListRef<TextSummary>>(null);
   const listing = useListing(texts, query ?? '');
   const recommended = listing.tab === 'recommended';
-  const browsing = query === null && texts.length > 0;
+  const browsing = query === null;
 
   useScrollToTop(list);
   useEffect(() => {
@@ -41,7 +42,7 @@ export function TextList({ texts, query }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
-          {browsing && <Overview texts={texts} />}
+          {browsing && overview}
           <Filters listing={listing} />
           {browsing && recommended && listing.total > 0 && (
             <View className="pt-2">
