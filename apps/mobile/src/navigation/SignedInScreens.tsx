@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { VerifyEmailScreen } from '../screens/account/VerifyEmailScreen';
 import { AuthorsScreen } from '../screens/authors/AuthorsScreen';
+import { ChatThreadScreen } from '../screens/chat/ChatThreadScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { TextFormScreen } from '../screens/textForm/TextFormScreen';
@@ -19,6 +20,7 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
       <Stack.Screen name="Training" component={TrainingScreen} />
+      <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
       <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
