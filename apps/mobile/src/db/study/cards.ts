@@ -4,7 +4,7 @@ import type { Word } from '@surayomi/japanese';
 import { endOfDay } from 'date-fns/endOfDay';
 import { sql, type SQL } from 'drizzle-orm';
 
-import type { Card } from '../../lib/review/card';
+import { newCard, type Card } from '../../lib/review/card';
 import type { CardSort, ReviewScope } from '../../lib/review/scope';
 import type { Db } from '../orm';
 import { isAnyWordOf } from '../words/wordKeys';
@@ -13,6 +13,11 @@ export interface ListedCard extends Word {
   /** How often it stands in the library, or in the text that the scope names. */
   count: number;
   card: Card;
+}
+
+/** The card of a word or kanji that the learner has not met. */
+export function unlistedCard({ lemma, reading }: Word): ListedCard {
+  return { lemma, reading, count: 0, card: newCard };
 }
 
 export interface Page {

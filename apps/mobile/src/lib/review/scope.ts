@@ -31,3 +31,8 @@ export function scopeAfter(
     words: scope.words.filter(word => !names.has(wordName(word))),
   };
 }
+
+/** The cards being learned in the deck that `scope` draws from. */
+export function learningIn({ deck }: ReviewScope): ReviewScope {
+  return { deck: deck === 'kanji' ? 'kanji' : 'words', status: 'learning' };
+}

@@ -1,4 +1,4 @@
-/** A word in brief, as a list or a flashcard shows it. */
+/** A word or a kanji in brief, as a list or a flashcard shows it. */
 import { toHiragana, type Word } from '@surayomi/japanese';
 
 interface Entry {
@@ -20,5 +20,29 @@ export function describeWord(word: Word, entry?: Entry | null): WordInBrief {
     headword,
     reading: word.reading === toHiragana(headword) ? '' : word.reading,
     meaning: entry?.senses[0]?.glosses.join('; ') ?? '',
+  };
+}
+
+type KanjiEntry = Record<
+  'meanings' | 'onReadings' | 'kunReadings',
+  readonly string[]
+>;
+
+const READINGS_OF_EACH_KIND = 2;
+
+export function describeKanji(
+  char: string,
+  entry: KanjiEntry | null,
+): WordInBrief {
+  const { meanings = [], onReadings = [], kunReadings = [] } = entry ?? {};
+  const readings = [onReadings, kunReadings].flatMap(kind => {
+    // KANJIDIC marks endings with a dot and affixes with a hyphen: た.べる, -ぐ.い.
+    const plain = new Set(kind.map(reading => reading.replace(/[.-]/g, '')));
+    return [...plain].slice(0, READINGS_OF_EACH_KIND);
+  });
+  return {
+    headword: char,
+    reading: readings.join('、'),
+    meaning: meanings.join(', '),
   };
 }

@@ -1,0 +1,105 @@
+/** Searches the learner's words and the whole dictionary together. */
+import { toHiragana, type Analyser, type Word } from '@surayomi/japanese';
+import { sql } from 'drizzle-orm';
+import { toHiragana as romajiToKana } from 'wanakana';
+
+import { wordName } from '../../lib/ids';
+import { LONGEST_PHRASE } from '../../lib/importing/sentences';
+import { wordOf } from '../../lib/reading/shownToken';
+import type { ReviewScope, VocabularyFilter } from '../../lib/review/scope';
+import type { DictEntry, Dictionary } from '../dictionary/dictionary';
+import type { Db } from '../orm';
+import { isAnyWordOf } from '../words/wordKeys';
+import { cardOrders, readCards, unlistedCard, type ListedCard } from './cards';
+import { withEntries, type ListedWord } from './vocabulary';
+
+export interface FoundWords {
+  /** Those that the filter holds. */
+  own: ListedWord[];
+  others: ListedWord[];
+}
+
+interface References {
+  dictionary: Dictionary;
+  analyser(): Promise<Analyser>;
+}
+
+const MOST_SHOWN = 30;
+/** Only the dictionary knows English, and a rare word of the learner's stands far down its hits. */
+const ENGLISH_HITS = 400;
+
+function byName<T extends Word>(list: readonly T[]): Map<string, T> {
+  return new Map(list.map(word => [wordName(word), word]));
+}
+
+function isLatin(query: string): boolean {
+  return !/[\u3000-\uffff]/.test(query);
+}
+
+/** A conjugated form or a phrase has no entry, so its words are looked up instead. */
+async function lookUp(
+  { dictionary, analyser }: References,
+  query: string,
+): Promise<DictEntry[]> {
+  if (isLatin(query)) {
+    return dictionary.search(query, ENGLISH_HITS);
+  }
+  const hits = await dictionary.search(query, 2 * MOST_SHOWN);
+  if (hits.length > 0) {
+    return hits;
+  }
+  const tokens = (await analyser()).analyse(query.slice(0, LONGEST_PHRASE));
+  const words = byName(tokens.filter(token => token.counted).map(wordOf));
+  const entries = await dictionary.entries([...words.values()]);
+  return entries.filter(entry => entry !== undefined);
+}
+
+/** Finds what the dictionary cannot: part of a word, and words that it lacks. */
+function readSpelledWith(
+  db: Db,
+  scope: ReviewScope,
+  query: string,
+): Promise<ListedCard[]> {
+  const kana = isLatin(query) ? romajiToKana(query) : toHiragana(query);
+  // A short English word spells a few kana, which the middle of too many readings would hold.
+  const place = isLatin(query) ? sql`= 1` : sql`> 0`;
+  return readCards(db, scope, {
+    where: sql`(instr(lemma, ${query}) or instr(reading, ${kana}) ${place})`,
+    order: sql`lemma = ${query} or reading = ${kana} desc, ${cardOrders.frequency}`,
+    limit: MOST_SHOWN,
+  });
+}
+
+export async function searchWords(
+  db: Db,
+  references: References,
+  filter: VocabularyFilter,
+  typed: string,
+): Promise<FoundWords> {
+  const scope: ReviewScope = { deck: 'words', ...filter };
+  const query = typed.normalize('NFKC');
+  const hits = await lookUp(references, query);
+
+  const held = byName(await readCards(db, scope, { where: isAnyWordOf(hits) }));
+  const own = byName([
+    ...hits.flatMap(hit => held.get(wordName(hit)) ?? []),
+    ...(await readSpelledWith(db, scope, query)),
+  ]);
+
+  const others = hits
+    .filter(hit => !own.has(wordName(hit)))
+    .slice(0, MOST_SHOWN);
+  const filteredOut = byName(
+    await readCards(db, { deck: 'chosenWords', words: others }),
+  );
+  return {
+    own: await withEntries(
+      references.dictionary,
+      [...own.values()].slice(0, MOST_SHOWN),
+    ),
+    others: others.map(entry => ({
+      ...(filteredOut.get(wordName(entry)) ?? unlistedCard(entry)),
+      entry,
+    })),
+  };
+}

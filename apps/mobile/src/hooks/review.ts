@@ -1,0 +1,97 @@
+/** A sitting of review: its cards, the replies to them, and the sentences on their backs. */
+import { useQuery } from '@tanstack/react-query';
+import { useId, useState } from 'react';
+
+import {
+  drawSitting,
+  storeAnswer,
+  type ReviewCard,
+  type TakeBack,
+} from '../db/study/review';
+import {
+  readEasySentence,
+  readSentenceAt,
+  type Sentence,
+} from '../db/study/sentences';
+import type { SourcedWord } from '../db/study/vocabulary';
+import type { Answer } from '../lib/review/schedule';
+import type { ReviewScope } from '../lib/review/scope';
+import { progressOf, type Progress, type Reply } from '../lib/review/sitting';
+import { useLearner } from '../store/learner';
+import { useLocalMutation, useLocalQuery, type Query } from './local';
+
+export type { ReviewCard, SourcedWord };
+
+/** Drawn once: the cards must not shift as they are answered. */
+export function useSittingCards(scope: ReviewScope): Query<ReviewCard[]> {
+  const { database, dictionary, device } = useLearner();
+  return useQuery({
+    queryKey: ['sittings', useId()],
+    queryFn: () =>
+      database.read(db => drawSitting(db, dictionary, scope, device.now())),
+  });
+}
+
+interface Turn {
+  reply: Reply;
+  stored?: Promise<TakeBack | void>;
+}
+
+export interface Sitting extends Progress {
+  /** How many replies have been given. */
+  turn: number;
+  reply(card: ReviewCard, reply: Reply): void;
+  undo(): void;
+}
+
+/** Each answer is stored as it is given, but the next card does not wait for that. A card whose answer fails to save comes back. */
+export function useSitting(size: number): Sitting {
+  const [turns, setTurns] = useState<Turn[]>([]);
+  const turn = turns.length;
+  const { mutateAsync: store } = useLocalMutation(
+    (tx, [card, answer]: [ReviewCard, Answer]) => storeAnswer(tx, card, answer),
+  );
+  const { mutate: takeBack } = useLocalMutation((tx, undo: TakeBack) =>
+    undo(tx),
+  );
+
+  function rewindTo(length: number): void {
+    setTurns(taken => taken.slice(0, length));
+  }
+
+  return {
+    ...progressOf(
+      size,
+      turns.map(taken => taken.reply),
+    ),
+    turn,
+    reply(card, reply) {
+      const stored =
+        reply === 'gotIt'
+          ? undefined
+          : store([card, reply]).catch(() => rewindTo(turn));
+      setTurns([...turns, { reply, stored }]);
+    },
+    undo() {
+      turns.at(-1)?.stored?.then(undo => undo && takeBack(undo));
+      rewindTo(turn - 1);
+    },
+  };
+}
+
+export interface CardSentences {
+  source?: Sentence;
+  /** One in which the card's word is the only one not known. */
+  easy?: Sentence;
+}
+
+export function useCardSentences(word: SourcedWord): Query<CardSentences> {
+  const { lemma, reading, source } = word;
+  return useLocalQuery(
+    ['words', lemma, reading, 'cardSentences', source?.phraseId],
+    async db => ({
+      source: source && (await readSentenceAt(db, source)),
+      easy: await readEasySentence(db, word, source?.content),
+    }),
+  );
+}

@@ -1,0 +1,61 @@
+/** Review, of words or of kanji: one sitting of flashcards, then its summary. */
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Loaded, Screen } from '../../components';
+import { useSitting, useSittingCards } from '../../hooks/review';
+import { scopeAfter } from '../../lib/review/scope';
+import type { ScreenProps } from '../../navigation/routes';
+import { Flashcard } from './components/Flashcard';
+import { SittingProgress } from './components/SittingProgress';
+import { Summary } from './components/Summary';
+
+export function ReviewScreen({
+  route: { params: scope },
+  navigation,
+}: ScreenProps<'Review'>): ReactNode {
+  const { t } = useTranslation();
+  const drawn = useSittingCards(scope);
+  const sitting = useSitting(drawn.data?.length ?? 0);
+  const { current, outcomes, turn } = sitting;
+
+  return (
+    <Screen
+      title={t(
+        scope.deck === 'kanji' ? 'study.review.kanji' : 'study.review.words',
+      )}
+      actions={
+        <IconButton
+          icon={Undo2}
+          label={t('study.review.undo')}
+          disabled={turn === 0}
+          onPress={sitting.undo}
+        />
+      }
+    >
+      <Loaded query={drawn}>
+        {cards =>
+          current === undefined ? (
+            <Summary
+              outcomes={outcomes}
+              rest={scopeAfter(scope, cards)}
+              onContinue={next => navigation.replace('Review', next)}
+              onDone={navigation.goBack}
+            />
+          ) : (
+            <>
+              <SittingProgress {...sitting} />
+              <Flashcard
+                key={turn}
+                drawn={cards[current]}
+                secondLook={outcomes[current] !== undefined}
+                onReply={reply => sitting.reply(cards[current], reply)}
+              />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+/** One turn of a sitting: the card, its phrase's player if it has one, and the answers. */
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../../components';
+import type { ReviewCard } from '../../../hooks/review';
+import { repliesOffered, type Reply } from '../../../lib/review/sitting';
+import { describeKanji, describeWord } from '../../../lib/words/describeWord';
+import { PhrasePlayer } from '../../media/PhrasePlayer';
+import { AnswerButton } from './AnswerButton';
+import { Back, Front } from './Faces';
+import { Flip } from './Flip';
+import { KanjiAnswer } from './KanjiAnswer';
+import { ListenPill } from './ListenPill';
+import { WordAnswer } from './WordAnswer';
+
+interface Props {
+  drawn: ReviewCard;
+  secondLook: boolean;
+  onReply: (reply: Reply) => void;
+}
+
+export function Flashcard({ drawn, secondLook, onReply }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [turned, setTurned] = useState(false);
+  const isKanji = 'kanji' in drawn;
+  const { headword, reading } = isKanji
+    ? describeKanji(drawn.lemma, drawn.kanji)
+    : describeWord(drawn, drawn.entry);
+  const isNew = drawn.card.intervalDays === 0;
+  const note = secondLook ? 'secondLook' : isNew && 'fresh';
+
+  const front = (
+    <Front
+      headword={headword}
+      note={note ? t(`study.review.${note}`) : undefined}
+      onPress={() => setTurned(true)}
+    />
+  );
+  const back = (
+    <Back headword={headword} reading={isKanji ? '' : reading}>
+      {isKanji ? <KanjiAnswer drawn={drawn} /> : <WordAnswer drawn={drawn} />}
+    </Back>
+  );
+
+  return (
+    <>
+      <View className="flex-1 overflow-hidden">
+        <Flip turned={turned} front={front} back={back} />
+      </View>
+      <View className="gap-3 px-4 pb-4 pt-2">
+        <ListenPill spoken={reading || headword} />
+        {!isKanji && drawn.source && <PhrasePlayer phrase={drawn.source} />}
+        {turned ? (
+          <View className="flex-row gap-2">
+            {repliesOffered(secondLook).map(reply => (
+              <AnswerButton
+                key={reply}
+                card={drawn.card}
+                reply={reply}
+                onPress={() => onReply(reply)}
+              />
+            ))}
+          </View>
+        ) : (
+          <Button
+            size="large"
+            label={t('study.review.reveal')}
+            onPress={() => setTurned(true)}
+          />
+        )}
+      </View>
+    </>
+  );
+}

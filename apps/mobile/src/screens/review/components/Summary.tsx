@@ -1,0 +1,83 @@
+/** The end of a sitting: how it went, when more is due, and the way on. */
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Button, EmptyState, Text } from '../../../components';
+import { useTally } from '../../../hooks/tallies';
+import { answers } from '../../../lib/review/schedule';
+import { learningIn, type ReviewScope } from '../../../lib/review/scope';
+import type { Progress } from '../../../lib/review/sitting';
+import { useNextDue } from '../../study/useNextDue';
+
+interface Props extends Pick<Progress, 'outcomes'> {
+  /** What this sitting left of its scope. */
+  rest: ReviewScope;
+  onContinue: (scope: ReviewScope) => void;
+  onDone: () => void;
+}
+
+export function Summary({
+  outcomes,
+  rest,
+  onContinue,
+  onDone,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const left = useTally(rest).data;
+  const deck = useTally(learningIn(rest)).data;
+  const nextDue = useNextDue(deck);
+
+  const waiting =
+    left && (rest.deck === 'chosenWords' ? left.all - left.known : left.due);
+  const next = waiting || left?.unknown ? rest : deck?.due && learningIn(rest);
+  const onlyNew = next === rest && !waiting;
+  const outlook = deck?.due
+    ? t('study.review.stillDue', { count: deck.due })
+    : (nextDue ?? t('study.review.nothingPlanned'));
+
+  return (
+    <>
+      <ScrollView contentContainerClassName="grow justify-center">
+        <View>
+          <EmptyState
+            icon={CalendarCheck}
+            title={t('study.review.finished', { count: outcomes.length })}
+            message={deck && outlook}
+          />
+        </View>
+        {outcomes.length > 0 && <Figures outcomes={outcomes} />}
+      </ScrollView>
+      <View className="gap-2 p-4">
+        {next ? (
+          <Button
+            look="quiet"
+            label={t(onlyNew ? 'study.review.learnMore' : 'study.review.more')}
+            onPress={() => onContinue(next)}
+          />
+        ) : null}
+        <Button size="large" label={t('common.done')} onPress={onDone} />
+      </View>
+    </>
+  );
+}
+
+function Figures({ outcomes }: Pick<Progress, 'outcomes'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      testID="outcomes"
+      className="mx-4 flex-row border-y-hairline border-line py-4"
+    >
+      {answers.map(answer => (
+        <View key={answer} accessible className="flex-1 items-center">
+          <Text variant="title">
+            {outcomes.filter(outcome => outcome === answer).length}
+          </Text>
+          <Text tone="ink-faint">{t(`study.review.answers.${answer}`)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+/** The back of a word's card: its glosses, its source sentence, and an easy sentence. */
+import type { Word } from '@surayomi/japanese';
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PhraseText, Text } from '../../../components';
+import { useCardSentences, type SourcedWord } from '../../../hooks/review';
+import type { Sentence } from '../../../hooks/vocabulary';
+import type { ShownToken } from '../../../lib/reading/shownToken';
+import { isTokenOf } from '../../../lib/words/isTokenOf';
+import { usePreferences } from '../../../store/preferences';
+import { Senses } from '../../dictionary/components/Senses';
+import { useLookUp } from '../../dictionary/useLookUp';
+
+export function WordAnswer({ drawn }: { drawn: SourcedWord }): ReactNode {
+  const { t } = useTranslation();
+  const { data: { source, easy } = {} } = useCardSentences(drawn);
+  return (
+    <>
+      {drawn.entry ? (
+        <Senses senses={drawn.entry.senses} />
+      ) : (
+        <Text tone="ink-soft" className="text-center">
+          {t('study.noEntry')}
+        </Text>
+      )}
+      {source && <Example kind="source" word={drawn} sentence={source} />}
+      {easy && <Example kind="easy" word={drawn} sentence={easy} />}
+    </>
+  );
+}
+
+interface ExampleProps {
+  kind: 'source' | 'easy';
+  word: Word;
+  sentence: Sentence;
+}
+
+function Example({ kind, word, sentence }: ExampleProps): ReactNode {
+  const { t } = useTranslation();
+  const [{ textSize, furigana }] = usePreferences();
+  const lookUp = useLookUp();
+  const openWord = useCallback(
+    (token: ShownToken) => lookUp(token, sentence),
+    [lookUp, sentence],
+  );
+  return (
+    <View
+      testID={`${kind}-sentence`}
+      className="border-t-hairline border-line pt-3"
+    >
+      <Text variant="caption" tone="ink-faint" numberOfLines={1}>
+        {t(`study.review.${kind}`, { title: sentence.textTitle })}
+      </Text>
+      <PhraseText
+        tokens={sentence.tokens}
+        size={textSize}
+        furigana={furigana}
+        emphasise={token => isTokenOf(word, token)}
+        onPressToken={openWord}
+      />
+    </View>
+  );
+}

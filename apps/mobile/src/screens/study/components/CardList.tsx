@@ -1,0 +1,28 @@
+/** The scrolling list of Vocabulary and of the Kanji List. */
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+
+interface Props<Item> extends FlashListProps<Item> {
+  /** A new search starts from the top. */
+  query?: string;
+}
+
+export function CardList<Item>({ query, ...rest }: Props<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop(), [query]);
+  return (
+    <FlashList
+      ref={list}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+/** A kanji's on and kun readings. The endings that are written in kana are grey. */
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '../../../components';
+import type { KanjiEntry } from '../../../hooks/words';
+
+export function KanjiReadings({ kanji }: { kanji: KanjiEntry }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1">
+      <Line label={t('study.kanjiPage.on')} readings={kanji.onReadings} />
+      <Line label={t('study.kanjiPage.kun')} readings={kanji.kunReadings} />
+    </View>
+  );
+}
+
+function Line({
+  label,
+  readings,
+}: {
+  label: string;
+  readings: string[];
+}): ReactNode {
+  if (readings.length === 0) {
+    return null;
+  }
+  return (
+    <View className="flex-row items-baseline gap-2">
+      <Text variant="footnote" tone="ink-faint" className="min-w-9">
+        {label}
+      </Text>
+      <Text japanese variant="prose" className="flex-1">
+        {readings.map((reading, at) => {
+          const [stem, ending] = reading.split('.');
+          return (
+            <Fragment key={at}>
+              {at > 0 ? `、${stem}` : stem}
+              <Text japanese variant="prose" tone="ink-faint">
+                {ending}
+              </Text>
+            </Fragment>
+          );
+        })}
+      </Text>
+    </View>
+  );
+}

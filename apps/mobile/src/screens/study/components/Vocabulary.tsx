@@ -1,0 +1,93 @@
+/** Vocabulary: the search and the menu, the filtered words, and the bar for those selected. */
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  ChipStrip,
+  IconButton,
+  SearchField,
+  useSheets,
+} from '../../../components';
+import { useText } from '../../../hooks/reading';
+import { useTally } from '../../../hooks/tallies';
+import { useWordSearch } from '../../../hooks/vocabulary';
+import type { ListView } from '../useListView';
+import { useSelection } from '../useSelection';
+import { SortChip, StatusChips } from './ListControls';
+import { ReviewPrompt } from './ReviewPrompt';
+import { SelectionBar } from './SelectionBar';
+import { TextChip } from './TextChip';
+import { VocabularyList } from './VocabularyList';
+import { VocabularyMenu } from './VocabularyMenu';
+
+export function Vocabulary({ view }: { view: ListView }): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const selection = useSelection();
+  const [query, setQuery] = useState('');
+
+  const text = useText(view.textId ?? '').data;
+  // The filter goes when its text is deleted.
+  const textId = text === null ? undefined : view.textId;
+  const filter = { status: view.status, textId };
+  const tally = useTally({ deck: 'words', textId }).data;
+  const search = useWordSearch(filter, query);
+
+  const controls =
+    tally && (tally.all > 0 || textId) ? (
+      <>
+        <StatusChips view={view} tally={tally} />
+        <ChipStrip>
+          <TextChip
+            chosen={text ?? undefined}
+            onChoose={id => view.change({ textId: id })}
+          />
+          {!search.data && <SortChip view={view} />}
+        </ChipStrip>
+        {!search.data && (
+          <ReviewPrompt scope={{ deck: 'words', ...filter }} tally={tally} />
+        )}
+      </>
+    ) : null;
+
+  function openMenu(): void {
+    sheets.show(
+      <VocabularyMenu
+        filter={filter}
+        count={tally?.[view.status ?? 'all'] ?? 0}
+        onSelect={() => selection.select([])}
+      />,
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center gap-1 pb-1.5 pl-4 pr-1.5 pt-3">
+        <View className="flex-1">
+          <SearchField label={t('study.words.search')} onSearch={setQuery} />
+        </View>
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.more')}
+          onPress={openMenu}
+        />
+      </View>
+      <VocabularyList
+        view={{ ...view, textId }}
+        query={query}
+        search={search}
+        selection={selection}
+        header={controls}
+      />
+      {selection.ticked && (
+        <SelectionBar
+          selection={selection}
+          filter={filter}
+          found={search.data?.own}
+        />
+      )}
+    </>
+  );
+}

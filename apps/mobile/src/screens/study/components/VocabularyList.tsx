@@ -1,0 +1,94 @@
+/** The words of a filter, or what a search found among them and in the dictionary. */
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Loaded } from '../../../components';
+import type { Query } from '../../../hooks/local';
+import {
+  useVocabulary,
+  type FoundWords,
+  type ListedWord,
+} from '../../../hooks/vocabulary';
+import { wordName } from '../../../lib/ids';
+import type { ListView } from '../useListView';
+import type { Selection } from '../useSelection';
+import { CardList } from './CardList';
+import { NoCards } from './NoCards';
+import { SectionLabel } from './SectionLabel';
+import { VocabularyRow } from './VocabularyRow';
+
+type Section = keyof FoundWords;
+type Item = ListedWord | Section;
+
+const sections: Section[] = ['own', 'others'];
+
+function inSections(found: FoundWords): Item[] {
+  return sections.flatMap(section =>
+    found[section].length > 0 ? [section, ...found[section]] : [],
+  );
+}
+
+function keyOf(item: Item): string {
+  return typeof item === 'string' ? item : wordName(item);
+}
+
+interface Props {
+  view: ListView;
+  query: string;
+  search: Query<FoundWords | null>;
+  selection: Selection;
+  header: ReactElement | null;
+}
+
+export function VocabularyList({
+  view,
+  query,
+  search,
+  selection,
+  header,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { sort, change, ...filter } = view;
+  const words = useVocabulary(filter, sort);
+  const found = search.data;
+
+  function renderItem({ item }: { item: Item }): ReactElement {
+    return typeof item === 'string' ? (
+      <SectionLabel label={t(`study.words.${item}`)} />
+    ) : (
+      <VocabularyRow
+        word={item}
+        ticked={selection.ticked?.has(wordName(item))}
+        onToggle={selection.toggle}
+      />
+    );
+  }
+
+  const empty = found ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('study.words.noMatch.title')}
+      message={t('study.words.noMatch.message')}
+    />
+  ) : (
+    <NoCards list="words" filter={filter} onChange={change} />
+  );
+
+  return (
+    <Loaded<unknown> query={search.isError ? search : words}>
+      {() => (
+        <CardList<Item>
+          query={query}
+          data={found ? inSections(found) : words.data}
+          keyExtractor={keyOf}
+          getItemType={item => typeof item}
+          renderItem={renderItem}
+          onEndReached={found ? undefined : words.readMore}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+        />
+      )}
+    </Loaded>
+  );
+}

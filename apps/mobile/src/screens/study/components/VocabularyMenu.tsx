@@ -1,0 +1,39 @@
+/** The less frequent actions on the vocabulary. */
+import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuSheet } from '../../../components';
+import type { VocabularyFilter } from '../../../lib/review/scope';
+
+interface Props {
+  filter: VocabularyFilter;
+  /** How many words the filter holds. */
+  count: number;
+  onSelect: () => void;
+}
+
+export function VocabularyMenu({ count, onSelect }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MenuSheet
+      title={t('study.vocabulary')}
+      items={[
+        count > 0 && {
+          icon: ListChecks,
+          title: t('study.words.select'),
+          onPress: onSelect,
+        },
+        {
+          icon: Gauge,
+          title: t('library.headStart.title'),
+          subtitle: t('library.headStart.subtitle'),
+          onPress: () => navigation.navigate('HeadStart'),
+        },
+      ]}
+    />
+  );
+}

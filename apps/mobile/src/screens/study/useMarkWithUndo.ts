@@ -1,0 +1,39 @@
+/** Changes the status of words, and says so in a toast that can take it back. */
+import type { Status } from '@surayomi/contract';
+import type { Word } from '@surayomi/japanese';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '../../components';
+import { useMarkWords } from '../../hooks/vocabulary';
+import { useUndoVocab } from '../../hooks/words';
+
+interface Marking {
+  /** Gives whether the change was saved. */
+  mark(words: readonly Word[], status: Status): Promise<boolean>;
+  /** The status that is being saved. */
+  pending?: Status;
+}
+
+export function useMarkWithUndo(textId?: string): Marking {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { mutateAsync, isPending, variables } = useMarkWords(textId);
+  const { mutate: takeBack } = useUndoVocab();
+
+  return {
+    pending: isPending ? variables.status : undefined,
+    async mark(words, status) {
+      const undo = await mutateAsync({ words, status }).catch(() => null);
+      if (undo) {
+        showToast(
+          t('study.words.marked', {
+            count: words.length,
+            status: t(`common.status.${status}`),
+          }),
+          { label: t('common.undo'), onPress: () => takeBack(undo) },
+        );
+      }
+      return undo !== null;
+    },
+  };
+}
