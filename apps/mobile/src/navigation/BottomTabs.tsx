@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StudyScreen } from '../screens/study/StudyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -21,6 +22,7 @@ export function BottomTabs(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Study" component={StudyScreen} />
       <Tab.Screen name="Chat" component={ChatScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

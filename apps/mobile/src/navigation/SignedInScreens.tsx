@@ -6,7 +6,11 @@ import { VerifyEmailScreen } from '../screens/account/VerifyEmailScreen';
 import { AuthorsScreen } from '../screens/authors/AuthorsScreen';
 import { ChatThreadScreen } from '../screens/chat/ChatThreadScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { KanjiScreen } from '../screens/study/KanjiScreen';
+import { TextVocabularyScreen } from '../screens/study/TextVocabularyScreen';
+import { WordScreen } from '../screens/study/WordScreen';
 import { TextFormScreen } from '../screens/textForm/TextFormScreen';
 import { TrainingScreen } from '../screens/training/TrainingScreen';
 import { BottomTabs } from './BottomTabs';
@@ -19,7 +23,11 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="TextForm" component={TextFormScreen} />
       <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
+      <Stack.Screen name="TextVocabulary" component={TextVocabularyScreen} />
       <Stack.Screen name="Training" component={TrainingScreen} />
+      <Stack.Screen name="Word" component={WordScreen} />
+      <Stack.Screen name="Kanji" component={KanjiScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
       <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
