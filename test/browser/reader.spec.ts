@@ -1,0 +1,186 @@
+import {
+  copiedText,
+  expect,
+  expectAccessible,
+  goOffline,
+  launch,
+  seedText,
+  test,
+} from '../support/fixtures';
+import { addText, openText, textRows } from '../support/steps/library';
+import {
+  button,
+  closeSheet,
+  expectComprehension,
+  goBack,
+  longPressPhrase,
+  markWord,
+  sheet,
+  word,
+} from '../support/steps/reader';
+
+const threeSentences =
+  '猫が好きです。猫は魚を食べます。\n\n　私も魚を食べました。';
+
+test('check 2: a pasted text with no known words shows 0.0%', async ({
+  page,
+}) => {
+  await addText(page, '猫', threeSentences);
+  await expectComprehension(page, '0.0%');
+  await expect(page.getByTestId(/^phrase-\d/)).toHaveCount(3);
+  await expectAccessible(page);
+
+  await button(page, 'Copy text').click();
+  await expect.poll(() => copiedText(page)).toBe(threeSentences);
+  await longPressPhrase(page, 1);
+  await button(sheet(page), 'Copy').click();
+  await expect.poll(() => copiedText(page)).toBe('猫は魚を食べます。');
+});
+
+test('check 3: marking every word as known shows 100.0%', async ({ page }) => {
+  await addText(page, '犬', '猫と犬。');
+  await goBack(page);
+  await addText(page, '好物', threeSentences);
+  const lastWord = await word(page, '食べました').boundingBox();
+
+  for (const [surface, figure] of [
+    ['猫', '22.2%'],
+    ['好き', '33.3%'],
+    ['です', '44.4%'],
+    ['魚', '66.7%'],
+    ['食べます', '88.9%'],
+    ['私', '100.0%'],
+  ]) {
+    await markWord(page, word(page, surface), 'Known');
+    await expectComprehension(page, figure);
+  }
+  await expect(page.getByTestId('word-unknown')).toHaveCount(0);
+  expect(await word(page, '食べました').boundingBox()).toEqual(lastWord);
+
+  await launch(page);
+  await expect(textRows(page, '好物')).toContainText('100');
+  await expect(textRows(page, '犬')).toContainText('50');
+});
+
+test('check 5: offline, a tap on a word shows its dictionary entry', async ({
+  page,
+}) => {
+  await addText(page, '野菜', '野菜を食べさせられなかった。');
+  await goOffline(page);
+  await word(page, '食べさせられなかった').click();
+
+  await expect(sheet(page).getByRole('heading')).toHaveText('食べる');
+  for (const part of [
+    'たべる',
+    'to eat',
+    'ichidan verb, transitive',
+    'eat, food',
+    'causative, passive, negative, past of 食べる',
+  ]) {
+    await expect(sheet(page)).toContainText(part);
+  }
+  await expectAccessible(page);
+});
+
+test('furigana stands over the kanji of new words, all words or none', async ({
+  page,
+}) => {
+  await addText(page, '魚', '魚を食べる。');
+  const reading = word(page, '食べる').getByText('た', { exact: true });
+  await expect(reading).toHaveCSS('opacity', '1');
+  await markWord(page, word(page, '食べる'), 'Known');
+  await expect(reading).toHaveCSS('opacity', '0');
+
+  await button(page, 'Text size and furigana').click();
+  await sheet(page).getByRole('radio', { name: 'All' }).click();
+  await button(page, 'Larger text').click();
+  await closeSheet(page);
+  await expect(reading).toHaveCSS('opacity', '1');
+  await expect(reading).toHaveCSS('font-size', '11px');
+
+  await button(page, 'Text size and furigana').click();
+  await sheet(page).getByRole('radio', { name: 'None' }).click();
+  await closeSheet(page);
+  await expect(page.getByTestId('phrase-0')).toHaveText('魚を食べる。');
+});
+
+test('"Not this word?" changes a word throughout the text, and on another device', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  await addText(page, '市場', '市場へ行く。市場へ行った。');
+  const other = (await word(page, '市場').innerText()).includes('いちば')
+    ? 'しじょう'
+    : 'いちば';
+  await word(page, '市場').click();
+  await button(page, 'Not this word?').click();
+  await page.getByRole('radio', { name: 'Throughout the text' }).click();
+  await sheet(page).getByRole('button', { name: other }).first().click();
+  await expect(button(page, 'Add to vocabulary')).toBeVisible();
+  await closeSheet(page);
+  await expect(page.getByTestId('phrase-1')).toContainText(other);
+
+  await expect
+    .poll(async () => (await account.pull()).map(row => row.table))
+    .toContain('wordChoices');
+  const second = await openDevice(account);
+  await openText(second, '市場');
+  await expect(second.getByTestId('phrase-1')).toContainText(other);
+});
+
+test('a long text keeps its place through a search and a restart, and can be finished', async ({
+  account,
+  openDevice,
+}) => {
+  const filler = '猫は今日も庭で静かに寝ていました。';
+  await account.push(
+    seedText('長い話', `${filler.repeat(900)}犬が走った。${filler.repeat(99)}`)
+      .rows,
+  );
+  const page = await openDevice(account);
+  await openText(page, '長い話');
+  await expectComprehension(page, '0.0%');
+  expect(await page.getByTestId(/^phrase-\d/).count()).toBeLessThan(60);
+
+  const savedPlaces = async () =>
+    (await account.pull()).filter(row => row.table === 'positions');
+  expect(await savedPlaces()).toEqual([]);
+  await page.getByTestId('phrases').hover();
+  await page.mouse.wheel(0, 700);
+  await expect.poll(savedPlaces).toHaveLength(1);
+  const counter = page.getByText(/^\d+ \/ 1,000$/);
+  const place = await counter.innerText();
+  expect(place).not.toBe('1 / 1,000');
+
+  await button(page, 'Find in text').click();
+  await page.getByRole('searchbox').fill('走る');
+  await expect(
+    page.getByTestId('phrase-900').getByTestId('highlight'),
+  ).toBeInViewport();
+  await expect(page.getByText('1 of 1')).toBeVisible();
+
+  await launch(page);
+  await openText(page, '長い話');
+  await expect(
+    page.getByTestId(`phrase-${parseInt(place, 10) - 1}`),
+  ).toBeInViewport();
+  await expect(counter).toHaveText(place);
+
+  const slider = await page.getByRole('slider').boundingBox();
+  await page.mouse.move(
+    slider.x + slider.width / 2,
+    slider.y + slider.height / 2,
+  );
+  await page.mouse.down();
+  await page.mouse.move(
+    slider.x + slider.width + 8,
+    slider.y + slider.height / 2,
+    { steps: 3 },
+  );
+  await page.mouse.up();
+  await expect(page.getByTestId('phrase-999')).toBeInViewport();
+  await button(page, 'Mark as finished').click();
+  await expect(button(page, 'Mark as unfinished')).toBeVisible();
+  await expectComprehension(page, '0.0%');
+});
