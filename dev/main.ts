@@ -2,6 +2,7 @@
 import { ensureDictionary } from '../tools/dictionary/ensureDictionary';
 import { runApi } from './backend/api';
 import { describeMail, startMailCatcher } from './backend/mailCatcher';
+import { chooseModel } from './backend/model';
 import { ensureDatabase } from './backend/postgres';
 import { runMetro, warmUp } from './bundler/metro';
 import { readPorts } from './ports';
@@ -21,8 +22,9 @@ async function main(): Promise<void> {
     httpPort: ports.inbox,
     onMail: mail => console.log(`\n${describeMail(mail)}`),
   });
+  const model = await chooseModel();
   const children = [
-    runApi({ ports, databaseUrl, smtpUrl: inbox.smtpUrl }),
+    runApi({ ports, databaseUrl, smtpUrl: inbox.smtpUrl, modelEnv: model.env }),
     runMetro(['start', '--web', '--localhost', '--port', `${ports.preview}`], {
       EXPO_PUBLIC_SERVER_URL: apiUrl,
     }),
@@ -42,6 +44,7 @@ Surayomi is ready. Ctrl-C stops it.
   Test login  ${login}
   API         ${apiUrl}
   Mail        ${inbox.url}
+  AI          ${model.description}
 `);
 }
 

@@ -8,9 +8,15 @@ interface Options {
   ports: Ports;
   databaseUrl: string;
   smtpUrl: string;
+  modelEnv: Record<string, string>;
 }
 
-export function runApi({ ports, databaseUrl, smtpUrl }: Options): ChildProcess {
+export function runApi({
+  ports,
+  databaseUrl,
+  smtpUrl,
+  modelEnv,
+}: Options): ChildProcess {
   return runNode(
     'tsx/cli',
     ['watch', '--clear-screen=false', '../apps/server/src/main.ts'],
@@ -23,6 +29,7 @@ export function runApi({ ports, databaseUrl, smtpUrl }: Options): ChildProcess {
       MAIL_FROM: 'Surayomi <no-reply@surayomi.test>',
       CORS_ORIGINS: `http://localhost:${ports.preview},http://127.0.0.1:${ports.preview}`,
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+      ...modelEnv,
     },
   );
 }

@@ -12,6 +12,7 @@ import {
 import { accountRoutes } from './accounts/accountRoutes';
 import { requireSession } from './accounts/requireSession';
 import { sessionRoutes, signInRoutes } from './accounts/signInRoutes';
+import { aiRoutes } from './ai/routes';
 import { createLimiter } from './attempts/limiter';
 import type { Context, Dependencies } from './context';
 import { diagnosticsRoutes } from './diagnostics/routes';
@@ -79,6 +80,7 @@ export function buildApp(dependencies: Dependencies): Api {
     requireSession(signedIn, context);
     accountRoutes(signedIn, context);
     syncRoutes(signedIn, context);
+    aiRoutes(signedIn, context);
   });
   return api;
 }

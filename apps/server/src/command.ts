@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { rootCause } from './http/logging';
 import { readSettings, type Settings } from './settings';
 
-const envFile = new URL('../.env', import.meta.url);
+export const envFile = new URL('../.env', import.meta.url);
 
 export async function runCommand(
   command: (settings: Settings) => Promise<void>,

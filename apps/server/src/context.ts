@@ -2,6 +2,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { AppleGateway } from './accounts/apple/gateway';
+import type { Tutor } from './ai/tutor';
 import type { Limiter } from './attempts/limiter';
 import type { Database } from './db/database';
 import type { RunInBackground } from './http/lifecycle';
@@ -16,6 +17,8 @@ export interface Dependencies {
   mailer: Mailer;
   /** Null when Sign in with Apple is not set up. */
   apple: AppleGateway | null;
+  /** Null when no language model is set. */
+  tutor: Tutor | null;
   /** Standard output by default. */
   logStream?: { write(line: string): void };
 }

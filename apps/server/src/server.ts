@@ -1,5 +1,6 @@
 /** Builds the real dependencies from the settings, migrates the database and listens. */
 import { appleGatewayFrom } from './accounts/apple/gateway';
+import { tutorFrom } from './ai/tutor';
 import { buildApp } from './app';
 import type { Dependencies } from './context';
 import { openDatabase } from './db/database';
@@ -30,6 +31,7 @@ export async function startServer(
     db,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     apple: appleGatewayFrom(settings),
+    tutor: tutorFrom(settings),
     ...overrides,
   });
   const sweep = (): Promise<void> =>

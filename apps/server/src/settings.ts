@@ -1,6 +1,8 @@
 /** Reads the server's settings from the environment, and refuses a bad set at start. */
 import { z } from 'zod';
 
+import { aiSettings } from './ai/settings';
+
 const required = z.string({ error: 'is required' });
 
 const commaList = z
@@ -43,6 +45,11 @@ const schema = z
       .string()
       .includes('BEGIN PRIVATE KEY', 'must be the text of the .p8 file')
       .optional(),
+    ...aiSettings,
+  })
+  .refine(({ AI_URL, AI_MODEL }) => !AI_URL || AI_MODEL, {
+    path: ['AI_MODEL'],
+    error: 'is required with AI_URL',
   })
   .superRefine((settings, context) => {
     const missing = appleNames.filter(name => !settings[name]);
