@@ -1,0 +1,25 @@
+/** Says why the AI gave no answer. */
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components';
+import type { AiFailure } from '../../../services/aiFailure';
+
+interface Props {
+  failure: AiFailure;
+  onRetry: () => void;
+}
+
+export function FailureNotice({ failure, onRetry }: Props): ReactNode {
+  const { t } = useTranslation();
+  const retry = { label: t('ai.retry'), onPress: onRetry };
+  return (
+    <Notice
+      message={t(`ai.failures.${failure}`)}
+      look={failure === 'noAnswer' ? 'error' : 'plain'}
+      icon={failure === 'offline' ? WifiOff : undefined}
+      action={failure === 'noModel' ? undefined : retry}
+    />
+  );
+}

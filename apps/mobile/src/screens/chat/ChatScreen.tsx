@@ -1,0 +1,49 @@
+/** The Chat tab: the learner's conversations, the most recently used first. */
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, IconButton, Loaded, Screen } from '../../components';
+import { useThreads } from '../../hooks/chat';
+import { ThreadRow } from './components/ThreadRow';
+
+export function ChatScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useThreads();
+  const start = {
+    icon: SquarePen,
+    label: t('ai.chat.new'),
+    onPress: () => navigation.navigate('ChatThread', {}),
+  };
+
+  return (
+    <Screen
+      title={t('ai.chat.title')}
+      actions={query.data?.length ? <IconButton tone="ink" {...start} /> : null}
+    >
+      <Loaded query={query}>
+        {threads =>
+          threads.length === 0 ? (
+            <EmptyState
+              icon={MessagesSquare}
+              title={t('ai.chat.emptyTitle')}
+              message={t('ai.chat.emptyMessage')}
+              action={start}
+            />
+          ) : (
+            <FlashList
+              data={threads}
+              keyExtractor={thread => thread.id}
+              renderItem={({ item }) => <ThreadRow thread={item} />}
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+/** The messages of a conversation, with those that still wait for a reply at the end. */
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ChatMessage } from '../../../hooks/chat';
+import { Waiting } from '../../assistant/components/Waiting';
+import { LearnerMessage } from './LearnerMessage';
+import { Reply } from './Reply';
+
+type Item = Pick<ChatMessage, 'role' | 'content' | 'corrections'>;
+
+const keepToTheEnd = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
+
+function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
+  return item.role === 'user' ? (
+    <LearnerMessage content={item.content} corrections={item.corrections} />
+  ) : (
+    <Reply content={item.content} />
+  );
+}
+
+interface Props {
+  messages: readonly ChatMessage[];
+  waiting: readonly string[];
+}
+
+export const MessageList = memo(function MessageList({
+  messages,
+  waiting,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Item>>(null);
+  const items = useMemo(
+    () => [
+      ...messages,
+      ...waiting.map((content): Item => ({
+        role: 'user',
+        content,
+        corrections: null,
+      })),
+    ],
+    [messages, waiting],
+  );
+
+  useEffect(() => {
+    if (waiting.length > 0) {
+      list.current?.scrollToEnd();
+    }
+  }, [waiting]);
+
+  return (
+    <FlashList
+      ref={list}
+      testID="messages"
+      data={items}
+      getItemType={item => item.role}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={keepToTheEnd}
+      keyboardShouldPersistTaps="handled"
+      ListFooterComponent={
+        <View className="min-h-2 px-4">
+          {waiting.length > 0 && <Waiting label={t('ai.chat.replying')} />}
+        </View>
+      }
+    />
+  );
+});

@@ -1,0 +1,66 @@
+/** Renames or deletes a conversation. */
+import { limits } from '@surayomi/contract';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  MenuSheet,
+  NameSheet,
+  useConfirm,
+  useSheets,
+} from '../../../components';
+import { useDeleteThread, useRenameThread } from '../../../hooks/chat';
+
+interface Props {
+  thread: { id: string; title: string };
+  onDelete?: () => void;
+}
+
+export function ThreadMenu({ thread, onDelete }: Props): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const confirm = useConfirm();
+  const renaming = useRenameThread(thread.id);
+  const deleting = useDeleteThread(thread.id);
+
+  function rename(): void {
+    sheets.show(
+      <NameSheet
+        title={t('ai.chat.renameTitle')}
+        initialName={thread.title}
+        maxLength={limits.titleLength}
+        onSave={renaming.mutateAsync}
+      />,
+    );
+  }
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('ai.chat.deleteTitle'),
+      message: t('ai.chat.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (confirmed) {
+      deleting.mutate();
+      onDelete?.();
+    }
+  }
+
+  return (
+    <MenuSheet
+      title={thread.title}
+      items={[
+        { icon: Pencil, title: t('common.rename'), onPress: rename },
+        {
+          icon: Trash,
+          title: t('common.delete'),
+          destructive: true,
+          onPress: remove,
+        },
+      ]}
+    />
+  );
+}
