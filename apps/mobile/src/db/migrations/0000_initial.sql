@@ -151,6 +151,12 @@ CREATE TABLE `attachments` (
 	`size` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `note_digests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`opening` text NOT NULL,
+	`search_key` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `bookmarks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
