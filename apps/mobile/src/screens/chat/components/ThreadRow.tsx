@@ -1,8 +1,5 @@
 /** One conversation in the list. */
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
-import { isSameDay } from 'date-fns/isSameDay';
-import { isSameYear } from 'date-fns/isSameYear';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,15 +7,9 @@ import { Pressable, View } from 'react-native';
 
 import { IconButton, Text, useSheets } from '../../../components';
 import type { ThreadSummary } from '../../../hooks/chat';
+import { shortTime } from '../../../lib/shortTime';
 import { useServices } from '../../../store/services';
 import { ThreadMenu } from './ThreadMenu';
-
-function shortTime(time: string, now: number): string {
-  if (isSameDay(time, now)) {
-    return format(time, 'HH:mm');
-  }
-  return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
-}
 
 export function ThreadRow({ thread }: { thread: ThreadSummary }): ReactNode {
   const { t } = useTranslation();

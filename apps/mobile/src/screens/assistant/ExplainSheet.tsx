@@ -1,0 +1,60 @@
+/** The AI Assistant sheet: a sentence taken apart on the device at once, and then by the AI. */
+import { countCharacters, limits } from '@surayomi/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Loaded, Notice, PhraseText, SheetBody } from '../../components';
+import { useExplanation, useFindings } from '../../hooks/assistant';
+import type { ShownPhrase } from '../../hooks/reading';
+import { usePreferences } from '../../store/preferences';
+import { ExplainActions } from './components/ExplainActions';
+import { GrammarPoints } from './components/GrammarPoints';
+import { Parts } from './components/Parts';
+import { Translation } from './components/Translation';
+
+interface Props {
+  phrase: ShownPhrase;
+}
+
+export function ExplainSheet({ phrase }: Props): ReactNode {
+  const { t } = useTranslation();
+  return countCharacters(phrase.content) <= limits.snippetLength ? (
+    <Breakdown phrase={phrase} />
+  ) : (
+    <SheetBody title={t('ai.explain.title')}>
+      <Notice message={t('ai.explain.tooLong')} />
+    </SheetBody>
+  );
+}
+
+function Breakdown({ phrase }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [{ textSize, furigana }] = usePreferences();
+  const findings = useFindings(phrase);
+  const explanation = useExplanation(phrase.content);
+  const { answer } = explanation;
+
+  return (
+    <SheetBody
+      title={t('ai.explain.title')}
+      footer={
+        <ExplainActions
+          phrase={phrase}
+          findings={findings.data}
+          answer={answer}
+        />
+      }
+    >
+      <PhraseText tokens={phrase.tokens} size={textSize} furigana={furigana} />
+      <Translation {...explanation} />
+      <Loaded query={findings}>
+        {({ words, patterns }) => (
+          <>
+            <Parts words={words} answer={answer} />
+            <GrammarPoints patterns={patterns} answer={answer} />
+          </>
+        )}
+      </Loaded>
+    </SheetBody>
+  );
+}

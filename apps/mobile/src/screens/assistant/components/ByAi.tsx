@@ -1,0 +1,37 @@
+/** The mark that sets what the AI wrote apart from what the dictionary says. */
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Glyph, Text } from '../../../components';
+
+/** The mark with its meaning spelled out. */
+export function AiLegend(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Text variant="caption" tone="ink-faint">
+        {t('ai.writtenByAi')}
+      </Text>
+      <Glyph icon={Sparkles} tone="ink-faint" size={14} />
+    </View>
+  );
+}
+
+export function ByAi({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1">{children}</View>
+      <View
+        accessible
+        role="img"
+        aria-label={t('ai.writtenByAi')}
+        className="pt-1"
+      >
+        <Glyph icon={Sparkles} tone="ink-faint" size={14} />
+      </View>
+    </View>
+  );
+}

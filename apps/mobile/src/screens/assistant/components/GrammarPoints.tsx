@@ -1,0 +1,37 @@
+/** The patterns that the device found, and then what the AI says of the grammar. */
+import type { ExplainReply } from '@surayomi/contract';
+import type { FoundPattern } from '@surayomi/japanese';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ByAi } from './ByAi';
+import { Item, Section, Term } from './Section';
+
+interface Props {
+  patterns: readonly FoundPattern[];
+  answer?: ExplainReply;
+}
+
+export function GrammarPoints({ patterns, answer }: Props): ReactNode {
+  const { t } = useTranslation();
+  const points = answer?.grammarPoints ?? [];
+  if (patterns.length + points.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('ai.explain.grammar')}>
+      {patterns.map(({ name, surface, explanation }) => (
+        <Item key={name}>
+          <Term term={name} beside={surface} meaning={explanation} />
+        </Item>
+      ))}
+      {points.map(({ pattern, explanation }, at) => (
+        <Item key={at}>
+          <ByAi>
+            <Term term={pattern} meaning={explanation} />
+          </ByAi>
+        </Item>
+      ))}
+    </Section>
+  );
+}

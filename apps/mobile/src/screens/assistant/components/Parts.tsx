@@ -1,0 +1,68 @@
+/** The sentence's words, gathered under the AI's parts once it has answered. */
+import type { ExplainReply } from '@surayomi/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '../../../components';
+import {
+  readingWorthShowing,
+  wordsByPart,
+  type SentenceWord,
+} from '../../../lib/assistant/breakdown';
+import { meaningWithForm } from '../meaningWithForm';
+import { ByAi } from './ByAi';
+import { Item, Section, Term } from './Section';
+
+interface Props {
+  words: readonly SentenceWord[];
+  answer?: ExplainReply;
+}
+
+export function Parts({ words, answer }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('ai.explain.parts')}>
+      {answer
+        ? wordsByPart(words, answer.parts).map((part, at) => (
+            <Item key={at}>
+              <ByAi>
+                <Term
+                  term={part.text.trim()}
+                  beside={readingWorthShowing(part.text, part.reading)}
+                  meaning={part.meaning}
+                />
+              </ByAi>
+              <WordsOfPart words={part.words} />
+            </Item>
+          ))
+        : words.map(word => (
+            <Item key={word.offset}>
+              <Term
+                term={word.surface}
+                beside={readingWorthShowing(word.surface, word.reading)}
+                meaning={meaningWithForm(word, t)}
+              />
+            </Item>
+          ))}
+    </Section>
+  );
+}
+
+function WordsOfPart({ words }: Pick<Props, 'words'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1 border-l-2 border-line pl-2.5">
+      {words.map(word => {
+        const reading = readingWorthShowing(word.surface, word.reading);
+        return (
+          <Text key={word.offset}>
+            <Text>{`${word.surface}  `}</Text>
+            {reading !== '' && <Text tone="ink-faint">{`${reading}  `}</Text>}
+            <Text tone="ink-faint">{meaningWithForm(word, t)}</Text>
+          </Text>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+/** The AI's translation, or the wait for it, or why there is none. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '../../../components';
+import type { Explanation } from '../../../hooks/assistant';
+import { AiLegend } from './ByAi';
+import { FailureNotice } from './FailureNotice';
+import { Section } from './Section';
+import { Waiting } from './Waiting';
+
+export function Translation({
+  answer,
+  failure,
+  retry,
+}: Explanation): ReactNode {
+  const { t } = useTranslation();
+  if (failure) {
+    return <FailureNotice failure={failure} onRetry={retry} />;
+  }
+  return answer ? (
+    <Section title={t('ai.explain.translation')} aside={<AiLegend />}>
+      <Text selectable variant="prose">
+        {answer.translation}
+      </Text>
+    </Section>
+  ) : (
+    <Waiting label={t('ai.explain.asking')} />
+  );
+}
