@@ -43,7 +43,6 @@ export const reader = {
   },
   sentenceActions: 'Sentence actions',
   sentence: {
-    explain: 'Explain',
     bookmark: 'Bookmark',
     copy: 'Copy',
     edit: 'Edit this phrase',

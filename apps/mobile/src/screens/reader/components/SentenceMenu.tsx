@@ -3,18 +3,21 @@ import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet, Text, useShowToast } from '../../../components';
+import { MenuSheet, Text, useSheets, useShowToast } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import { useServices } from '../../../store/services';
+import { ExplainSheet } from '../../assistant/ExplainSheet';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
 import { useBookmarkItem } from './useBookmarkItem';
 
 export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const sheets = useSheets();
   const showToast = useShowToast();
   const { device } = useServices();
   const { id, textId, index: phraseIndex, content } = phrase;
@@ -35,6 +38,11 @@ export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
   return (
     <MenuSheet
       items={[
+        {
+          icon: Sparkles,
+          title: t('ai.explain.action'),
+          onPress: () => sheets.show(<ExplainSheet phrase={phrase} />),
+        },
         bookmark,
         { icon: Copy, title: t('reader.sentence.copy'), onPress: copy },
         phrase.startMs !== null && {
