@@ -21,6 +21,7 @@ import {
 import { createServices } from '../../apps/mobile/src/services/services';
 import { createTestDevice } from '../support/testDevice';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { online } from './support';
 
 /** The true time. It lies in the server's past, so only a clock that is years fast gets clamped. */
 export interface Clock {
@@ -43,7 +44,7 @@ export class Phone {
   ) {
     const device = createTestDevice({
       now: () => clock.now + this.skew,
-      network: { isOnline: () => true, subscribe: () => () => {} },
+      network: online,
     });
     const services = createServices(device, serverUrl);
     const api: ApiClient = {

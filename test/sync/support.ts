@@ -11,6 +11,8 @@ import type { Phone } from './phone';
 
 export const YEARS = 365 * 24 * 3_600_000;
 
+export const online = { isOnline: () => true, subscribe: () => () => {} };
+
 export const unreachable = () => Promise.reject(new ApiError('unreachable'));
 
 /** The server stores the push, and the phone never hears so. */

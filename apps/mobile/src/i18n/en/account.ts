@@ -1,5 +1,5 @@
 export const account = {
-  tagline: 'Read real Japanese, one known word at a time.',
+  tagline: 'Read real Japanese at your level',
   or: 'or',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
@@ -58,7 +58,7 @@ export const account = {
   verify: {
     title: 'Verify e-mail',
     intro:
-      'Enter the code that we sent to {{email}}. It shows that we can reach you if you forget your password.',
+      'We sent a code to {{email}} when you signed up. Enter it here, or ask for a new one.',
     submit: 'Verify',
     done: 'E-mail verified',
   },

@@ -16,7 +16,7 @@ export const settings = {
     never: 'Not synced yet',
     serverTrouble: "The server couldn't sync",
     storageTrouble: "Couldn't save to this device. Check its free space.",
-    willRetry: 'Your changes are kept here, and sync tries again by itself.',
+    willRetry: 'Nothing is lost. Sync tries again by itself.',
     refused: 'The server refused “{{title}}”',
     refusedUntitled: 'The server refused a change',
     moreRefused: '{{count, number}} more refused',
@@ -45,7 +45,7 @@ export const settings = {
   data: {
     label: 'Your data',
     diagnostics: 'Send diagnostics',
-    diagnosticsDetail: 'Crash reports, with nothing of you or your texts',
+    diagnosticsDetail: 'Anonymous crash reports, never texts',
     export: 'Export data',
     exportDetail: 'Everything but media, as one JSON file',
     exporting: 'Exporting',
