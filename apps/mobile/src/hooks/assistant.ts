@@ -66,7 +66,7 @@ export function useSaveExplanation({
     const id = device.randomId();
     const bodyHtml = explanationHtml(content, explanation);
     await createNote(tx, id, {
-      title: content.replace(/\s+/g, ' '),
+      title: content,
       bodyHtml,
       textId,
     });

@@ -20,7 +20,8 @@ interface Progress {
 type Match = FoundPattern & Progress;
 
 /** A dictionary may list a pattern together with one of these: については, はずだ. */
-const mayFollowInToken = /^(?:[はものだかねよ]|です|だった|でした|である)?$/;
+const mayFollowInToken =
+  /^(?:[はものにだかねよ]|なら|はない|はありません|です|だった|でした|である)?$/;
 
 const shapes = grammarTable.flatMap(([name, explanation, ...ownShapes]) =>
   ownShapes.map(shape => ({ name, explanation, steps: shape.map(toStep) })),

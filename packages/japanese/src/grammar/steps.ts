@@ -46,6 +46,20 @@ export function starting(spellings: string, test: Test = () => true): Step {
   };
 }
 
+/** The word at the start of a set phrase that the dictionary lists with it: the した of したほうがいい. */
+export function opening(spellings: string): Step {
+  const { ends } = spelled(spellings);
+  return {
+    claims: 'none',
+    ends(sentence, at) {
+      const token = sentence.tokenAt[at];
+      return token?.start === at
+        ? ends(sentence, at).filter(end => end < token.stemEnd)
+        : [];
+    },
+  };
+}
+
 /** One whole token. */
 export function whole(test: Test, claims: Step['claims'] = 'none'): Step {
   return {

@@ -50,7 +50,7 @@ export const ai = {
     opening: {
       practice: {
         title: 'Write anything in Japanese',
-        message: 'Mistakes are marked in your message, each with its reason.',
+        message: 'Any mistakes are marked and explained.',
         starters: [
           'こんにちは。日本語で話しましょう。',
           'Ask me about my day in easy Japanese.',

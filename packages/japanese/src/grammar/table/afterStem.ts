@@ -1,16 +1,14 @@
 /** What joins straight on to the stem of a verb or an adjective. */
 import {
   adjectiveStem,
-  aru,
+  isA,
   isOneOf,
   naAdjective,
-  nai,
-  negative,
   noun,
   verbStem,
   volitional,
-  wordEnd,
-} from '../pieces';
+} from '../hosts';
+import { aru, nai, negative, wordEnd } from '../pieces';
 import {
   before,
   either,
@@ -67,6 +65,11 @@ export const afterStem: Pattern[] = [
       whole(
         token =>
           token.forms.includes('desire') && !token.forms.includes('showing'),
+      ),
+    ],
+    [
+      whole(
+        token => isA('iAdjective')(token) && token.lemmaReading === 'したい',
       ),
     ],
   ],

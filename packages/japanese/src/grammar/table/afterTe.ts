@@ -1,5 +1,6 @@
 /** The helper verbs that follow the て-form, those of giving and receiving among them. */
-import { aru, inForm, nai, negative, te } from '../pieces';
+import { inForm, te } from '../hosts';
+import { aru, nai, negative } from '../pieces';
 import { either, starting, word, type Pattern } from '../steps';
 
 export const afterTe: Pattern[] = [

@@ -1,16 +1,6 @@
 /** The particles that give a noun its role. A role is named only where the words around it settle it. */
-import {
-  anyWord,
-  copula,
-  isA,
-  isOneOf,
-  isVerb,
-  leadingTo,
-  noun,
-  plainVerb,
-  sentenceEnd,
-  wordEnd,
-} from '../pieces';
+import { anyWord, isA, isOneOf, isVerb, noun, plainVerb } from '../hosts';
+import { copula, leadingTo, sentenceEnd, wordEnd } from '../pieces';
 import {
   before,
   either,

@@ -6,8 +6,8 @@ import {
   nounOrNear,
   plainVerb,
   presentVerb,
-  wontDo,
-} from '../pieces';
+} from '../hosts';
+import { wontDo } from '../pieces';
 import { before, either, notBefore, whole, type Pattern } from '../steps';
 
 /** These make the て before them a verb's own: 机においてください, 母について行く. */
@@ -16,7 +16,11 @@ const noHelperVerb = notBefore(
 );
 
 export const compoundParticles: Pattern[] = [
-  ['〜について', 'About, concerning.', [nounOrNear, 'について', noHelperVerb]],
+  [
+    '〜について',
+    'About, concerning.',
+    [either(nounOrNear, 'か'), 'について', noHelperVerb],
+  ],
   [
     '〜に関して',
     'Regarding: a formal について.',

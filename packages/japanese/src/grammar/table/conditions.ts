@@ -4,7 +4,6 @@ import {
   ba,
   isOneOf,
   isQuoting,
-  leadingTo,
   modifier,
   naAdjective,
   negativeVerb,
@@ -14,8 +13,8 @@ import {
   presentVerb,
   tara,
   te,
-  wordEnd,
-} from '../pieces';
+} from '../hosts';
+import { leadingTo, wordEnd } from '../pieces';
 import {
   before,
   either,
@@ -41,7 +40,12 @@ const notQuoting = either(
 );
 
 export const conditions: Pattern[] = [
-  ['〜ば〜ほど', 'The more, the more.', [ba, repeated, 'ほど|程']],
+  [
+    '〜ば〜ほど',
+    'The more, the more.',
+    [ba, repeated, 'ほど|程'],
+    ['すればするほど'],
+  ],
   [
     '〜さえ〜ば',
     'If only, as long as: this one condition is enough.',
@@ -54,7 +58,7 @@ export const conditions: Pattern[] = [
     '〜たら',
     'If, or when. About the past, it leads to something found or unexpected.',
     [tara, wordEnd],
-    [noun, 'だったら|でしたら'],
+    [anyWord, 'だったら|でしたら'],
   ],
   [
     '〜なら',

@@ -1,16 +1,14 @@
 /** The forms of verbs, adjectives and the copula. */
 import {
   anyWord,
-  copula,
   inForm,
   isA,
   isVerb,
   naAdjective,
-  nai,
   noun,
-  sentenceEnd,
   volitional,
-} from '../pieces';
+} from '../hosts';
+import { copula, nai, sentenceEnd } from '../pieces';
 import {
   before,
   either,

@@ -1,5 +1,6 @@
 /** Comparing, limiting and singling out. */
-import { anyWord, isA, modifier, nai, noun, plain } from '../pieces';
+import { anyWord, isA, modifier, noun, plain } from '../hosts';
+import { nai } from '../pieces';
 import { either, ending, particle, whole, type Pattern } from '../steps';
 
 export const degree: Pattern[] = [

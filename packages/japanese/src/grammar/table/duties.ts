@@ -1,22 +1,25 @@
 /** Obligation, permission, advice and requests. */
 import {
   anyWord,
-  aru,
   ba,
-  good,
-  nai,
-  negative,
   pastVerb,
   plainVerb,
   presentVerb,
-  sentenceEnd,
   tara,
   te,
   verbStem,
   without,
-  wontDo,
-} from '../pieces';
-import { either, ending, starting, whole, word, type Pattern } from '../steps';
+} from '../hosts';
+import { aru, good, nai, negative, sentenceEnd, wontDo } from '../pieces';
+import {
+  either,
+  ending,
+  opening,
+  starting,
+  whole,
+  word,
+  type Pattern,
+} from '../steps';
 
 const must = ending('なければ|なけりゃ|なくちゃ|なくっちゃ|なきゃ|ねば');
 const allRight = either(
@@ -90,7 +93,7 @@ export const duties: Pattern[] = [
   [
     '〜べき',
     'Should, because it is the right thing to do.',
-    [anyWord, 'べき|べし'],
+    [either(anyWord, opening('す')), 'べき|べし'],
   ],
   [
     '〜たらどう',

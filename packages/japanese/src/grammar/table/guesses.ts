@@ -2,20 +2,15 @@
 import {
   adjectiveStem,
   anyWord,
-  aru,
   clause,
-  copula,
   inForm,
   modifier,
   naAdjective,
-  nai,
-  negative,
   noun,
   plain,
-  sentenceEnd,
-  suru,
   verbStem,
-} from '../pieces';
+} from '../hosts';
+import { aru, copula, nai, negative, sentenceEnd, suru } from '../pieces';
 import {
   either,
   ending,

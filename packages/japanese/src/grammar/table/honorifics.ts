@@ -1,5 +1,6 @@
 /** Respectful and humble speech. */
-import { anyWord, isOneOf, naru, noun, suru, verbStem } from '../pieces';
+import { anyWord, isOneOf, noun, verbStem } from '../hosts';
+import { naru, suru } from '../pieces';
 import {
   before,
   either,

@@ -1,22 +1,18 @@
 /** Plans, decisions, experience, ability and change. */
 import {
-  aru,
   inForm,
   isOneOf,
   isVerb,
   modifier,
   naAdjective,
-  nai,
-  naru,
   negativeVerb,
   noun,
-  omou,
   pastVerb,
   plainVerb,
   presentVerb,
-  suru,
   volitional,
-} from '../pieces';
+} from '../hosts';
+import { aru, nai, naru, omou, suru } from '../pieces';
 import {
   before,
   either,
@@ -29,8 +25,12 @@ import {
 
 const koto = 'こと|事';
 const doOrNot = either(presentVerb, negativeVerb);
+/** The dictionary lists a few of these as adverbs in their own right. */
 const adverbial = whole(
-  token => token.lastForm === 'adverbial' && token.surface.endsWith('く'),
+  token =>
+    token.surface.endsWith('く') &&
+    (token.lastForm === 'adverbial' ||
+      isOneOf('大きく 早く 遅く 良く 仲良く')(token)),
   'last',
 );
 

@@ -3,7 +3,6 @@ import {
   anyWord,
   clause,
   isOneOf,
-  leadingTo,
   modifier,
   naAdjective,
   noun,
@@ -11,13 +10,14 @@ import {
   plainVerb,
   presentVerb,
   without,
-  wordEnd,
-} from '../pieces';
+} from '../hosts';
+import { leadingTo, wordEnd } from '../pieces';
 import {
   before,
   either,
   ending,
   notBefore,
+  opening,
   particle,
   whole,
   type Pattern,
@@ -38,7 +38,7 @@ export const reasons: Pattern[] = [
   [
     '〜からといって',
     'Just because this is so, the rest does not follow.',
-    [clause, 'からといって|からと言って|からって'],
+    [either(clause, opening('だ')), 'からといって|からと言って|からって'],
   ],
   [
     '〜からには',
@@ -50,7 +50,7 @@ export const reasons: Pattern[] = [
     '〜から (because)',
     'Because: the reason comes first, and から closes it.',
     [clause, 'から'],
-    [either(noun, naAdjective), 'だから|ですから'],
+    [either(noun, naAdjective, 'の|ん'), 'だから|ですから'],
   ],
   [
     '〜ので',

@@ -1,12 +1,6 @@
 /** The particles that end a sentence and give it its tone. */
-import {
-  anyWord,
-  clause,
-  isVerb,
-  plain,
-  presentVerb,
-  sentenceEnd,
-} from '../pieces';
+import { anyWord, clause, isVerb, plain, presentVerb } from '../hosts';
+import { sentenceEnd } from '../pieces';
 import { either, ending, particle, whole, type Pattern } from '../steps';
 
 export const sentenceEnders: Pattern[] = [

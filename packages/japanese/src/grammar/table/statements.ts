@@ -2,21 +2,16 @@
 import {
   anyWord,
   clause,
-  copula,
   isOneOf,
   isQuoting,
-  iu,
-  leadingTo,
   modifier,
   naAdjective,
-  nai,
-  negative,
   noun,
-  omou,
   pastVerb,
   plain,
   plainVerb,
-} from '../pieces';
+} from '../hosts';
+import { copula, iu, leadingTo, nai, negative, omou } from '../pieces';
 import { before, either, particle, whole, type Pattern } from '../steps';
 
 const wake = 'わけ|訳';

@@ -1,6 +1,5 @@
 /** When one thing happens, measured against another. */
 import {
-  copula,
   inForm,
   modifier,
   noun,
@@ -10,7 +9,8 @@ import {
   presentVerb,
   te,
   verbStem,
-} from '../pieces';
+} from '../hosts';
+import { copula } from '../pieces';
 import {
   before,
   either,
