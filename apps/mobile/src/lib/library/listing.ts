@@ -56,7 +56,8 @@ export function textToContinue<T extends ListedText>(
   return sortTexts(started, 'recent')[0];
 }
 
-function searchKey(text: string): string {
+/** Makes case, width, spacing and the choice of kana count for nothing. */
+export function searchKey(text: string): string {
   return nameKey(text).replace(/[ァ-ヶ]+/g, katakana => toHiragana(katakana));
 }
 
