@@ -8,6 +8,25 @@ import { SetupError } from '../../../dev/setupError';
 
 const commands = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Takes the place of Playwright's own list, so it repeats what matters from there. */
+const disabledFeatures = [
+  // The address bar's pages cost over a second of CPU for each window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  // These delay input and navigation.
+  'PaintHolding',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  // These reach for the internet.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const onPath = commands.flatMap(command =>
@@ -26,6 +45,7 @@ export function launchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
+      `--disable-features=${disabledFeatures.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--autoplay-policy=no-user-gesture-required',
