@@ -25,7 +25,7 @@ export function Input({ label, className, ...rest }: InputProps): ReactNode {
       cursorColor={palette.accent}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
       className={clsx(
-        'min-w-0 font-ja-regular text-[16px] text-ink outline-none',
+        'min-w-0 font-ja-regular text-[16px] text-ink outline-none placeholder:text-ink-faint',
         className,
       )}
       {...rest}
