@@ -55,7 +55,9 @@ export function WordRow({
         <View className="flex-1">
           <Text japanese variant="subheading" numberOfLines={1}>
             {headword}
-            {reading !== '' && <Text tone="ink-faint">{`  ${reading}`}</Text>}
+            {reading !== '' && (
+              <Text tone="ink-faint">{`\u2002${reading}`}</Text>
+            )}
           </Text>
           <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
             {meaning || t('study.noEntry')}
@@ -78,13 +80,15 @@ const tiles = {
 interface TileProps {
   char: string;
   status?: Status;
+  /** Screen readers skip the tile unless it is the row's subject. */
+  announced?: boolean;
 }
 
-export function Tile({ char, status }: TileProps): ReactNode {
+export function Tile({ char, status, announced }: TileProps): ReactNode {
   const { tint, tone } = tiles[status ?? 'none'];
   return (
     <View
-      aria-hidden
+      aria-hidden={!announced}
       className={clsx(
         'size-11 items-center justify-center rounded-control',
         tint,

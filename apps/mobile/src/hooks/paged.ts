@@ -48,10 +48,13 @@ export function usePagedQuery<Item>(
       enabled: useIsFocused(),
     });
 
-  function readMore(): void {
+  async function readMore(): Promise<void> {
     if (hasNextPage) {
-      // Cancelling a refresh that is under way would leave the earlier pages out of date.
-      fetchNextPage({ cancelRefetch: false });
+      // A refresh under way is awaited in place of the page: cancelling it would leave earlier pages out of date.
+      const after = await fetchNextPage({ cancelRefetch: false });
+      if (after.hasNextPage && after.data?.length === data?.length) {
+        await fetchNextPage({ cancelRefetch: false });
+      }
     }
   }
   return { data, isError, refetch, readMore };

@@ -51,8 +51,9 @@ export function useSitting(size: number): Sitting {
   const { mutateAsync: store } = useLocalMutation(
     (tx, [card, answer]: [ReviewCard, Answer]) => storeAnswer(tx, card, answer),
   );
-  const { mutate: takeBack } = useLocalMutation((tx, undo: TakeBack) =>
-    undo(tx),
+  // It joins the queue at once, behind its answer and ahead of whatever is answered next.
+  const { mutate: takeBack } = useLocalMutation(async (tx, { stored }: Turn) =>
+    (await stored)?.(tx),
   );
 
   function rewindTo(length: number): void {
@@ -73,7 +74,7 @@ export function useSitting(size: number): Sitting {
       setTurns([...turns, { reply, stored }]);
     },
     undo() {
-      turns.at(-1)?.stored?.then(undo => undo && takeBack(undo));
+      takeBack(turns[turn - 1]);
       rewindTo(turn - 1);
     },
   };

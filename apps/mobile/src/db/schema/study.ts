@@ -23,7 +23,7 @@ const cardColumns = {
 
 /**
  * Every word that a token or the learner has named. The vocabulary is those
- * with a `seenCount` above zero or an `id`.
+ * with a `seenCount` above zero, and those learning or known.
  */
 export const words = sqliteTable(
   'words',

@@ -25,7 +25,7 @@ export interface Page {
   limit: number;
 }
 
-const isListed = sql`(seen_count > 0 or id is not null)`;
+const isListed = sql`(status != 'unknown' or seen_count > 0)`;
 
 function deckOf(scope: ReviewScope): SQL {
   if (scope.deck === 'kanji') {

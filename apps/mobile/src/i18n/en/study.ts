@@ -28,7 +28,8 @@ export const study = {
     fresh: '{{count, number}} new',
   },
   words: {
-    search: 'Search in Japanese, romaji or English',
+    search: 'Search words',
+    searchHint: 'Japanese, romaji or English',
     textFilter: 'Words from',
     allTexts: 'All texts',
     findText: 'Search all {{count, number}} texts',
@@ -36,9 +37,11 @@ export const study = {
     own: 'In your vocabulary',
     others: 'In the dictionary',
     add: 'Add {{word}} to vocabulary',
-    selected: '{{count, number}} selected',
+    selected_zero: 'Tick words to mark',
+    selected_one: 'Mark {{count, number}} word as',
+    selected_other: 'Mark {{count, number}} words as',
     selectAll: 'Select all',
-    markAs: 'Mark as',
+
     marked_one: '{{count, number}} word marked {{status}}',
     marked_other: '{{count, number}} words marked {{status}}',
     none: {
@@ -94,7 +97,7 @@ export const study = {
     words: 'Review words',
     kanji: 'Review kanji',
     progress: 'Cards done',
-    position: '{{done}} of {{total}}',
+    left: '{{count}} left',
     undo: 'Undo last answer',
     reveal: 'Show answer',
     fresh: 'New',

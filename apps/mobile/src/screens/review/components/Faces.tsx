@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Badge, Text } from '../../../components';
+import { ListenPill } from './ListenPill';
 
 /** The largest size at which the word still fits across a small phone. */
 function sizeFor(headword: string): 'hero' | 'display' | 'title' {
@@ -29,48 +30,61 @@ function Headword({ children }: { children: string }): ReactNode {
   );
 }
 
-interface FrontProps {
+interface FaceProps {
   headword: string;
+  /** What the Listen button says. */
+  spoken: string;
+}
+
+interface FrontProps extends FaceProps {
   note?: string;
   onPress: () => void;
 }
 
-export function Front({ headword, note, onPress }: FrontProps): ReactNode {
+export function Front({
+  headword,
+  spoken,
+  note,
+  onPress,
+}: FrontProps): ReactNode {
   // A shortcut for the thumb. Screen readers and keyboards have the button below.
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      className="flex-1 items-center justify-center px-4"
+      className="flex-1 items-center justify-center gap-4 px-4"
     >
-      <View className="min-h-9">{note ? <Badge label={note} /> : null}</View>
+      <View className="min-h-5">{note ? <Badge label={note} /> : null}</View>
       <Headword>{headword}</Headword>
+      <ListenPill spoken={spoken} />
     </Pressable>
   );
 }
 
-interface BackProps {
-  headword: string;
+interface BackProps extends FaceProps {
   reading: string;
   children: ReactNode;
 }
 
-export function Back({ headword, reading, children }: BackProps): ReactNode {
+export function Back({
+  headword,
+  spoken,
+  reading,
+  children,
+}: BackProps): ReactNode {
   return (
-    <ScrollView contentContainerClassName="gap-4 px-4 pb-2 pt-5">
-      <View>
+    <ScrollView contentContainerClassName="gap-4 px-4 pb-2 pt-4">
+      <View className="gap-1">
         <Headword>{headword}</Headword>
-        {reading !== '' && (
-          <Text
-            variant="heading"
-            weight="regular"
-            tone="ink-soft"
-            className="text-center"
-          >
-            {reading}
-          </Text>
-        )}
+        <View className="flex-row flex-wrap items-center justify-center gap-x-3">
+          {reading !== '' && (
+            <Text variant="heading" weight="regular" tone="ink-soft">
+              {reading}
+            </Text>
+          )}
+          <ListenPill spoken={spoken} />
+        </View>
       </View>
       {children}
     </ScrollView>

@@ -12,7 +12,6 @@ import { AnswerButton } from './AnswerButton';
 import { Back, Front } from './Faces';
 import { Flip } from './Flip';
 import { KanjiAnswer } from './KanjiAnswer';
-import { ListenPill } from './ListenPill';
 import { WordAnswer } from './WordAnswer';
 
 interface Props {
@@ -28,18 +27,20 @@ export function Flashcard({ drawn, secondLook, onReply }: Props): ReactNode {
   const { headword, reading } = isKanji
     ? describeKanji(drawn.lemma, drawn.kanji)
     : describeWord(drawn, drawn.entry);
+  const spoken = reading || headword;
   const isNew = drawn.card.intervalDays === 0;
   const note = secondLook ? 'secondLook' : isNew && 'fresh';
 
   const front = (
     <Front
       headword={headword}
+      spoken={spoken}
       note={note ? t(`study.review.${note}`) : undefined}
       onPress={() => setTurned(true)}
     />
   );
   const back = (
-    <Back headword={headword} reading={isKanji ? '' : reading}>
+    <Back headword={headword} spoken={spoken} reading={isKanji ? '' : reading}>
       {isKanji ? <KanjiAnswer drawn={drawn} /> : <WordAnswer drawn={drawn} />}
     </Back>
   );
@@ -50,7 +51,6 @@ export function Flashcard({ drawn, secondLook, onReply }: Props): ReactNode {
         <Flip turned={turned} front={front} back={back} />
       </View>
       <View className="gap-3 px-4 pb-4 pt-2">
-        <ListenPill spoken={reading || headword} />
         {!isKanji && drawn.source && <PhrasePlayer phrase={drawn.source} />}
         {turned ? (
           <View className="flex-row gap-2">

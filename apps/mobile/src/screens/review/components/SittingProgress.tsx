@@ -13,7 +13,7 @@ export function SittingProgress({
   done,
 }: Progress): ReactNode {
   const { t } = useTranslation();
-  const figures = { done: done.filter(Boolean).length, total: done.length };
+  const doneCount = done.filter(Boolean).length;
 
   function colourOf(card: number): string {
     if (card === current) {
@@ -31,8 +31,8 @@ export function SittingProgress({
       role="progressbar"
       aria-label={t('study.review.progress')}
       aria-valuemin={0}
-      aria-valuemax={figures.total}
-      aria-valuenow={figures.done}
+      aria-valuemax={done.length}
+      aria-valuenow={doneCount}
       className="flex-row items-center gap-[3px] px-4 pb-1"
     >
       {done.map((_, card) => (
@@ -41,8 +41,8 @@ export function SittingProgress({
           className={clsx('h-1 flex-1 rounded-full', colourOf(card))}
         />
       ))}
-      <Text variant="footnote" tone="ink-faint" className="min-w-16 text-right">
-        {t('study.review.position', figures)}
+      <Text variant="footnote" tone="ink-faint" className="min-w-12 text-right">
+        {t('study.review.left', { count: done.length - doneCount })}
       </Text>
     </View>
   );

@@ -15,7 +15,9 @@ interface Props<Item> extends FlashListProps<Item> {
 export function CardList<Item>({ query, ...rest }: Props<Item>): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop(), [query]);
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [query]);
   return (
     <FlashList
       ref={list}

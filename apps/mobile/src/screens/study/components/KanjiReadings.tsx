@@ -1,5 +1,5 @@
 /** A kanji's on and kun readings. The endings that are written in kana are grey. */
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,23 +27,23 @@ function Line({
     return null;
   }
   return (
-    <View className="flex-row items-baseline gap-2">
-      <Text variant="footnote" tone="ink-faint" className="min-w-9">
+    <View className="flex-row gap-2">
+      <Text variant="footnote" tone="ink-faint" className="min-w-9 pt-1">
         {label}
       </Text>
-      <Text japanese variant="prose" className="flex-1">
+      <View className="flex-1 flex-row flex-wrap gap-x-4">
         {readings.map((reading, at) => {
           const [stem, ending] = reading.split('.');
           return (
-            <Fragment key={at}>
-              {at > 0 ? `、${stem}` : stem}
-              <Text japanese variant="prose" tone="ink-faint">
+            <Text key={at} variant="prose">
+              {stem}
+              <Text variant="prose" tone="ink-faint">
                 {ending}
               </Text>
-            </Fragment>
+            </Text>
           );
         })}
-      </Text>
+      </View>
     </View>
   );
 }

@@ -58,11 +58,7 @@ export function SelectionBar({ selection, filter, found }: Props): ReactNode {
           onPress={selectAll}
         />
       </View>
-      <View
-        role="group"
-        aria-label={t('study.words.markAs')}
-        className="flex-row gap-2 px-4"
-      >
+      <View className="flex-row gap-2 px-4">
         {statuses.map(status => (
           <Button
             key={status}

@@ -66,7 +66,11 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
     <>
       <View className="flex-row items-center gap-1 pb-1.5 pl-4 pr-1.5 pt-3">
         <View className="flex-1">
-          <SearchField label={t('study.words.search')} onSearch={setQuery} />
+          <SearchField
+            label={t('study.words.search')}
+            placeholder={t('study.words.searchHint')}
+            onSearch={setQuery}
+          />
         </View>
         <IconButton
           icon={Ellipsis}
