@@ -2,7 +2,6 @@
 export function fingerprint(text: string): number {
   let hash = 0x811c9dc5;
   for (let at = 0; at < text.length; at++) {
-    // eslint-disable-next-line no-bitwise
     hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
   }
   return hash;

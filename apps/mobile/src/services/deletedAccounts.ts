@@ -11,8 +11,9 @@ export function noteDeletedAccount(device: Device, userId: string): void {
 /** Call it while no database is open. */
 export async function wipeDeletedAccounts(device: Device): Promise<void> {
   const { settings } = device;
+  const keys = settings.keys();
   const keysFrom = (prefix: string): string[] =>
-    settings.keys().filter(key => key.startsWith(prefix));
+    keys.filter(key => key.startsWith(prefix));
 
   for (const note of keysFrom(NOTE)) {
     const userId = note.slice(NOTE.length);
