@@ -4,7 +4,6 @@ import type {
   PickedMedia,
 } from '../../../apps/mobile/src/device/media';
 import { chooseFile } from '../documents';
-import { load, unload } from './element';
 import { fileAt, handleAt, ifAbsent, locate, mediaRoot, store } from './folder';
 
 declare global {
@@ -50,15 +49,7 @@ export const files: MediaFiles = {
     };
   },
   move: async (from, to) => (await handleAt(from)).move(...(await locate(to))),
-  prepare({ path, kind }) {
-    const element = document.createElement(kind);
-    return load(element, path)
-      .then(
-        () => element.duration > 0,
-        () => false,
-      )
-      .finally(() => unload(element));
-  },
+  prepare: async () => {},
   list: userId => list(userId).catch(ifAbsent([])),
   remove: path =>
     locate(path)

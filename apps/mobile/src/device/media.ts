@@ -30,11 +30,8 @@ export interface MediaFiles {
   exists(path: string): Promise<boolean>;
   open(path: string): Promise<ByteSource>;
   move(from: string, to: string): Promise<void>;
-  /**
-   * Readies a new file for playing, or gives false when this device cannot
-   * play it. What it keeps beside the file starts with the file's name.
-   */
-  prepare(file: MediaFile): Promise<boolean>;
+  /** Readies a new file for playing. What it keeps beside the file starts with the file's name. */
+  prepare(path: string): Promise<void>;
   /** The names in a user's folder. */
   list(userId: string): Promise<string[]>;
   remove(path: string): Promise<void>;

@@ -2,7 +2,7 @@
 import { limits } from '@surayomi/contract';
 
 import type { Attachment } from '../db/media';
-import type { MediaFiles, PickedMedia } from '../device/media';
+import type { MediaFile, MediaFiles, PickedMedia } from '../device/media';
 import { judgeFormat, type FormatProblem } from '../lib/media/format';
 
 /** The database needs room too, or the text could not be saved beside its media. */
@@ -11,12 +11,18 @@ const SPARE_BYTES = 20 * 1024 * 1024;
 export type ImportProblem =
   FormatProblem | 'tooLarge' | 'noSpace' | 'unreadable';
 
-/** The copy's path starts with `stem`. After a refusal the caller removes what is there. */
+interface Destination {
+  /** The start of the copy's path. */
+  stem: string;
+  onProgress(share: number): void;
+  canPlay(file: MediaFile): Promise<boolean>;
+}
+
+/** After a refusal the caller removes what is there. */
 export async function importMedia(
   files: MediaFiles,
   picked: PickedMedia,
-  stem: string,
-  onProgress: (share: number) => void,
+  { stem, onProgress, canPlay }: Destination,
 ): Promise<Attachment | ImportProblem> {
   const statedSize = picked.size ?? 0;
   if (statedSize > limits.mediaBytes) {
@@ -33,7 +39,10 @@ export async function importMedia(
   } catch {
     return (await files.freeBytes()) < SPARE_BYTES ? 'noSpace' : 'unreadable';
   }
-  return adopt(files, stem, picked.name);
+  const copy = await adopt(files, stem, picked.name);
+  return typeof copy === 'string' || (await canPlay(copy))
+    ? copy
+    : 'unplayable';
 }
 
 async function adopt(
@@ -51,7 +60,6 @@ async function adopt(
   }
   const file = { path: `${stem}.${format.extension}`, kind: format.kind };
   await files.move(stem, file.path);
-  return (await files.prepare(file))
-    ? { ...file, name, size: source.size }
-    : 'unplayable';
+  await files.prepare(file.path);
+  return { ...file, name, size: source.size };
 }

@@ -17,7 +17,7 @@ function memoryFiles(freeBytes = 2 ** 40) {
     freeBytes: async () => freeBytes,
     open: async path => asSource(disk.get(path)),
     move: async (from, to) => disk.set(to, disk.get(from)).delete(from),
-    prepare: async () => true,
+    prepare: async () => {},
     list: async () => [...disk.keys()].map(path => path.split('/')[1]),
     remove: async path => disk.delete(path),
   };
@@ -29,6 +29,10 @@ function picked({ disk }, { name, content }) {
     size: content.length,
     copyTo: vi.fn(async path => disk.set(path, content)),
   };
+}
+
+function into(stem, playable = true) {
+  return { stem, onProgress() {}, canPlay: async () => playable };
 }
 
 async function openWithMedia() {
@@ -53,8 +57,7 @@ async function openWithMedia() {
     const file = await importMedia(
       files,
       picked(files, sampleMedia(name)),
-      slot.stem,
-      () => {},
+      into(slot.stem),
     );
     await database.write(tx => saveMedia(tx, id, file));
     await slot.release();
@@ -87,11 +90,20 @@ test('a copy is named by its content, not by what it was called', async () => {
     name: 'talk.mp3',
   });
 
-  expect(await importMedia(files, misnamed, 'user/a', () => {})).toMatchObject({
+  expect(await importMedia(files, misnamed, into('user/a'))).toMatchObject({
     path: 'user/a.m4a',
     kind: 'audio',
     name: 'talk.mp3',
   });
+});
+
+test('a file of a known type that the deck cannot open is refused', async () => {
+  const files = memoryFiles();
+  const file = picked(files, sampleMedia('clip.webm'));
+
+  expect(await importMedia(files, file, into('user/a', false))).toBe(
+    'unplayable',
+  );
 });
 
 test.each([
@@ -103,7 +115,7 @@ test.each([
     const files = memoryFiles(freeBytes);
     const file = { ...picked(files, sampleMedia('tone.mp3')), size };
 
-    expect(await importMedia(files, file, 'user/a', () => {})).toBe(problem);
+    expect(await importMedia(files, file, into('user/a'))).toBe(problem);
     expect(file.copyTo).not.toHaveBeenCalled();
   },
 );

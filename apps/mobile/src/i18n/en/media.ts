@@ -11,7 +11,7 @@ export const media = {
   percent: '{{percent}}%',
   field: {
     label: 'Audio or video',
-    hint: 'Optional, for Training Mode. Up to 500 MB, kept on this device only.',
+    hint: 'For Training Mode. Up to 500 MB, kept on this device.',
     details: '{{kind}} · {{megabytes, number}} MB',
     replace: 'Replace media',
     remove: 'Remove media',

@@ -30,15 +30,11 @@ export function MediaField({ draft }: { draft: MediaDraft }): ReactNode {
   );
 }
 
-function Control({
-  shown = 'none',
-  progress,
-  pick,
-  remove,
-}: MediaDraft): ReactNode {
+function Control(draft: MediaDraft): ReactNode {
   const { t } = useTranslation();
-  if (progress !== null) {
-    return <CopyProgress share={progress} />;
+  const { shown = 'none', pick, remove } = draft;
+  if (draft.busy) {
+    return <CopyProgress {...draft} />;
   }
   if (shown === 'none') {
     return (

@@ -18,7 +18,8 @@ interface Props {
 
 export function MediaWanted({ textId, why, invitation }: Props): ReactNode {
   const { t } = useTranslation();
-  const { pick, busy, progress, problem } = useLinkMedia(textId);
+  const picker = useLinkMedia(textId);
+  const { pick, busy, problem } = picker;
   const { label, ...words } =
     why === 'missing'
       ? {
@@ -42,7 +43,7 @@ export function MediaWanted({ textId, why, invitation }: Props): ReactNode {
         />
       </View>
       <View className="min-h-16 px-8">
-        {progress !== null && <CopyProgress share={progress} />}
+        {busy && <CopyProgress {...picker} />}
         {problem && (
           <Notice look="error" message={t(`media.problems.${problem}`)} />
         )}

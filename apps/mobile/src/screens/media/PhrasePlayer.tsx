@@ -42,9 +42,10 @@ export function PhrasePlayer({ phrase, className }: Props): ReactNode {
 
 function Relink({ textId }: { textId: string }): ReactNode {
   const { t } = useTranslation();
-  const { pick, progress, problem } = useLinkMedia(textId);
-  if (progress !== null) {
-    return <CopyProgress share={progress} />;
+  const picker = useLinkMedia(textId);
+  const { pick, busy, problem } = picker;
+  if (busy) {
+    return <CopyProgress {...picker} />;
   }
   return (
     <>

@@ -22,6 +22,8 @@ export interface Tapping {
   index: number;
   startMs: number;
   positionMs(): number;
+  /** Also while stopped, since the last phrase may end with the media. */
+  canMarkEnd: boolean;
   toggle(): void;
   skip(ms: number): void;
   markStart(): void;
@@ -60,6 +62,9 @@ export function useTapToTime({
     index,
     startMs,
     positionMs,
+    canMarkEnd:
+      index < phrases.length &&
+      (playing || positionMs() - startMs >= SHORTEST_PHRASE_MS),
     toggle: () => (playing ? player.stop() : playFrom(positionMs())),
     skip(ms) {
       const target = Math.max(0, positionMs() + ms);

@@ -23,11 +23,6 @@ export function seekTableOf(path: string): File {
   return fileAt(`${path}.json`);
 }
 
-/** Only react-native-video reads these, and only on Android. */
-export function isMatroska(path: string): boolean {
-  return /\.(mkv|webm)$/.test(path);
-}
-
 export function isMp3(path: string): boolean {
   return path.endsWith('.mp3');
 }

@@ -1,23 +1,13 @@
 /** Picks media, copies it into the app's folder and checks that the phone can play it. */
 import { getFSInfo } from '@dr.pogodin/react-native-fs';
 import { types } from '@react-native-documents/picker';
-import { Platform } from 'react-native';
-import { getAudioDuration } from 'react-native-audio-api';
 
 import { buildSeekTable } from '../../../lib/media/mp3/seekTable';
 import { copyWhole, partialPath } from '../../files/copyWhole';
-import type { MediaFile, MediaFiles } from '../../media';
+import type { MediaFiles } from '../../media';
 import { files } from '../files';
 import { pickFile } from '../picker';
-import {
-  fileAt,
-  fullPath,
-  isMatroska,
-  isMp3,
-  makeRoomFor,
-  openBytes,
-  seekTableOf,
-} from './folder';
+import { fullPath, isMp3, makeRoomFor, openBytes, seekTableOf } from './folder';
 
 const PROGRESS_EVERY_MS = 200;
 
@@ -40,23 +30,11 @@ async function copyIn(
   }
 }
 
-async function prepare(file: MediaFile): Promise<boolean> {
-  if (isMatroska(file.path)) {
-    return Platform.OS === 'android';
+async function prepare(path: string): Promise<void> {
+  if (isMp3(path)) {
+    const table = await buildSeekTable(await openBytes(path));
+    seekTableOf(path).write(JSON.stringify(table));
   }
-  if (isMp3(file.path)) {
-    const table = await buildSeekTable(await openBytes(file.path));
-    seekTableOf(file.path).write(JSON.stringify(table));
-    return table.durationMs > 0;
-  }
-  // react-native-video cannot try a file without showing it.
-  return (
-    file.kind === 'video' ||
-    getAudioDuration(fileAt(file.path).uri).then(
-      seconds => seconds > 0,
-      () => false,
-    )
-  );
 }
 
 export const mediaFiles: MediaFiles = {

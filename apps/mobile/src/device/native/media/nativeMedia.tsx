@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 
 import type { DeckProps, Media } from '../../media';
 import { AudioDeck } from './AudioDeck';
-import { isMatroska } from './folder';
 import { mediaFiles } from './mediaFiles';
 import { microphone } from './microphone';
 import { createSession } from './session';
 import { VideoDeck } from './VideoDeck';
 
+/** Only react-native-video reads these, even without a picture, and only on Android. */
+const matroska = /\.(mkv|webm)$/;
+
 function Deck(props: DeckProps): ReactNode {
   const { kind, path } = props.file;
-  return kind === 'video' || isMatroska(path) ? (
+  return kind === 'video' || matroska.test(path) ? (
     <VideoDeck {...props} />
   ) : (
     <AudioDeck {...props} />

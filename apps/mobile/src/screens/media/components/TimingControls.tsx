@@ -70,9 +70,10 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
         />
       </View>
       <Button
+        look={playing ? 'solid' : 'tinted'}
         size="large"
         label={t('media.timing.ends')}
-        disabled={!playing}
+        disabled={!tapping.canMarkEnd}
         onPress={tapping.markEnd}
       />
     </View>

@@ -1,5 +1,4 @@
 /** The range, the repeat count and the pause after each phrase. */
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -45,12 +44,10 @@ export function SettingChips({ source, training }: Props): ReactNode {
     <ChipStrip>
       <Chip
         label={t('media.training.range.label', { start, end })}
-        trailingIcon={ChevronDown}
         onPress={chooseRange}
       />
       <Chip
         label={t('media.training.repeat.label', { repeat })}
-        trailingIcon={ChevronDown}
         onPress={chooseRepeat}
       />
       <Chip

@@ -27,32 +27,32 @@ export const TrainingRow = memo(function TrainingRow(props: Props): ReactNode {
     <View
       testID={current ? 'current-phrase' : undefined}
       className={clsx(
-        'flex-row items-start border-l-4 pr-4',
-        current ? 'border-accent' : 'border-page',
+        'flex-row items-start border-b-hairline border-line pl-1 pr-4',
+        current ? 'bg-accent-tint' : 'bg-page',
       )}
     >
       <Pressable
         role="button"
         aria-label={t('media.training.phrase', { phrase: phrase.index + 1 })}
         onPress={() => onMenu(phrase.index)}
-        className="min-h-11 min-w-11 items-center justify-center self-stretch active:opacity-60"
+        className="min-h-11 min-w-11 items-center justify-center self-stretch px-2 active:opacity-60"
       >
         <View
           className={clsx(
             'min-h-6 min-w-6 items-center justify-center rounded-full px-1.5',
-            inRange ? 'bg-fill' : 'bg-page',
+            current ? 'bg-ink' : inRange ? 'bg-fill' : 'bg-page',
           )}
         >
           <Text
             variant="caption"
             weight="bold"
-            tone={current ? 'accent' : 'ink-faint'}
+            tone={current ? 'page' : 'ink-faint'}
           >
             {phrase.index + 1}
           </Text>
         </View>
       </Pressable>
-      <View className="min-h-11 flex-1 justify-center py-1.5">
+      <View className="min-h-11 flex-1 justify-center py-2.5">
         <Wording {...props} />
         {inRange && !isTimed(phrase) && (
           <Text variant="caption" tone="ink-faint" className="pt-1">
@@ -86,10 +86,7 @@ function Wording({ phrase, inRange, hidden, onLookUp }: Props): ReactNode {
       <Pressable
         role="button"
         onPress={() => setRevealedId(phrase.id)}
-        className={clsx(
-          'min-h-11 justify-center rounded-small px-3 active:opacity-60',
-          inRange ? 'bg-fill' : 'bg-page',
-        )}
+        className="min-h-11 justify-center active:opacity-60"
       >
         <Text tone="ink-faint">{t('media.training.reveal')}</Text>
       </Pressable>
