@@ -11,6 +11,7 @@ import { network } from './network';
 import { speak } from './speech';
 import { startSqlite } from './sqlite/sqlite';
 import { keyStore, settings } from './storage';
+import { TiptapEditor } from './TiptapEditor';
 
 export async function createBrowserDevice(): Promise<Device> {
   const sqlite = await startSqlite(() =>
@@ -24,6 +25,7 @@ export async function createBrowserDevice(): Promise<Device> {
     network,
     documents,
     media,
+    RichEditor: TiptapEditor,
     crashes,
     copyText: text => navigator.clipboard.writeText(text),
     speak,

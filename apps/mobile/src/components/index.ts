@@ -26,7 +26,7 @@ export { SwipeToRemove } from './SwipeToRemove';
 export { Tabs } from './Tabs';
 export { Text, type Tone } from './Text';
 export { Field, Input, TextField } from './TextField';
-export { ToastHost, useShowToast } from './toast/ToastHost';
+export { ToastHost, useCurrentToast, useShowToast } from './toast/ToastHost';
 export { Toggle } from './Toggle';
 export { useLeaveGuard } from './useLeaveGuard';
 export { Tile, WordRow } from './WordRow';

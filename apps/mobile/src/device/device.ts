@@ -3,6 +3,7 @@ import type { AppleSignIn } from './appleSignIn';
 import type { Crashes } from './crashes';
 import type { Documents } from './documents';
 import type { Media } from './media';
+import type { RichEditor } from './richEditor';
 import type { BundledDictionary, DatabaseFiles } from './sql';
 import type { KeyStore, SettingsStore } from './storage';
 
@@ -20,6 +21,7 @@ export interface Device {
   network: Network;
   documents: Documents;
   media: Media;
+  RichEditor: RichEditor;
   crashes: Crashes;
   /** Missing where the system does not offer it. */
   appleSignIn?: AppleSignIn;

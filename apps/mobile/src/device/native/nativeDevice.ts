@@ -13,6 +13,7 @@ import { createDocuments } from './documents';
 import { keychain } from './keychain';
 import { createNativeMedia } from './media/nativeMedia';
 import { createNetwork } from './network';
+import { TentapEditor } from './richEditor/TentapEditor';
 import { createSettingsStore } from './settings';
 import { speak } from './speech';
 import { databases } from './sqlite';
@@ -26,6 +27,7 @@ export function createNativeDevice(): Device {
     network: createNetwork(),
     documents: createDocuments(),
     media: createNativeMedia(),
+    RichEditor: TentapEditor,
     crashes: createCrashes(),
     appleSignIn,
     copyText: async text => Clipboard.setString(text),
