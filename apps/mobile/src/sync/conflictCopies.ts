@@ -28,7 +28,7 @@ interface Copier<T extends TableName> {
   save(tx: Transaction, copy: Copy<T>): Promise<void>;
 }
 
-function copyTitle(title: string): string {
+export function copyTitle(title: string): string {
   const mark = ` ${i18n.t('settings.sync.conflictCopy')}`;
   const room = limits.titleLength - countCharacters(mark);
   return ([...title].slice(0, room).join('') + mark).trim();
