@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #notice,
       #desk {
         position: fixed;
