@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { NotebookScreen } from '../screens/notebook/NotebookScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StudyScreen } from '../screens/study/StudyScreen';
 import type { TabRoutes } from './routes';
@@ -23,6 +24,7 @@ export function BottomTabs(): ReactNode {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Study" component={StudyScreen} />
+      <Tab.Screen name="Notebook" component={NotebookScreen} />
       <Tab.Screen name="Chat" component={ChatScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { SheetHost } from '../components';
 import { OpenFailedScreen } from '../screens/account/OpenFailedScreen';
+import { AchievementAnnouncer } from '../screens/achievements/AchievementAnnouncer';
 import { LearnerProvider, useOpenLearner } from '../store/learner';
 import { useServices } from '../store/services';
 import { useSession } from '../store/session';
@@ -62,6 +63,7 @@ export function Root({
           <WithLearner key={branch.userId} userId={branch.userId}>
             <SheetHost>
               <SignedInScreens options={options} />
+              <AchievementAnnouncer />
             </SheetHost>
           </WithLearner>
         )}

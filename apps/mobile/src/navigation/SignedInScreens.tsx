@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { VerifyEmailScreen } from '../screens/account/VerifyEmailScreen';
+import { AchievementsScreen } from '../screens/achievements/AchievementsScreen';
 import { AuthorsScreen } from '../screens/authors/AuthorsScreen';
 import { ChatThreadScreen } from '../screens/chat/ChatThreadScreen';
+import { NoteScreen } from '../screens/notes/NoteScreen';
+import { TextNotesScreen } from '../screens/notes/TextNotesScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -24,10 +27,13 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
       <Stack.Screen name="TextVocabulary" component={TextVocabularyScreen} />
+      <Stack.Screen name="TextNotes" component={TextNotesScreen} />
       <Stack.Screen name="Training" component={TrainingScreen} />
       <Stack.Screen name="Word" component={WordScreen} />
       <Stack.Screen name="Kanji" component={KanjiScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Achievements" component={AchievementsScreen} />
+      <Stack.Screen name="Note" component={NoteScreen} />
       <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
       <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -9,9 +9,10 @@ import {
   texts,
   trainingSettings,
 } from '../schema/library';
-import { bookmarks, folders, notes } from '../schema/notebook';
+import { bookmarks, folders } from '../schema/notebook';
 import { achievements, studyDays } from '../schema/study';
 import { kanjiTable, vocabTable } from './cardTables';
+import { notesTable } from './notesTable';
 import { phrasesTable } from './phrasesTable';
 import { plainTable } from './plainTable';
 import { keepingRemains } from './remains';
@@ -29,7 +30,7 @@ export const syncedTables: { [T in TableName]: SyncedTable<T> } = {
   kanji: kanjiTable,
   bookmarks: plainTable('bookmarks', bookmarks),
   folders: plainTable('folders', folders),
-  notes: plainTable('notes', notes),
+  notes: notesTable,
   chatThreads: plainTable('chatThreads', chatThreads),
   chatMessages: plainTable('chatMessages', chatMessages),
   achievements: plainTable('achievements', achievements),
