@@ -77,4 +77,5 @@ export const achievements = sqliteTable('achievements', {
 export const studyDays = sqliteTable('study_days', {
   id: text('id').primaryKey(),
   day: text('day').notNull(),
+  utcOffset: integer('utc_offset').notNull().default(0),
 });
