@@ -201,7 +201,8 @@ CREATE TABLE `kanji` (
 CREATE INDEX `kanji_id` ON `kanji` (`id`);--> statement-breakpoint
 CREATE TABLE `study_days` (
 	`id` text PRIMARY KEY NOT NULL,
-	`day` text NOT NULL
+	`day` text NOT NULL,
+	`utc_offset` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `words` (
