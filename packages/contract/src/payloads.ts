@@ -108,7 +108,11 @@ export const payloadSchemas = {
     unlockedAt: instant,
   }),
   /** A local calendar day with reading, review or training. */
-  studyDays: z.object({ day: z.iso.date() }),
+  studyDays: z.object({
+    day: z.iso.date(),
+    /** Minutes ahead of UTC, to tell a day lost to travel from a missed one. */
+    utcOffset: z.int(),
+  }),
   trainingSettings: z.object({
     start: z.int().positive(),
     end: z.int().positive(),
