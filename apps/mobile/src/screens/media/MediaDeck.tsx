@@ -13,7 +13,7 @@ interface Props {
   className?: string;
 }
 
-export const MediaDeck = memo(function MediaDeck({
+export const MediaDeck = memo(function FramedDeck({
   file,
   player,
   className,

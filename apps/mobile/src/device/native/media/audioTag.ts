@@ -7,11 +7,12 @@ import {
 } from 'react-native-audio-api';
 
 import type { Deck, DeckListener } from '../../../lib/media/deck';
+import { steadyClock } from '../../../lib/media/time';
 import { pathToUri } from '../../files/fileUri';
 import { audioContext } from './session';
 
-/** An end reported with more than this still to play belongs to the play before. */
-const END_SLACK_MS = 1000;
+/** An end reported this soon after a cue belongs to the play before. */
+const STALE_END_MS = 250;
 
 export interface AudioTag extends Omit<Deck, 'durationMs'> {
   /** Opens the file at a full path, and gives its length. */
@@ -25,28 +26,27 @@ export function controlAudioTag(
   let props: AudioProps;
   let listener: DeckListener | null = null;
   let speed = 1;
-  let positionMs = 0;
-  let durationMs = 0;
+  let cued: { seconds: number; at: number } | null = null;
 
   function start(): void {
     // After its end the tag makes a new player, and listens to it only when given a new callback.
-    render({ ...props, onPositionChange: seconds => report(1000 * seconds) });
+    render({
+      ...props,
+      onPositionChange: seconds => listener?.onPosition(1000 * seconds),
+    });
     handle.current?.setPlaybackRate(speed);
     handle.current?.play();
   }
 
-  function report(position: number): void {
-    positionMs = position;
-    listener?.onPosition(position);
-  }
-
   function onEnded(): void {
-    if (durationMs - positionMs <= END_SLACK_MS) {
+    if (!cued || steadyClock.now() - cued.at > STALE_END_MS) {
       return listener?.onEnd();
     }
+    const { seconds } = cued;
+    cued = null;
     // The new player is made as soon as this returns, and knows nothing of the cue.
     Promise.resolve().then(() => {
-      handle.current?.seekToTime(positionMs / 1000);
+      handle.current?.seekToTime(seconds);
       if (listener) {
         start();
       }
@@ -56,7 +56,7 @@ export function controlAudioTag(
   return {
     async load(path) {
       // This rejects for a file that cannot be decoded, where the tag would abort the app.
-      durationMs = 1000 * (await getAudioDuration(pathToUri(path)));
+      const durationMs = 1000 * (await getAudioDuration(pathToUri(path)));
       await new Promise<void>((onLoad, onError) => {
         // The tag drops the scheme without decoding the rest.
         const source = `file://${path}`;
@@ -67,8 +67,8 @@ export function controlAudioTag(
     },
     async cue({ startMs }) {
       await audioContext().resume();
-      positionMs = startMs;
-      handle.current?.seekToTime(startMs / 1000);
+      cued = { seconds: startMs / 1000, at: steadyClock.now() };
+      handle.current?.seekToTime(cued.seconds);
     },
     play(next) {
       listener = next;

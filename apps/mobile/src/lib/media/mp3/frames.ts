@@ -1,5 +1,4 @@
 /** The frames of an MP3 file (MPEG 1, 2 and 2.5, layer III). */
-/* eslint-disable no-bitwise */
 
 const MPEG1_KBPS = [
   0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320,
