@@ -1,0 +1,20 @@
+/** Makes a note out of something that the app wrote, such as an explanation. */
+import { limits } from '@surayomi/contract';
+
+import { cleanLine } from '../../lib/importing/cleanText';
+import { blankNote, type Filing, type Writing } from '../../lib/notes/note';
+import type { Transaction } from '../transaction';
+
+/** A long title is cut to fit. The body is held to a note's formats as it is stored. */
+export function createNote(
+  tx: Transaction,
+  noteId: string,
+  note: Writing & Partial<Filing>,
+): Promise<void> {
+  const title = [...cleanLine(note.title)]
+    .slice(0, limits.titleLength)
+    .join('');
+  return tx.save('notes', [
+    { rowId: noteId, payload: { ...blankNote, ...note, title } },
+  ]);
+}

@@ -1,0 +1,53 @@
+/** What a note is, and how much it may hold. */
+import { countCharacters, limits, type Payload } from '@surayomi/contract';
+
+import { htmlToText } from './html';
+
+export type Note = Payload<'notes'>;
+/** The part that the learner types. */
+export type Writing = Pick<Note, 'title' | 'bodyHtml'>;
+/** Where a note belongs. */
+export type Filing = Pick<Note, 'folder' | 'textId'>;
+
+export const writingFields = ['title', 'bodyHtml'] as const;
+const longest = { title: limits.titleLength, bodyHtml: limits.noteHtmlLength };
+
+export const blankNote: Note = {
+  title: '',
+  bodyHtml: '',
+  folder: null,
+  textId: null,
+};
+
+export function isBlank({ title, bodyHtml }: Writing): boolean {
+  return title === '' && htmlToText(bodyHtml) === '';
+}
+
+export function saysTheSame(a: Writing, b: Writing): boolean {
+  return writingFields.every(field => a[field] === b[field]);
+}
+
+/** Sets a title or body that is too long apart from what can be saved. */
+export function splitByFit(
+  change: Partial<Note>,
+): Record<'fitting' | 'excess', Partial<Note>> {
+  const fitting = { ...change };
+  const excess: Partial<Note> = {};
+  for (const field of writingFields) {
+    if (countCharacters(change[field] ?? '') > longest[field]) {
+      excess[field] = change[field];
+      delete fitting[field];
+    }
+  }
+  return { fitting, excess };
+}
+
+/** A note's two lines in a list. One without a title goes by its first line. */
+export function headline(
+  title: string,
+  opening: string,
+): { name: string; excerpt: string } {
+  const lines = opening.split('\n');
+  const name = title || (lines.shift() ?? '');
+  return { name, excerpt: lines.join(' ') };
+}

@@ -1,0 +1,22 @@
+/** All of the learner's notes, with their search and folders. */
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SearchField } from '../../components';
+import { FolderBar, type FolderChoice } from './components/FolderBar';
+import { NoteList } from './components/NoteList';
+
+export function NotesPane(choice: FolderChoice): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <View className="px-4 pb-1 pt-3">
+        <SearchField label={t('notes.search')} onSearch={setQuery} />
+      </View>
+      <FolderBar {...choice} />
+      <NoteList folder={choice.chosen?.name} query={query} />
+    </>
+  );
+}

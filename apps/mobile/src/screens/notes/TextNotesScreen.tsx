@@ -1,0 +1,23 @@
+/** The notes that link to one text. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { NewNoteButton } from './components/NewNoteButton';
+import { NoteList } from './components/NoteList';
+
+export function TextNotesScreen({
+  route,
+}: ScreenProps<'TextNotes'>): ReactNode {
+  const { t } = useTranslation();
+  const { textId } = route.params;
+  return (
+    <Screen
+      title={t('notes.onText')}
+      actions={<NewNoteButton textId={textId} />}
+    >
+      <NoteList textId={textId} />
+    </Screen>
+  );
+}

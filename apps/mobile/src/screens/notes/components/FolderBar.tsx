@@ -1,0 +1,107 @@
+/** The folders as chips, and what can be done with the chosen one. */
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Chip,
+  ChipStrip,
+  IconButton,
+  Text,
+  useConfirm,
+  useSheets,
+} from '../../../components';
+import { useDeleteFolder, type Folder } from '../../../hooks/notes';
+import { FolderNameSheet } from './FolderNameSheet';
+
+export interface FolderChoice {
+  folders: Folder[];
+  chosen: Folder | undefined;
+  onChoose: (name: string | undefined) => void;
+}
+
+export function FolderBar({
+  folders,
+  chosen,
+  onChoose,
+}: FolderChoice): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  return (
+    <>
+      <View className="flex-row items-center pr-1.5">
+        <View className="flex-1">
+          <ChipStrip>
+            {[undefined, ...folders.map(folder => folder.name)].map(name => (
+              <Chip
+                key={name ?? ''}
+                label={name ?? t('common.all')}
+                selected={name === chosen?.name}
+                onPress={() => onChoose(name)}
+              />
+            ))}
+          </ChipStrip>
+        </View>
+        <IconButton
+          icon={FolderPlus}
+          label={t('notes.folders.new')}
+          onPress={() => sheets.show(<FolderNameSheet onNamed={onChoose} />)}
+        />
+      </View>
+      {chosen && <FolderActions folder={chosen} onRenamed={onChoose} />}
+    </>
+  );
+}
+
+interface ActionsProps {
+  folder: Folder;
+  onRenamed: (name: string) => void;
+}
+
+function FolderActions({
+  folder: { name, noteCount },
+  onRenamed,
+}: ActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+  const confirm = useConfirm();
+  const deleting = useDeleteFolder(name);
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('notes.folders.deleteTitle', { name }),
+      message: t('notes.folders.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    };
+    if (noteCount === 0 || (await confirm(question))) {
+      deleting.mutate();
+    }
+  }
+
+  return (
+    <View className="flex-row items-center border-b-hairline border-line pl-4 pr-1.5">
+      <Text variant="footnote" numberOfLines={1} className="shrink">
+        {name}
+      </Text>
+      <Text variant="caption" tone="ink-faint" className="grow px-2">
+        {t('notes.count', { count: noteCount })}
+      </Text>
+      <IconButton
+        icon={Pencil}
+        label={t('notes.folders.rename')}
+        onPress={() =>
+          sheets.show(<FolderNameSheet oldName={name} onNamed={onRenamed} />)
+        }
+      />
+      <IconButton
+        icon={Trash}
+        label={t('notes.folders.delete')}
+        onPress={remove}
+      />
+    </View>
+  );
+}

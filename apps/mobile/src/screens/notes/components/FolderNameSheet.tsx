@@ -1,0 +1,38 @@
+/** Names a new folder, or renames one. */
+import { limits } from '@surayomi/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NameSheet } from '../../../components';
+import { useNameFolder } from '../../../hooks/notes';
+import { cleanLine } from '../../../lib/importing/cleanText';
+
+interface Props {
+  oldName?: string;
+  onNamed: (name: string) => void;
+}
+
+export function FolderNameSheet({ oldName, onNamed }: Props): ReactNode {
+  const { t } = useTranslation();
+  const naming = useNameFolder(oldName);
+
+  async function save(typed: string): Promise<string | void> {
+    const name = cleanLine(typed);
+    if (name === '') {
+      return t('common.nameMissing');
+    }
+    if (!(await naming.mutateAsync(name))) {
+      return t('notes.folders.taken');
+    }
+    onNamed(name);
+  }
+
+  return (
+    <NameSheet
+      title={t(oldName ? 'notes.folders.rename' : 'notes.folders.new')}
+      initialName={oldName}
+      maxLength={limits.folderNameLength}
+      onSave={save}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+/** A note being written: its title, folder and text, the body, and the toolbar. */
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '../../../components';
+import type {
+  EditorCommand,
+  EditorCommands,
+  EditorState,
+} from '../../../device/richEditor';
+import { useDraft, type OpenedNote } from '../../../hooks/notes';
+import type { Note } from '../../../lib/notes/note';
+import { useServices } from '../../../store/services';
+import { noteCss } from '../../../theme/noteCss';
+import { usePalette } from '../../../theme/palette';
+import { DraftNotice } from './DraftNotice';
+import { EditorActions } from './EditorActions';
+import { FilingBar } from './FilingBar';
+import { FormatBar } from './FormatBar';
+import { TitleInput } from './TitleInput';
+
+interface Props {
+  opened: OpenedNote;
+  onOutdated: (successor: Note) => void;
+}
+
+const untouched: EditorState = {
+  formats: {},
+  focused: false,
+  canUndo: false,
+  canRedo: false,
+};
+
+export function NoteEditor({ opened, onOutdated }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { RichEditor } = useServices().device;
+  const { fontScale } = useWindowDimensions();
+  const css = noteCss(usePalette(), t('notes.editor.placeholder'), fontScale);
+  const [draft, state] = useDraft(opened);
+  const [editor, setEditor] = useState(untouched);
+  const commands = useRef<EditorCommands>(null);
+  const run = (command: EditorCommand): void => commands.current?.[command]();
+  const editBody = useCallback(
+    (bodyHtml: string) => draft.edit({ bodyHtml }),
+    [draft],
+  );
+
+  useEffect(() => {
+    if (state.successor) {
+      onOutdated(state.successor);
+    }
+  }, [state.successor, onOutdated]);
+
+  return (
+    <Screen
+      title=""
+      actions={
+        <EditorActions draft={draft} state={state} editor={editor} run={run} />
+      }
+    >
+      <TitleInput
+        initialTitle={opened.note.title}
+        autoFocus={opened.isNew}
+        onChange={title => draft.edit({ title })}
+        onDone={() => run('focus')}
+      />
+      <FilingBar
+        filing={state}
+        onChange={draft.edit}
+        onCover={() => run('blur')}
+      />
+      <DraftNotice draft={draft} state={state} />
+      <View className="flex-1">
+        <RichEditor
+          ref={commands}
+          initialHtml={opened.note.bodyHtml}
+          label={t('notes.editor.body')}
+          css={css}
+          onChange={editBody}
+          onStateChange={setEditor}
+        />
+      </View>
+      <FormatBar editor={editor} run={run} />
+    </Screen>
+  );
+}

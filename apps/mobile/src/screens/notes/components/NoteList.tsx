@@ -1,0 +1,65 @@
+/** The notes that pass a filter, or why there are none. */
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { EmptyState, Loaded } from '../../../components';
+import { useNotes, type NoteFilter } from '../../../hooks/notes';
+import { NoteRow } from './NoteRow';
+
+export function NoteList(filter: NoteFilter): ReactNode {
+  const query = useNotes(filter);
+  return (
+    <Loaded query={query}>
+      {notes =>
+        notes.length === 0 ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow"
+          >
+            <NoNotes {...filter} />
+          </ScrollView>
+        ) : (
+          <FlashList
+            key={filter.folder}
+            data={notes}
+            keyExtractor={note => note.id}
+            renderItem={({ item }) => <NoteRow note={item} filter={filter} />}
+            onEndReached={query.readMore}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+function NoNotes({ query, folder, textId }: NoteFilter): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (query) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        {...t('notes.empty.search', { returnObjects: true })}
+      />
+    );
+  }
+  const place = textId ? 'text' : folder ? 'folder' : 'all';
+  return (
+    <EmptyState
+      icon={NotebookPen}
+      {...t(`notes.empty.${place}`, { returnObjects: true })}
+      action={{
+        label: t('notes.write'),
+        onPress: () => navigation.navigate('Note', { folder, textId }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+/** One note in a list. */
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Folder from 'lucide-react-native/icons/folder';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Glyph, IconButton, Text, useSheets } from '../../../components';
+import type { NoteFilter, NoteSummary } from '../../../hooks/notes';
+import { headline } from '../../../lib/notes/note';
+import { shortTime } from '../../../lib/shortTime';
+import { useServices } from '../../../store/services';
+import { NoteMenu } from './NoteMenu';
+
+interface Props {
+  note: NoteSummary;
+  /** What the whole list shares is not repeated in each row. */
+  filter: NoteFilter;
+}
+
+export function NoteRow({ note, filter }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sheets = useSheets();
+  const { device } = useServices();
+  const lines = headline(note.title, note.opening);
+  const name = lines.name || t('notes.untitled');
+  const openMenu = (): void =>
+    sheets.show(<NoteMenu note={note} name={name} />);
+
+  return (
+    <View
+      testID="note-row"
+      className="flex-row items-center border-b-hairline border-line pr-1.5"
+    >
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Note', { noteId: note.id })}
+        onLongPress={openMenu}
+        className="flex-1 gap-0.5 py-3 pl-4 pr-1 active:opacity-60"
+      >
+        <Text variant="subheading" numberOfLines={1}>
+          {name}
+        </Text>
+        {lines.excerpt !== '' && (
+          <Text tone="ink-soft" numberOfLines={2}>
+            {lines.excerpt}
+          </Text>
+        )}
+        <View className="mt-1 flex-row items-center gap-3">
+          <Text variant="caption" tone="ink-faint">
+            {shortTime(note.updatedAt, device.now())}
+          </Text>
+          {!filter.folder && <Place icon={Folder} name={note.folder} />}
+          {!filter.textId && <Place icon={BookOpen} name={note.textTitle} />}
+        </View>
+      </Pressable>
+      <IconButton
+        icon={Ellipsis}
+        label={t('notes.actionsFor', { name })}
+        onPress={openMenu}
+      />
+    </View>
+  );
+}
+
+function Place({
+  icon,
+  name,
+}: {
+  icon: LucideIcon;
+  name: string | null;
+}): ReactNode {
+  return (
+    name !== null && (
+      <View className="shrink flex-row items-center gap-1">
+        <Glyph icon={icon} tone="ink-faint" size={13} />
+        <Text
+          variant="caption"
+          tone="ink-faint"
+          numberOfLines={1}
+          className="shrink"
+        >
+          {name}
+        </Text>
+      </View>
+    )
+  );
+}

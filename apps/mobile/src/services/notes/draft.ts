@@ -1,0 +1,134 @@
+/** An open note. It saves as the learner types, and notices when sync changes the note. */
+import { readNote } from '../../db/notes/notes';
+import { createQueue } from '../../lib/async/queue';
+import {
+  isBlank,
+  saysTheSame,
+  splitByFit,
+  type Filing,
+  type Note,
+} from '../../lib/notes/note';
+import { createAlarm } from '../../sync/timing';
+import type { Learner } from '../learner';
+import { storeEdits } from './storeEdits';
+
+export interface DraftState extends Filing {
+  presence: 'unwritten' | 'stored' | 'deletedElsewhere';
+  /** Why something on the screen is not saved. */
+  problem: 'titleTooLong' | 'bodyTooLong' | 'saveFailed' | null;
+  /** Another device's version, which should take this draft's place. */
+  successor: Note | null;
+}
+
+export interface Draft {
+  edit(change: Partial<Note>): void;
+  /** Saves at once. A failure shows in the state. */
+  flush(): Promise<void>;
+  state(): DraftState;
+  subscribe(listener: () => void): () => void;
+  remove(): Promise<void>;
+}
+
+export interface OpenedNote {
+  noteId: string;
+  note: Note;
+  isNew: boolean;
+}
+
+/** A short note is saved at every key. The longest is costly to save, and waits a second. */
+const CHARACTERS_PER_MS = 500;
+
+function excessOf(unsaved: Partial<Note>): DraftState['problem'] {
+  if ('bodyHtml' in unsaved) {
+    return 'bodyTooLong';
+  }
+  return 'title' in unsaved ? 'titleTooLong' : null;
+}
+
+export function createDraft(
+  { database, device }: Pick<Learner, 'database' | 'device'>,
+  { noteId, note, isNew }: OpenedNote,
+): Draft {
+  const inTurn = createQueue();
+  const alarm = createAlarm(flush);
+  const listeners = new Set<() => void>();
+  let base = note;
+  let pending: Partial<Note> = {};
+  let removed = false;
+  let state: DraftState = {
+    folder: note.folder,
+    textId: note.textId,
+    presence: isNew ? 'unwritten' : 'stored',
+    problem: null,
+    successor: null,
+  };
+
+  function report(change: Partial<DraftState>): void {
+    const { folder, textId } = { ...base, ...pending };
+    state = { ...state, folder, textId, ...change };
+    listeners.forEach(listener => listener());
+  }
+
+  async function save(): Promise<void> {
+    const { fitting: changed, excess } = splitByFit(pending);
+    pending = { ...excess };
+    try {
+      if (!removed && Object.keys(changed).length > 0) {
+        base = await database.write(tx =>
+          storeEdits(tx, { noteId, base, changed, isNew }, device.randomId()),
+        );
+      }
+      report({ problem: excessOf(excess) });
+    } catch {
+      pending = { ...changed, ...pending };
+      report({ problem: 'saveFailed' });
+    }
+  }
+
+  function flush(): Promise<void> {
+    alarm.cancel();
+    return inTurn(save);
+  }
+
+  function compareWith(stored: Note | null): void {
+    if (stored) {
+      const isOutdated =
+        Object.keys(pending).length === 0 && !saysTheSame(stored, base);
+      base = { ...base, folder: stored.folder, textId: stored.textId };
+      report({ presence: 'stored', successor: isOutdated ? stored : null });
+    } else if (!removed) {
+      const isUnwritten = isNew && isBlank(base);
+      report({ presence: isUnwritten ? 'unwritten' : 'deletedElsewhere' });
+    }
+  }
+
+  function look(): void {
+    // If this read fails, the next save still compares before it writes.
+    inTurn(() =>
+      database.read(db => readNote(db, noteId)).then(compareWith),
+    ).catch(() => undefined);
+  }
+
+  return {
+    flush,
+    state: () => state,
+    edit(change) {
+      pending = { ...pending, ...change };
+      alarm.ringWithin(base.bodyHtml.length / CHARACTERS_PER_MS);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      look();
+      const stop = database.onChange(tables => tables.has('notes') && look());
+      return () => {
+        stop();
+        listeners.delete(listener);
+      };
+    },
+    remove: () =>
+      inTurn(async () => {
+        await database.write(tx => tx.remove('notes', [noteId]));
+        removed = true;
+      }),
+  };
+}
