@@ -50,11 +50,14 @@ export function usePickTextFile(): Mutation<void, ImportedFile | null> {
   });
 }
 
+/** So few are analysed in a moment, and a progress bar would only flicker. */
+const QUICK_PHRASES = 100;
+
 interface Adding {
   /** Gives the new text's id, or null if it was cancelled or failed. A failure shows a toast. */
   add(text: NewText): Promise<string | null>;
   cancel(): void;
-  /** From 0 to 1. Null unless a text is being analysed that takes more than a moment. */
+  /** From 0 to 1. Null unless a long text is being added. */
   progress: number | null;
 }
 
@@ -69,10 +72,11 @@ export function useAddText(): Adding {
   const { mutateAsync } = useMutation({
     mutationFn(text: NewText) {
       attempt.current = new AbortController();
+      const isLong = text.imported.phrases.length > QUICK_PHRASES;
+      setProgress(isLong ? 0 : null);
       return addText(learner, text, {
         signal: attempt.current.signal,
-        onProgress: share =>
-          setProgress(shown => (shown === null && share === 1 ? null : share)),
+        onProgress: isLong ? setProgress : undefined,
       });
     },
     onSettled: () => setProgress(null),
@@ -80,7 +84,7 @@ export function useAddText(): Adding {
   return { add: text => mutateAsync(text).catch(() => null), cancel, progress };
 }
 
-export function useEditDetails(textId: string): Mutation<TextEdit> {
+export function useEditDetails(textId: string): Mutation<Partial<TextEdit>> {
   const learner = useLearner();
   return useMutation({
     mutationFn: edit => editDetails(learner, textId, edit),

@@ -91,16 +91,18 @@ export async function addText(
   }
 }
 
-/** A text that another device has deleted meanwhile stays deleted. */
+/** Takes only what was changed, so as not to outdate another device's edit. A text deleted meanwhile stays deleted. */
 export function editDetails(
   learner: Learner,
   textId: string,
-  edit: TextEdit,
+  { details, media }: Partial<TextEdit>,
 ): Promise<void> {
   return learner.database.write(async tx => {
     const text = await readTextSummary(tx.db, textId);
     if (text) {
-      await writeText(tx, learner, textId, edit, text);
+      await (details
+        ? writeText(tx, learner, textId, { details, media }, text)
+        : saveMedia(tx, textId, media));
     }
   });
 }

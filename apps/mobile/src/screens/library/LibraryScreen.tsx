@@ -97,13 +97,11 @@ function Actions({ hasTexts, onSearch }: ActionsProps): ReactNode {
         onPress={() => navigation.navigate('Achievements', {})}
       />
       {hasTexts && (
-        <Button
-          look="tinted"
-          size="small"
+        <IconButton
+          tone="accent"
           icon={Plus}
           label={t('common.add')}
           onPress={() => navigation.navigate('TextForm', {})}
-          className="ml-1.5 mr-2.5"
         />
       )}
     </>

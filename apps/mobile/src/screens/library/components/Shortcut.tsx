@@ -4,7 +4,6 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Row } from '../../../components';
 
@@ -18,14 +17,12 @@ export function Shortcut({ to }: { to: keyof typeof shortcuts }): ReactNode {
   const navigation = useNavigation();
   const { icon, wording } = shortcuts[to];
   return (
-    <View className="mx-4 my-1 rounded-card border-hairline border-line">
-      <Row
-        leads
-        icon={icon}
-        title={t(`library.${wording}.title`)}
-        subtitle={t(`library.${wording}.subtitle`)}
-        onPress={() => navigation.navigate(to)}
-      />
-    </View>
+    <Row
+      leads
+      icon={icon}
+      title={t(`library.${wording}.title`)}
+      subtitle={t(`library.${wording}.subtitle`)}
+      onPress={() => navigation.navigate(to)}
+    />
   );
 }

@@ -26,7 +26,7 @@ export function SortButton(): ReactNode {
       onPress={() =>
         sheets.show(<MenuSheet title={t('library.sort.title')} items={items} />)
       }
-      className="min-h-11 max-w-[38%] flex-row items-center gap-0.5 pr-2.5 active:opacity-60"
+      className="min-h-11 max-w-[42%] flex-row items-center gap-0.5 pr-2.5 active:opacity-60"
     >
       <Text
         variant="footnote"

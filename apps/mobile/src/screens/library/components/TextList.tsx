@@ -4,6 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RowGroup } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading';
 import { useListing } from '../useListing';
 import { Filters } from './Filters';
@@ -45,16 +46,20 @@ export function TextList({ texts, query, overview }: Props): ReactNode {
           {browsing && overview}
           <Filters listing={listing} />
           {browsing && recommended && listing.total > 0 && (
-            <View className="pt-2">
+            <View className="border-b-hairline border-line py-1">
               <Shortcut to="BestWords" />
             </View>
           )}
         </>
       }
       ListEmptyComponent={
-        <View className={texts.length === 0 ? 'gap-4 py-12' : undefined}>
+        <View className={texts.length === 0 ? 'pb-6 pt-16' : undefined}>
           <NothingListed texts={texts} listing={listing} />
-          {texts.length === 0 && <Shortcut to="HeadStart" />}
+          {texts.length === 0 && (
+            <RowGroup>
+              <Shortcut to="HeadStart" />
+            </RowGroup>
+          )}
         </View>
       }
     />

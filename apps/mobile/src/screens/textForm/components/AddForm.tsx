@@ -4,7 +4,12 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
-import { Button, useLeaveGuard, useShowToast } from '../../../components';
+import {
+  Button,
+  useLeaveGuard,
+  useSheets,
+  useShowToast,
+} from '../../../components';
 import { useAddText, type TextDetails } from '../../../hooks/library';
 import { useMediaDraft } from '../../../hooks/media';
 import type { ImportedText } from '../../../lib/importing/importText';
@@ -20,6 +25,7 @@ import { SourceField } from './SourceField';
 export function AddForm(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const sheets = useSheets();
   const showToast = useShowToast();
   const frame = useRef<ScrollView>(null);
   const form = useDetailsForm({ title: '', authorName: '', tags: [] });
@@ -50,6 +56,8 @@ export function AddForm(): ReactNode {
       imported &&
       (await adding.add({ details, imported, media: media.change }));
     if (textId) {
+      // "Discard changes?" may have been opened while the text was saving.
+      sheets.close();
       liftGuard();
       navigation.dispatch(StackActions.replace('TextView', { textId }));
       if (imported.skipped > 0) {

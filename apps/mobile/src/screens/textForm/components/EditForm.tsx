@@ -21,9 +21,8 @@ export function EditForm({ text }: { text: TextSummary }): ReactNode {
   const form = useDetailsForm({ title, authorName: authorName ?? '', tags });
   const media = useMediaDraft(textId);
   const edit = useEditDetails(textId);
-  const liftGuard = useLeaveGuard(
-    form.formState.isDirty || media.change !== undefined,
-  );
+  const { isDirty } = form.formState;
+  const liftGuard = useLeaveGuard(isDirty || media.change !== undefined);
 
   function leave(): void {
     liftGuard();
@@ -32,7 +31,10 @@ export function EditForm({ text }: { text: TextSummary }): ReactNode {
   }
 
   const save = form.handleSubmit(details =>
-    edit.mutate({ details, media: media.change }, { onSuccess: leave }),
+    edit.mutate(
+      { details: isDirty ? details : undefined, media: media.change },
+      { onSuccess: leave },
+    ),
   );
 
   return (

@@ -1,0 +1,155 @@
+import type { Page } from '@playwright/test';
+
+import { vocabId } from '../../apps/mobile/src/lib/ids';
+import {
+  expect,
+  expectAccessible,
+  row,
+  seedText,
+  test,
+} from '../support/fixtures';
+import { formField, saveButton, textRows } from '../support/steps/library';
+import { button, openTab, sheet } from '../support/steps/reader';
+
+const day = (number: number) => `2025-01-0${number}T00:00:00.000Z`;
+
+const press = (page: Page, name: string) => button(page, name).click();
+
+const expectTitles = (page: Page, titles: string[]) =>
+  expect(textRows(page))
+    .toHaveCount(titles.length)
+    .then(() => expect.poll(() => titlesFromTop(page)).toEqual(titles));
+
+/** The list recycles its rows, so their order in the page is not the order on screen. */
+const titlesFromTop = (page: Page) =>
+  textRows(page).evaluateAll((rows: HTMLElement[]) =>
+    rows
+      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+      .map(({ innerText }) => innerText.split('\n')[0]),
+  );
+
+/** A text of ten words, of which the learner knows the `known` that are 猫. */
+const textKnowing = (title: string, known: number, details = {}) =>
+  seedText(title, '猫。'.repeat(known) + '犬。'.repeat(10 - known), details);
+
+function marked(lemma: string, reading: string, status: 'known' | 'learning') {
+  const card = {
+    status,
+    dueAt: status === 'known' ? null : day(1),
+    intervalDays: 0,
+    ease: 2.5,
+  };
+  const source = { firstTextId: null, firstPhraseId: null, knownAt: null };
+  return row(
+    'vocab',
+    { lemma, reading, ...card, ...source },
+    vocabId({ lemma, reading }),
+  );
+}
+
+test('Library sorts, recommends, filters, searches, deletes and continues', async ({
+  account,
+  openDevice,
+}) => {
+  const right = textKnowing('ちょうど', 9, {
+    createdAt: day(1),
+    tags: ['news'],
+  });
+  const easy = textKnowing('カンタン', 10, { createdAt: day(2) });
+  const hard = textKnowing('難しい', 3, { createdAt: day(3), tags: ['news'] });
+  const done = textKnowing('読了', 8, { createdAt: day(4) });
+  await account.push([
+    ...[right, easy, hard, done].flatMap(text => text.rows),
+    marked('猫', 'ねこ', 'known'),
+    marked('犬', 'いぬ', 'learning'),
+    row('positions', { phraseId: hard.phrases[3].id, readAt: day(5) }, hard.id),
+    row('finishes', { finishedAt: day(6) }, done.id),
+  ]);
+  const page = await openDevice(account);
+
+  await expectTitles(page, ['難しい', '読了', 'カンタン', 'ちょうど']);
+  await expect(textRows(page, '難しい')).toHaveText(
+    /10 words · 2 kanji.*40% read.*30\.0%/,
+  );
+  await expect(textRows(page, '読了')).toContainText('Finished');
+  await expect(page.getByText('You know 1 word')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: '1 word to review' }),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  await press(page, 'Sort by: Recent');
+  await page.getByRole('radio', { name: 'Comprehension' }).click();
+  await expectTitles(page, ['カンタン', 'ちょうど', '読了', '難しい']);
+
+  await openTab(page, 'Recommended');
+  await expectTitles(page, ['ちょうど', 'カンタン', '難しい']);
+  await expect(textRows(page, 'ちょうど')).toContainText(
+    /Just right.*1 word in 10 is new/,
+  );
+  await expect(textRows(page, 'カンタン')).toContainText('Easy');
+  await expect(textRows(page, '難しい')).toContainText('A stretch');
+
+  await openTab(page, 'Texts');
+  await page.getByRole('checkbox', { name: 'news' }).click();
+  await expectTitles(page, ['ちょうど', '難しい']);
+  await page.getByRole('checkbox', { name: 'All' }).click();
+
+  await press(page, 'Search');
+  await page.getByRole('searchbox').fill('かんたん');
+  await expectTitles(page, ['カンタン']);
+  await press(page, 'Actions for カンタン');
+  await press(page, 'Delete text');
+  await press(page, 'Delete');
+  await expect(page.getByText('No texts match')).toBeVisible();
+  await expect(sheet(page)).toBeHidden();
+  await press(page, 'Cancel');
+  await expectTitles(page, ['ちょうど', '読了', '難しい']);
+
+  await page.getByRole('button', { name: /Continue reading/ }).click();
+  await expect(page.getByRole('heading', { name: '難しい' })).toBeVisible();
+});
+
+test('check 8: an author that a text uses cannot be deleted', async ({
+  account,
+  openDevice,
+}) => {
+  const author = row('authors', { name: '新美南吉', createdAt: day(1) });
+  const text = seedText('狐', '狐がいた。', { authorId: author.rowId });
+  await account.push([author, ...text.rows]);
+  const page = await openDevice(account);
+
+  await expect(textRows(page, '狐')).toContainText('新美南吉');
+  await press(page, 'Authors');
+  await press(page, 'Delete 新美南吉');
+  await expect(page.getByRole('alert')).toHaveText(/^1 text uses this author/);
+  await press(page, 'OK');
+
+  await test.step('names are unique, and can be changed', async () => {
+    await press(page, 'New author');
+    await formField(page, 'Name').fill('新美 南吉');
+    await saveButton(page).click();
+    await expect(page.getByRole('alert')).toHaveText(/already have an author/);
+    await formField(page, 'Name').fill('宮沢');
+    await saveButton(page).click();
+    await press(page, 'Rename 宮沢');
+    await formField(page, 'Name').fill('宮沢賢治');
+    await saveButton(page).click();
+    await press(page, 'Back');
+  });
+
+  await test.step('once the text has another author, the first can go', async () => {
+    await press(page, 'Actions for 狐');
+    await press(page, 'Edit details');
+    await formField(page, 'Title').fill('雪の狐');
+    await page.getByLabel('Author: 新美南吉', { exact: true }).click();
+    await page.getByLabel('宮沢賢治', { exact: true }).click();
+    await saveButton(page).click();
+    await expect(textRows(page, '雪の狐')).toContainText('宮沢賢治');
+
+    await press(page, 'Authors');
+    await press(page, 'Delete 新美南吉');
+    await press(page, 'Delete');
+    await expect(page.getByRole('button', { name: /^Rename/ })).toHaveCount(1);
+  });
+});
