@@ -1,0 +1,59 @@
+/** The bookmarks of one kind, or how to make the first. */
+import { FlashList } from '@shopify/flash-list';
+import BookmarkIcon from 'lucide-react-native/icons/bookmark';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { EmptyState, Loaded, useShowToast } from '../../../components';
+import {
+  useBookmarks,
+  useRemoveBookmark,
+  useRestoreBookmark,
+  type Bookmark,
+  type BookmarkKind,
+} from '../../../hooks/bookmarks';
+import { BookmarkRow } from './BookmarkRow';
+
+export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const query = useBookmarks(kind);
+  const { mutate: remove } = useRemoveBookmark();
+  const { mutate: restore } = useRestoreBookmark();
+
+  function removeWithUndo(bookmark: Bookmark): void {
+    const undo = { label: t('common.undo'), onPress: () => restore(bookmark) };
+    remove(bookmark, {
+      onSuccess: () => showToast(t('reader.bookmarkRemoved'), undo),
+    });
+  }
+
+  return (
+    <Loaded query={query}>
+      {items =>
+        items.length === 0 ? (
+          <ScrollView contentContainerClassName="grow">
+            <EmptyState
+              icon={BookmarkIcon}
+              {...t(`bookmarks.empty.${kind}`, { returnObjects: true })}
+            />
+          </ScrollView>
+        ) : (
+          <FlashList
+            data={items}
+            keyExtractor={item => item.bookmark.id}
+            renderItem={({ item }) => (
+              <BookmarkRow
+                item={item}
+                onRemove={() => removeWithUndo(item.bookmark)}
+              />
+            )}
+            onEndReached={query.readMore}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        )
+      }
+    </Loaded>
+  );
+}

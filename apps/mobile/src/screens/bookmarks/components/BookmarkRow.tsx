@@ -1,0 +1,76 @@
+/** One bookmark. A tap opens its source, and a swipe or its ribbon removes it. */
+import { useNavigation } from '@react-navigation/native';
+import BookmarkIcon from 'lucide-react-native/icons/bookmark';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton, SwipeToRemove, Text, WordRow } from '../../../components';
+import type { ListedBookmark } from '../../../hooks/bookmarks';
+import { PassageRow } from './PassageRow';
+
+interface Props {
+  item: ListedBookmark;
+  onRemove: () => void;
+}
+
+export function BookmarkRow({ item, onRemove }: Props): ReactNode {
+  const { t } = useTranslation();
+  const open = useOpenSource(item);
+  const { bookmark, brief, textTitle } = item;
+  const ribbon = (
+    <IconButton
+      icon={BookmarkIcon}
+      tone="amber-line"
+      fill="amber"
+      label={t('bookmarks.remove', { name: bookmark.snippet })}
+      onPress={onRemove}
+    />
+  );
+  const source = bookmark.textId !== null && (
+    <Text
+      variant="caption"
+      tone="ink-faint"
+      numberOfLines={1}
+      className="max-w-[28%]"
+    >
+      {textTitle ?? t('bookmarks.textGone')}
+    </Text>
+  );
+  return (
+    <SwipeToRemove key={bookmark.id} onRemove={onRemove}>
+      <View testID="bookmark-row">
+        {brief ? (
+          <WordRow
+            {...brief}
+            trailing={source}
+            action={ribbon}
+            onPress={open}
+          />
+        ) : (
+          <PassageRow item={item} action={ribbon} onPress={open} />
+        )}
+      </View>
+    </SwipeToRemove>
+  );
+}
+
+/** Gives nothing when there is nothing left to open. */
+function useOpenSource({
+  bookmark,
+  textTitle,
+  phraseContent,
+}: ListedBookmark): (() => void) | undefined {
+  const navigation = useNavigation();
+  const { word, textId, phraseId } = bookmark;
+  if (word && phraseContent === null) {
+    return () => navigation.navigate('Word', word);
+  }
+  if (textId !== null && textTitle !== null) {
+    return () =>
+      navigation.navigate('TextView', {
+        textId,
+        phraseId: phraseId ?? undefined,
+      });
+  }
+}

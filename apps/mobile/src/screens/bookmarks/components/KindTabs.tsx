@@ -1,0 +1,53 @@
+/** Words, Sentences and Texts, as pills, so that they rank below the Notebook's underlined tabs. */
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '../../../components';
+import { useBookmarkCounts, type BookmarkKind } from '../../../hooks/bookmarks';
+
+const kinds = ['word', 'sentence', 'text'] as const;
+
+interface Props {
+  value: BookmarkKind;
+  onChange: (kind: BookmarkKind) => void;
+}
+
+export function KindTabs({ value, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { data: counts } = useBookmarkCounts();
+  return (
+    <View role="tablist" className="flex-row flex-wrap gap-x-1 px-4 pb-1 pt-2">
+      {kinds.map(kind => {
+        const selected = kind === value;
+        const count = counts?.[kind];
+        return (
+          <Pressable
+            key={kind}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(kind)}
+            className="min-h-11 justify-center active:opacity-60"
+          >
+            <View
+              className={clsx(
+                'flex-row gap-1.5 rounded-full px-3 py-2',
+                selected ? 'bg-fill' : 'bg-page',
+              )}
+            >
+              <Text variant="footnote" tone={selected ? 'ink' : 'ink-faint'}>
+                {t(`bookmarks.kinds.${kind}`)}
+              </Text>
+              {count !== undefined && (
+                <Text variant="footnote" weight="regular" tone="ink-faint">
+                  {t('bookmarks.count', { count })}
+                </Text>
+              )}
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
