@@ -8,6 +8,15 @@ import type { Db } from '../orm';
 import { wordChoices } from '../schema/library';
 import type { Transaction } from '../transaction';
 
+export function wordChoiceId({
+  textId,
+  phraseId,
+  offset,
+  surface,
+}: Payload<'wordChoices'>): string {
+  return derivedId('wordChoices', textId, phraseId, offset, surface);
+}
+
 /** Choices for one spot come last, which lets them win. */
 export function readWordChoices(
   db: Db,
@@ -41,13 +50,7 @@ export async function chooseWord(
   await tx.save(
     'wordChoices',
     payloads.map(payload => ({
-      rowId: derivedId(
-        'wordChoices',
-        payload.textId,
-        payload.phraseId,
-        payload.offset,
-        payload.surface,
-      ),
+      rowId: wordChoiceId(payload),
       payload,
     })),
   );
