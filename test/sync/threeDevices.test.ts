@@ -97,10 +97,15 @@ const events: Record<string, (turn: Turn) => Promise<unknown>> = {
 
 const history = fc.array(
   fc.record({
-    action: fc.constantFrom(...Object.keys(edits), ...Object.keys(events)),
+    action: fc.oneof(
+      fc.constantFrom(...Object.keys(edits)),
+      fc.constantFrom(...Object.keys(events)),
+      // Writing is lost only where these meet, so they come more often.
+      fc.constantFrom('writeNote', 'writeText', 'syncTogether'),
+    ),
     at: fc.nat(2),
     slot: fc.nat(1),
-    duringPush: fc.constantFrom(false, false, false, true),
+    duringPush: fc.nat(7).map(roll => roll === 7),
   }),
   { maxLength: 100, size: 'max' },
 );

@@ -34,6 +34,27 @@ export function copyTitle(title: string): string {
   return ([...title].slice(0, room).join('') + mark).trim();
 }
 
+/** Saves the losing phrases as a text of their own. */
+export async function saveTextCopy(
+  tx: Transaction,
+  { originalId, rowId, loser, randomId }: Copy<'phrases'>,
+): Promise<void> {
+  const original = await readLastKnown(tx.db, 'texts', originalId);
+  const text: Payload<'texts'> = {
+    authorId: null,
+    sourceType: 'paste',
+    tags: [],
+    ...original,
+    title: copyTitle(original?.title ?? ''),
+    mediaKind: null,
+    createdAt: tx.now.toISOString(),
+  };
+  // Fresh ids, or bookmarks and word sources would point into both texts.
+  const phrases = loser.phrases.map(one => ({ ...one, id: randomId() }));
+  await tx.save('texts', [{ rowId, payload: text }]);
+  await tx.save('phrases', [{ rowId, payload: { phrases } }]);
+}
+
 const copiers: { [T in TableName]?: Copier<T> } = {
   notes: {
     writing: note => [note.title, note.bodyHtml],
@@ -45,22 +66,7 @@ const copiers: { [T in TableName]?: Copier<T> } = {
   phrases: {
     writing: ({ phrases }) =>
       phrases.map(one => [one.lead, one.content, one.startMs, one.endMs]),
-    async save(tx, { originalId, rowId, loser, randomId }) {
-      const original = await readLastKnown(tx.db, 'texts', originalId);
-      const text: Payload<'texts'> = {
-        authorId: null,
-        sourceType: 'paste',
-        tags: [],
-        ...original,
-        title: copyTitle(original?.title ?? ''),
-        mediaKind: null,
-        createdAt: tx.now.toISOString(),
-      };
-      // Fresh ids, or bookmarks and word sources would point into both texts.
-      const phrases = loser.phrases.map(one => ({ ...one, id: randomId() }));
-      await tx.save('texts', [{ rowId, payload: text }]);
-      await tx.save('phrases', [{ rowId, payload: { phrases } }]);
-    },
+    save: saveTextCopy,
   },
 };
 
