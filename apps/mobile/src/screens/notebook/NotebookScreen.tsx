@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, Tabs } from '../../components';
 import { useFolders } from '../../hooks/notes';
+import { BookmarksPane } from '../bookmarks/BookmarksPane';
 import { NewNoteButton } from '../notes/components/NewNoteButton';
 import { NotesPane } from '../notes/NotesPane';
 
@@ -31,7 +32,9 @@ export function NotebookScreen(): ReactNode {
       />
       {tab === 'notes' ? (
         <NotesPane folders={folders} chosen={chosen} onChoose={setFolderName} />
-      ) : null}
+      ) : (
+        <BookmarksPane />
+      )}
     </Screen>
   );
 }
