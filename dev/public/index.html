@@ -16,11 +16,11 @@
       #root {
         display: flex;
       }
-      /* A multiline input grows with its text, as on a phone. */
       /* The bundler turns Tailwind's placeholder grey into the colour of an empty input. */
       body :placeholder-shown {
         color: var(--ink) !important;
       }
+      /* A multiline input grows with its text, as on a phone. */
       textarea {
         field-sizing: content;
       }
