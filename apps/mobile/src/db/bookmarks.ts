@@ -25,6 +25,10 @@ export function bookmarkId({ kind, targetId }: BookmarkTarget): string {
   return derivedId('bookmarks', kind, targetId);
 }
 
+export function toSnippet(text: string): string {
+  return [...text].slice(0, limits.snippetLength).join('');
+}
+
 export async function isBookmarked(
   db: Db,
   target: BookmarkTarget,
@@ -37,7 +41,7 @@ export function setBookmarked(
   target: BookmarkTarget,
   bookmarked: boolean,
 ): Promise<void> {
-  const snippet = [...target.snippet].slice(0, limits.snippetLength).join('');
+  const snippet = toSnippet(target.snippet);
   const payload = bookmarked
     ? { ...target, snippet, createdAt: tx.now.toISOString() }
     : null;

@@ -60,3 +60,13 @@ export function diffPhrases(
   const oldContents = [...removed, ...reworded].map(phrase => phrase.content);
   return { removed, written, reworded, oldContents, newContents };
 }
+
+export function samePhrases(
+  a: readonly Phrase[],
+  b: readonly Phrase[],
+): boolean {
+  return (
+    a.length === b.length &&
+    b.every((phrase, index) => samePhrase(a[index], phrase))
+  );
+}

@@ -1,0 +1,34 @@
+/** The Dynamic Text editor: finds the text to edit. */
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Loaded, Screen } from '../../components';
+import { useOpenedText } from '../../hooks/editing';
+import type { ScreenProps } from '../../navigation/routes';
+import { Editor } from './components/Editor';
+
+export function TextEditorScreen({
+  route,
+}: ScreenProps<'TextEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { textId, phraseIndex = 0 } = route.params;
+  const opened = useOpenedText(textId);
+  if (opened.data) {
+    return (
+      <Editor key={textId} opened={opened.data} startIndex={phraseIndex} />
+    );
+  }
+  return (
+    <Screen title={t('editor.title')}>
+      <Loaded query={opened}>
+        {() => (
+          <EmptyState
+            icon={FileX}
+            {...t('reader.gone', { returnObjects: true })}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

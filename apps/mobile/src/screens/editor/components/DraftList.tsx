@@ -1,0 +1,67 @@
+/** The draft's phrases, virtualised. */
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+
+import type { DraftPhrase } from '../../../lib/editing/draft';
+import type { EditorState } from '../editorState';
+import { DraftRow, type RowTools } from './DraftRow';
+
+interface Props extends RowTools {
+  state: EditorState;
+}
+
+const idOf = (phrase: DraftPhrase): string => phrase.id;
+
+export function DraftList({
+  state: { history, selected, revision },
+  ...tools
+}: Props): ReactNode {
+  const list = useRef<FlashListRef<DraftPhrase>>(null);
+  const [opening] = useState({ selected, revision });
+
+  const revealSelected = useEffectEvent(() => {
+    const inView = list.current?.computeVisibleIndices();
+    // The first and last rows in view may show only a sliver.
+    if (
+      inView &&
+      (selected <= inView.startIndex || selected >= inView.endIndex)
+    ) {
+      list.current?.scrollToIndex({
+        index: selected,
+        viewPosition: 0.3,
+        animated: false,
+      });
+    }
+  });
+  useEffect(() => {
+    if (revision !== opening.revision) {
+      revealSelected();
+    }
+  }, [revision, opening]);
+
+  return (
+    <FlashList
+      ref={list}
+      testID="draft"
+      data={history.present.phrases}
+      keyExtractor={idOf}
+      renderItem={({ item, index }) => (
+        <DraftRow
+          phrase={item}
+          index={index}
+          selected={index === selected}
+          revision={revision}
+          {...tools}
+        />
+      )}
+      initialScrollIndex={opening.selected || undefined}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

@@ -1,0 +1,98 @@
+/** Opens a text's phrases for editing, and saves the draft. Sync may have changed or deleted the text in between. */
+import type { Payload, Phrase } from '@surayomi/contract';
+
+import { followPlaces } from '../db/editing/followPlaces';
+import { followWords } from '../db/editing/followWords';
+import type { Db } from '../db/orm';
+import { syncedTables } from '../db/synced/syncedTables';
+import { readPhrases, replacePhrases } from '../db/texts/phrases';
+import type { Transaction } from '../db/transaction';
+import type { Draft } from '../lib/editing/draft';
+import { phrasesLeft } from '../lib/editing/moves';
+import { tidyDraft } from '../lib/editing/tidy';
+import { trailOf } from '../lib/editing/trail';
+import { samePhrases } from '../lib/reading/diffPhrases';
+import { saveTextCopy } from '../sync/conflictCopies';
+import type { Learner } from './learner';
+
+/** A text as it stood when the editor opened. */
+export interface OpenedText {
+  textId: string;
+  details: Payload<'texts'>;
+  phrases: Phrase[];
+}
+
+/** `replaced`: another device's version gave way, and is kept as a copy. `restored`: another device had deleted the text. */
+export type SaveOutcome = 'saved' | 'replaced' | 'restored';
+
+async function readDetails(
+  db: Db,
+  textId: string,
+): Promise<Payload<'texts'> | undefined> {
+  return (await syncedTables.texts.read(db, [textId])).get(textId);
+}
+
+export async function openForEditing(
+  db: Db,
+  textId: string,
+): Promise<OpenedText | null> {
+  const details = await readDetails(db, textId);
+  const phrases = await readPhrases(db, textId);
+  return details && phrases.length > 0 ? { textId, details, phrases } : null;
+}
+
+async function storeDraft(
+  tx: Transaction,
+  textId: string,
+  before: Phrase[],
+  draft: Draft,
+): Promise<void> {
+  const after = draft.phrases;
+  // Also keeps a repeated save from moving anything twice.
+  if (samePhrases(before, after)) {
+    return;
+  }
+  const trail = trailOf(draft);
+  await followWords(tx, textId, trail, phrasesLeft(draft.moves));
+  await followPlaces(tx, { textId, before, after, trail });
+  await replacePhrases(tx.db, textId, before, after);
+  await tx.markChanged('phrases', [textId]);
+}
+
+/** All or nothing. Settles once the changed phrases are analysed. */
+export async function saveDraft(
+  { analysis, database, device }: Learner,
+  opened: OpenedText,
+  edited: Draft,
+): Promise<SaveOutcome> {
+  const { textId } = opened;
+  const draft = tidyDraft(edited);
+  // Words are followed by their tokens, so those must be there.
+  await analysis.analyseText(textId);
+
+  const outcome = await database.write(async (tx): Promise<SaveOutcome> => {
+    const stored = await readPhrases(tx.db, textId);
+    const deleted = !(await readDetails(tx.db, textId));
+    if (deleted) {
+      await tx.save('texts', [{ rowId: textId, payload: opened.details }]);
+    }
+    await storeDraft(tx, textId, stored, draft);
+
+    const nothingLost = [[], opened.phrases, draft.phrases].some(version =>
+      samePhrases(stored, version),
+    );
+    if (nothingLost) {
+      return deleted ? 'restored' : 'saved';
+    }
+    await saveTextCopy(tx, {
+      originalId: textId,
+      rowId: device.randomId(),
+      loser: { phrases: stored },
+      randomId: device.randomId,
+    });
+    return 'replaced';
+  });
+
+  await analysis.analyseText(textId);
+  return outcome;
+}
