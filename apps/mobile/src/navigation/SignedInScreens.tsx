@@ -6,6 +6,7 @@ import { VerifyEmailScreen } from '../screens/account/VerifyEmailScreen';
 import { AchievementsScreen } from '../screens/achievements/AchievementsScreen';
 import { AuthorsScreen } from '../screens/authors/AuthorsScreen';
 import { ChatThreadScreen } from '../screens/chat/ChatThreadScreen';
+import { TextEditorScreen } from '../screens/editor/TextEditorScreen';
 import { NoteScreen } from '../screens/notes/NoteScreen';
 import { TextNotesScreen } from '../screens/notes/TextNotesScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
@@ -26,6 +27,7 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="TextForm" component={TextFormScreen} />
       <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
+      <Stack.Screen name="TextEditor" component={TextEditorScreen} />
       <Stack.Screen name="TextVocabulary" component={TextVocabularyScreen} />
       <Stack.Screen name="TextNotes" component={TextNotesScreen} />
       <Stack.Screen name="Training" component={TrainingScreen} />
