@@ -14,6 +14,9 @@ export function alignParts(
   sentence: string,
   parts: readonly SentencePart[],
 ): SentencePart[] | null {
+  if (lettersOf(sentence) === '') {
+    return parts.length > 0 ? [{ ...parts[0], text: sentence }] : null;
+  }
   const rest = [...sentence];
   const aligned: SentencePart[] = [];
   for (const part of parts.filter(({ text }) => lettersOf(text) !== '')) {

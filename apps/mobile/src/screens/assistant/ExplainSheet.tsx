@@ -3,13 +3,13 @@ import { countCharacters, limits } from '@surayomi/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Loaded, Notice, PhraseText, SheetBody } from '../../components';
+import { Loaded, Notice, SheetBody } from '../../components';
 import { useExplanation, useFindings } from '../../hooks/assistant';
 import type { ShownPhrase } from '../../hooks/reading';
-import { usePreferences } from '../../store/preferences';
 import { ExplainActions } from './components/ExplainActions';
 import { GrammarPoints } from './components/GrammarPoints';
 import { Parts } from './components/Parts';
+import { Sentence } from './components/Sentence';
 import { Translation } from './components/Translation';
 
 interface Props {
@@ -29,7 +29,6 @@ export function ExplainSheet({ phrase }: Props): ReactNode {
 
 function Breakdown({ phrase }: Props): ReactNode {
   const { t } = useTranslation();
-  const [{ textSize, furigana }] = usePreferences();
   const findings = useFindings(phrase);
   const explanation = useExplanation(phrase.content);
   const { answer } = explanation;
@@ -45,7 +44,7 @@ function Breakdown({ phrase }: Props): ReactNode {
         />
       }
     >
-      <PhraseText tokens={phrase.tokens} size={textSize} furigana={furigana} />
+      <Sentence phrase={phrase} />
       <Translation {...explanation} />
       <Loaded query={findings}>
         {({ words, patterns }) => (

@@ -1,4 +1,4 @@
-/** The patterns that the device found, and then what the AI says of the grammar. */
+/** What the AI says of the grammar, and the patterns that the device found. */
 import type { ExplainReply } from '@surayomi/contract';
 import type { FoundPattern } from '@surayomi/japanese';
 import type { ReactNode } from 'react';
@@ -20,16 +20,16 @@ export function GrammarPoints({ patterns, answer }: Props): ReactNode {
   }
   return (
     <Section title={t('ai.explain.grammar')}>
-      {patterns.map(({ name, surface, explanation }) => (
-        <Item key={name}>
-          <Term term={name} beside={surface} meaning={explanation} />
-        </Item>
-      ))}
       {points.map(({ pattern, explanation }, at) => (
         <Item key={at}>
           <ByAi>
             <Term term={pattern} meaning={explanation} />
           </ByAi>
+        </Item>
+      ))}
+      {patterns.map(({ name, surface, explanation }) => (
+        <Item key={name}>
+          <Term term={name} beside={surface} meaning={explanation} />
         </Item>
       ))}
     </Section>

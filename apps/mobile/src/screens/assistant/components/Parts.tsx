@@ -21,6 +21,9 @@ interface Props {
 
 export function Parts({ words, answer }: Props): ReactNode {
   const { t } = useTranslation();
+  if (words.length === 0 && !answer) {
+    return null;
+  }
   return (
     <Section title={t('ai.explain.parts')}>
       {answer

@@ -5,7 +5,6 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import {
-  memo,
   useEffect,
   useMemo,
   useRef,
@@ -40,10 +39,7 @@ interface Props {
   waiting: readonly string[];
 }
 
-export const MessageList = memo(function MessageList({
-  messages,
-  waiting,
-}: Props): ReactNode {
+export function MessageList({ messages, waiting }: Props): ReactNode {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Item>>(null);
   const items = useMemo(
@@ -80,4 +76,4 @@ export const MessageList = memo(function MessageList({
       }
     />
   );
-});
+}
