@@ -20,8 +20,8 @@ export function noteCss(
     }
     .ProseMirror :is(h1, h2, h3, strong) { font-family: '${fonts['ja-bold']}', sans-serif; font-weight: bold; font-synthesis: style; }
     .ProseMirror :is(h1, h2, h3) { margin: 1em 0 0.35em; line-height: 1.35; }
-    .ProseMirror h1 { font-size: 1.35em; }
-    .ProseMirror h2 { font-size: 1.125em; }
+    .ProseMirror h1 { font-size: 1.25em; }
+    .ProseMirror h2 { font-size: 1.0625em; }
     .ProseMirror h3 { font-size: 1em; }
     .ProseMirror :is(p, ul, ol) { margin: 0 0 0.5em; }
     .ProseMirror :is(ul, ol) { padding-left: 1.6em; }

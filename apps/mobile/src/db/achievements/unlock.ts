@@ -1,64 +1,75 @@
 /** Stores the achievements that the learner has reached, each with its time and the texts that it involves. */
 import { parseISO } from 'date-fns/parseISO';
-import { max } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { findStreaks, longestStreak } from '../../lib/achievements/streaks';
 import { studyDayOf } from '../../lib/achievements/studyDay';
 import {
-  tiers,
+  kinds,
+  tiersOf,
   type Achievement,
   type Kind,
   type Tier,
 } from '../../lib/achievements/tiers';
 import { derivedId } from '../../lib/ids';
+import { isAnyOf } from '../bulk';
 import { finishes } from '../schema/library';
-import { words } from '../schema/study';
 import type { Transaction } from '../transaction';
 import { isKnown, readProgress, type Progress } from './progress';
 
-/** Taken from the acts that reached the goal, so that it is the same whenever and wherever it is worked out. */
-type Story = (
-  tx: Transaction,
-  goal: number,
-  progress: Progress,
-) => Promise<Omit<Achievement, 'code'>>;
+/** When a goal was reached and with which texts. It comes from the acts themselves, so every device agrees. */
+type History = (goal: number) => Omit<Achievement, 'code'>;
 
-const stories: Record<Kind, Story> = {
-  async streak({ now }, goal, { days }) {
-    const [first] = findStreaks(days).filter(streak => streak.length >= goal);
+async function streakHistory(
+  { now }: Transaction,
+  { days }: Progress,
+): Promise<History> {
+  const streaks = findStreaks(days);
+  return goal => {
+    const [first] = streaks.filter(streak => streak.length >= goal);
     const { day } = first[goal - 1];
     const time = day < studyDayOf(now).day ? parseISO(`${day}T12`) : now;
     return { textIds: [], unlockedAt: time.toISOString() };
-  },
-  async words({ db, now }, goal) {
-    const earliest = db
-      .select({ textId: words.firstTextId, knownAt: words.knownAt })
-      .from(words)
-      .where(isKnown)
-      .orderBy(words.knownAt, words.id)
-      .limit(goal)
-      .as('earliest');
-    const sources = await db
-      .select({ textId: earliest.textId, knownAt: max(earliest.knownAt) })
-      .from(earliest)
-      .groupBy(earliest.textId)
-      .orderBy(max(earliest.knownAt));
+  };
+}
+
+/** An imported list can reach every tier at once, so one pass finds each goal's word and each text's first. */
+async function wordHistory({ db, now }: Transaction): Promise<History> {
+  const goals = tiersOf('words').map(tier => tier.goal);
+  const marks = await db.values<
+    [place: number, textId: string | null, knownAt: string | null]
+  >(sql`
+    with known as (
+      select row_number() over (order by known_at) as place, first_text_id, known_at
+      from words where ${isKnown})
+    select place, null, known_at from known where ${isAnyOf(sql`place`, goals)}
+    union all select min(place), first_text_id, null from known group by first_text_id
+    order by 1, 3`);
+  return goal => {
+    const passed = marks.filter(([place]) => place <= goal);
+    const [, , knownAt] = passed[passed.length - 1];
     return {
-      textIds: sources.flatMap(source => source.textId ?? []),
-      unlockedAt: sources.at(-1)?.knownAt ?? now.toISOString(),
+      textIds: passed.flatMap(([, textId]) => textId ?? []),
+      unlockedAt: knownAt ?? now.toISOString(),
     };
-  },
-  async texts({ db }, goal) {
-    const earliest = await db
-      .select()
-      .from(finishes)
-      .orderBy(finishes.finishedAt)
-      .limit(goal);
-    return {
-      textIds: earliest.map(finish => finish.id),
-      unlockedAt: earliest[goal - 1].finishedAt,
-    };
-  },
+  };
+}
+
+async function textHistory({ db }: Transaction): Promise<History> {
+  const finished = await db
+    .select()
+    .from(finishes)
+    .orderBy(finishes.finishedAt);
+  return goal => ({
+    textIds: finished.slice(0, goal).map(finish => finish.id),
+    unlockedAt: finished[goal - 1].finishedAt,
+  });
+}
+
+const histories = {
+  streak: streakHistory,
+  words: wordHistory,
+  texts: textHistory,
 };
 
 /** Gives those that are new. What has been earned is never taken back. */
@@ -74,15 +85,23 @@ export async function unlockAchievements(
   const held = new Set(progress.achievements.map(({ code }) => code));
   const unlocked: (Tier & Achievement)[] = [];
 
-  for (const tier of tiers) {
-    const { code, kind, goal } = tier;
-    if (goal <= best[kind] && !held.has(code)) {
-      const payload = { code, ...(await stories[kind](tx, goal, progress)) };
-      await tx.save('achievements', [
-        { rowId: derivedId('achievements', code), payload },
-      ]);
-      unlocked.push({ ...tier, ...payload });
+  for (const kind of kinds) {
+    const reached = tiersOf(kind).filter(
+      ({ code, goal }) => goal <= best[kind] && !held.has(code),
+    );
+    if (reached.length > 0) {
+      const history = await histories[kind](tx, progress);
+      unlocked.push(
+        ...reached.map(tier => ({ ...tier, ...history(tier.goal) })),
+      );
     }
   }
+  await tx.save(
+    'achievements',
+    unlocked.map(({ code, textIds, unlockedAt }) => ({
+      rowId: derivedId('achievements', code),
+      payload: { code, textIds, unlockedAt },
+    })),
+  );
   return unlocked;
 }

@@ -30,7 +30,7 @@ export const notes = {
   editor: {
     title: 'Title',
     body: 'Note',
-    placeholder: 'Start writing…',
+    placeholder: 'Start writing',
     linkText: 'Link a text',
     noText: 'No text',
     openText: 'Open {{title}}',

@@ -20,10 +20,10 @@ const goals: Record<Kind, number[]> = {
   texts: [1, 3, 5, 10, 25, 50, 100, 200],
 };
 
-/** Each kind's tiers, the easiest first. */
-export const tiers: readonly Tier[] = kinds.flatMap(kind =>
-  goals[kind].map(goal => ({ code: `${kind}-${goal}`, kind, goal })),
-);
+/** The easiest first. */
+export function tiersOf(kind: Kind): Tier[] {
+  return goals[kind].map(goal => ({ code: `${kind}-${goal}`, kind, goal }));
+}
 
 function involvesOnly(
   { textIds }: Achievement,
@@ -45,7 +45,7 @@ export function standingIn(
   openTextId?: string,
 ): Standing {
   const byCode = new Map(achievements.map(one => [one.code, one]));
-  const ladder = tiers.filter(tier => tier.kind === kind);
+  const ladder = tiersOf(kind);
   const earned = ladder.flatMap(tier => {
     const achievement = byCode.get(tier.code);
     return achievement && !involvesOnly(achievement, openTextId)

@@ -4,18 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SearchField } from '../../components';
+import { useNotes } from '../../hooks/notes';
 import { FolderBar, type FolderChoice } from './components/FolderBar';
 import { NoteList } from './components/NoteList';
 
 export function NotesPane(choice: FolderChoice): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const { data: notes } = useNotes({ query: '' });
+  const hasControls =
+    query !== '' || choice.folders.length > 0 || notes?.length !== 0;
   return (
     <>
-      <View className="px-4 pb-1 pt-3">
-        <SearchField label={t('notes.search')} onSearch={setQuery} />
-      </View>
-      <FolderBar {...choice} />
+      {hasControls && (
+        <>
+          {' '}
+          <View className="px-4 pb-1 pt-3">
+            <SearchField label={t('notes.search')} onSearch={setQuery} />
+          </View>
+          <FolderBar {...choice} />
+        </>
+      )}
       <NoteList folder={choice.chosen?.name} query={query} />
     </>
   );

@@ -30,6 +30,18 @@ export function FolderBar({
 }: FolderChoice): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
+  const newFolder = {
+    label: t('notes.folders.new'),
+    onPress: () => sheets.show(<FolderNameSheet onNamed={onChoose} />),
+  };
+
+  if (folders.length === 0) {
+    return (
+      <ChipStrip>
+        <Chip trailingIcon={FolderPlus} {...newFolder} />
+      </ChipStrip>
+    );
+  }
   return (
     <>
       <View className="flex-row items-center pr-1.5">
@@ -45,11 +57,7 @@ export function FolderBar({
             ))}
           </ChipStrip>
         </View>
-        <IconButton
-          icon={FolderPlus}
-          label={t('notes.folders.new')}
-          onPress={() => sheets.show(<FolderNameSheet onNamed={onChoose} />)}
-        />
+        <IconButton icon={FolderPlus} {...newFolder} />
       </View>
       {chosen && <FolderActions folder={chosen} onRenamed={onChoose} />}
     </>

@@ -51,7 +51,7 @@ export function NoteRow({ note, filter }: Props): ReactNode {
           </Text>
         )}
         <View className="mt-1 flex-row items-center gap-3">
-          <Text variant="caption" tone="ink-faint">
+          <Text variant="caption" tone="ink-faint" className="shrink-0">
             {shortTime(note.updatedAt, device.now())}
           </Text>
           {!filter.folder && <Place icon={Folder} name={note.folder} />}

@@ -1,11 +1,9 @@
 /** A note's title, typed in place as the page's heading. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Input } from '../../../components';
 import { cleanLine } from '../../../lib/importing/cleanText';
-import { fonts, typeScale } from '../../../theme/tokens';
 
 interface Props {
   initialTitle: string;
@@ -28,16 +26,11 @@ export function TitleInput({
       defaultValue={initialTitle}
       autoFocus={autoFocus}
       enterKeyHint="next"
-      submitBehavior="submit"
+      multiline
+      blurOnSubmit
       onChangeText={typed => onChange(cleanLine(typed))}
       onSubmitEditing={onDone}
-      className="min-h-11 px-4 py-0"
-      style={styles.heading}
+      className="max-h-28 min-h-11 px-4 py-1 !font-ja-bold !text-[23px]"
     />
   );
 }
-
-/** A style, since a class would only compete with the input's own. */
-const styles = StyleSheet.create({
-  heading: { fontFamily: fonts['ja-bold'], fontSize: typeScale.title.size },
-});
