@@ -23,7 +23,7 @@ const passesThrough = isOneOf(
   '歩く 走る 飛ぶ 渡る 通る 曲がる 登る 泳ぐ 出る 降りる 離れる 散歩 流れる',
 );
 const arrives = isOneOf(
-  '行く 来る 帰る 戻る 着く 入る 乗る 向かう 出かける 出掛ける 通う 登る 引っ越す',
+  '行く 来る 帰る 戻る 着く 入る 乗る 向かう 出かける 出掛ける 通う 引っ越す',
 );
 const stays = isOneOf('ある 居る 住む 泊まる 座る 置く 残る');
 const isAimed = isOneOf(
@@ -94,7 +94,12 @@ export const caseParticles: Pattern[] = [
     [
       noun,
       ni,
-      leadingTo(token => isAimed(token) && !/assive/.test(token.forms.join())),
+      leadingTo(
+        token =>
+          isAimed(token) &&
+          !token.surface.startsWith('あっ') &&
+          !/assive/.test(token.forms.join()),
+      ),
     ],
   ],
   [
@@ -125,6 +130,7 @@ export const caseParticles: Pattern[] = [
       noun,
       particle('と'),
       wordEnd,
+      notBefore('も呼|も言|もい'),
       notBefore(whole(isOneOf('なる する 言う 思う 考える 見る 見える'))),
     ],
   ],

@@ -11,7 +11,7 @@ import {
   presentVerb,
   without,
 } from '../hosts';
-import { leadingTo, wordEnd } from '../pieces';
+import { good, leadingTo, wordEnd } from '../pieces';
 import {
   before,
   either,
@@ -88,7 +88,7 @@ export const reasons: Pattern[] = [
   [
     '〜が (but)',
     'But. It can also just lead in to the point, with no contrast.',
-    [clause, particle('が')],
+    [clause, particle('が'), notBefore(good)],
     [either(noun, naAdjective), 'だが|ですが'],
   ],
   [
