@@ -1,5 +1,5 @@
 /** The library's texts: listing, importing, adding, changing and deleting them. */
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { deleteText } from '../db/library/deleteText';
@@ -14,17 +14,14 @@ import {
   type TextEdit,
 } from '../services/saveText';
 import { useLearner } from '../store/learner';
-import {
-  useLocalMutation,
-  useLocalQuery,
-  type Mutation,
-  type Query,
-} from './local';
+import { useLocalQuery, type Mutation, type Query } from './local';
 
 export type { TextDetails };
 
+const allTexts = ['texts', 'all'];
+
 export function useTexts(): Query<TextSummary[]> {
-  return useLocalQuery(['texts', 'all'], db => readTextSummaries(db));
+  return useLocalQuery(allTexts, db => readTextSummaries(db));
 }
 
 /** Every tag in use, the commonest first. */
@@ -91,6 +88,17 @@ export function useEditDetails(textId: string): Mutation<Partial<TextEdit>> {
   });
 }
 
+/** The text leaves the list at once, since a novel's tokens take a moment to clear. */
 export function useDeleteText(): Mutation<string> {
-  return useLocalMutation(deleteText);
+  const { database } = useLearner();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: textId => database.write(tx => deleteText(tx, textId)),
+    onMutate(textId) {
+      client.setQueryData<TextSummary[]>(allTexts, texts =>
+        texts?.filter(text => text.id !== textId),
+      );
+    },
+    onError: () => client.invalidateQueries({ queryKey: allTexts }),
+  });
 }

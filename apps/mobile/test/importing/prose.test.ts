@@ -62,9 +62,9 @@ describe('sentences', () => {
 });
 
 test('invisible marks go, and lookalikes become the real characters', async () => {
-  expect(await contents('\ufeff\u2f08か\u3099来\u200bる\u202c。\x1a')).toEqual([
-    '人が来る。',
-  ]);
+  expect(
+    await contents('\ufeff\u2f08か\u3099来\udc00\u200bる\u202c。\x1a'),
+  ).toEqual(['人が来る。']);
 });
 
 describe('Aozora notation', () => {

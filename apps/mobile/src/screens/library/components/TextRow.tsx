@@ -22,10 +22,9 @@ interface Props {
   recommended: boolean;
 }
 
-export const TextRow = memo(function TextRow({
-  text,
-  recommended,
-}: Props): ReactNode {
+export const TextRow = memo(PlainTextRow);
+
+function PlainTextRow({ text, recommended }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheets = useSheets();
@@ -63,7 +62,7 @@ export const TextRow = memo(function TextRow({
       />
     </View>
   );
-});
+}
 
 function Counts({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();
