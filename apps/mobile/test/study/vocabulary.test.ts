@@ -138,7 +138,7 @@ describe('sentences', () => {
     expect(await source(fish)).toBeUndefined();
   });
 
-  it('give an easy one, where every other word is known', async () => {
+  it('give an easy one, where all the other words are known', async () => {
     const easy = async except =>
       (await read(db => readEasySentence(db, cat, except)))?.content;
     await mark([fish], 'known');

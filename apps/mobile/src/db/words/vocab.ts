@@ -2,6 +2,7 @@
 import type { Payload, Status } from '@surayomi/contract';
 import type { Word } from '@surayomi/japanese';
 
+import { forEachYielding } from '../../lib/async/yielding';
 import { vocabId, wordName } from '../../lib/ids';
 import { newCard, withStatus, type Card } from '../../lib/review/card';
 import type { Db } from '../orm';
@@ -47,7 +48,9 @@ export async function updateWordCards(
   list: readonly MetWord[],
   update: (card: Card) => Card,
 ): Promise<VocabUndo> {
-  const byId = new Map(list.map(word => [vocabId(word), word]));
+  const byId = new Map<string, MetWord>();
+  // An id is a hash, and thousands of them would freeze the screen.
+  await forEachYielding(list, word => byId.set(vocabId(word), word));
   const stored = await vocabTable.read(tx.db, [...byId.keys()]);
   const changes: Change<'vocab'>[] = [];
 

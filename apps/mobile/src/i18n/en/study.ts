@@ -103,7 +103,7 @@ export const study = {
     fresh: 'New',
     secondLook: 'Second look',
     source: 'From {{title}}',
-    easy: 'You know every other word · {{title}}',
+    easy: 'You know all the other words · {{title}}',
     answers: { again: 'Again', good: 'Good', known: 'Known', gotIt: 'Got it' },
     days_one: '{{count, number}} day',
     days_other: '{{count, number}} days',

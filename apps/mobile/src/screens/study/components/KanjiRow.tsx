@@ -9,11 +9,7 @@ import type { KanjiInList } from '../../../hooks/kanji';
 import { describeKanji } from '../../../lib/words/describeWord';
 import { Standing } from './Standing';
 
-export const KanjiRow = memo(function KanjiRow({
-  listed,
-}: {
-  listed: KanjiInList;
-}): ReactNode {
+function PlainKanjiRow({ listed }: { listed: KanjiInList }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const {
@@ -46,4 +42,6 @@ export const KanjiRow = memo(function KanjiRow({
       />
     </Pressable>
   );
-});
+}
+
+export const KanjiRow = memo(PlainKanjiRow);

@@ -18,11 +18,7 @@ interface Props {
   onToggle: (word: Word) => void;
 }
 
-export const VocabularyRow = memo(function VocabularyRow({
-  word,
-  ticked,
-  onToggle,
-}: Props): ReactNode {
+function PlainVocabularyRow({ word, ticked, onToggle }: Props): ReactNode {
   const navigation = useNavigation();
   const { lemma, reading, entry, card, count } = word;
   const inBrief = describeWord(word, entry);
@@ -43,7 +39,9 @@ export const VocabularyRow = memo(function VocabularyRow({
       onLongPress={() => onToggle(word)}
     />
   );
-});
+}
+
+export const VocabularyRow = memo(PlainVocabularyRow);
 
 function AddButton({
   word,
