@@ -4,7 +4,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { chunks } from '../../lib/async/chunks';
 import { diffPhrases } from '../../lib/reading/diffPhrases';
-import { isAnyOf, upsertAll } from '../bulk';
+import { isAnyOf, jsonValues, upsertAll } from '../bulk';
 import type { Db } from '../orm';
 import { textStats } from '../schema/analysis';
 import { phrases } from '../schema/library';
@@ -14,27 +14,13 @@ import { forgetTokens } from './tokens';
 
 const PHRASES_PER_STATEMENT = 1000;
 
-type PhraseRow = [
-  id: string,
-  lead: string,
-  content: string,
-  startMs: number | null,
-  endMs: number | null,
-  ruby: string,
-];
-
 export async function readPhrases(db: Db, textId: string): Promise<Phrase[]> {
-  // Bare rows, since drizzle's mapping costs more than the query on a novel.
-  const rows = await db.values<PhraseRow>(sql`
-    select id, lead, content, start_ms, end_ms, ruby from phrases where text_id = ${textId} order by phrase_index`);
-  return rows.map(([id, lead, content, startMs, endMs, ruby]) => ({
-    id,
-    lead,
-    content,
-    startMs,
-    endMs,
-    ruby: JSON.parse(ruby),
-  }));
+  // One JSON cell, since fetching a novel cell by cell costs several times the query.
+  const [[list]] = await db.values<[string]>(sql`
+    select json_group_array(json_object(
+      'id', id, 'lead', lead, 'content', content, 'startMs', start_ms, 'endMs', end_ms, 'ruby', json(ruby)
+    )) from (select * from phrases where text_id = ${textId} order by phrase_index)`);
+  return JSON.parse(list);
 }
 
 function among(textId: string, list: readonly Phrase[]): SQL | undefined {
@@ -58,10 +44,8 @@ export async function replacePhrases(
   before: readonly Phrase[],
   after: readonly Phrase[],
 ): Promise<void> {
-  const { removed, written, reworded, oldContents, newContents } = diffPhrases(
-    before,
-    after,
-  );
+  const { removed, moved, written, reworded, oldContents, newContents } =
+    diffPhrases(before, after);
   await upsertAll(db, textStats, [{ textId, phraseCount: after.length }]);
 
   const outdated = await db
@@ -75,6 +59,14 @@ export async function replacePhrases(
       outdated.map(phrase => phrase.key),
     );
     await db.delete(phrases).where(among(textId, removed));
+  }
+  if (moved.length > 0) {
+    await db.run(sql`
+      update phrases set phrase_index = new_index from (
+        select old.key as moved_key, phrase_index + (value ->> 2) as new_index
+        from ${jsonValues(moved)} cross join phrases as old
+        where text_id = ${textId} and phrase_index between value ->> 0 and value ->> 1
+      ) where key = moved_key`);
   }
   for (const chunk of chunks(written, PHRASES_PER_STATEMENT)) {
     await upsertAll(

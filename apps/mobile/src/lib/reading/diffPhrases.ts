@@ -1,9 +1,13 @@
 /** What must be stored to turn one list of phrases into another. */
 import type { Phrase } from '@surayomi/contract';
 
+/** The old indexes of neighbours that only change place, and how far they go. */
+type Run = [first: number, last: number, by: number];
+
 interface PhraseDiff {
   removed: Phrase[];
-  /** The indexes, in the new list, of phrases that are new, moved or changed. */
+  moved: Run[];
+  /** The indexes, in the new list, of phrases that are new or changed. */
   written: number[];
   /** Phrases that stay, but whose tokens no longer hold. */
   reworded: Phrase[];
@@ -29,36 +33,57 @@ function samePhrase(a: Phrase | undefined, b: Phrase): boolean {
   );
 }
 
+function addToRuns(runs: Run[], oldIndex: number, by: number): void {
+  const run = runs.at(-1);
+  if (run?.[1] === oldIndex - 1 && run[2] === by) {
+    run[1] = oldIndex;
+  } else {
+    runs.push([oldIndex, oldIndex, by]);
+  }
+}
+
+function differingIndexes(
+  list: readonly Phrase[],
+  other: readonly Phrase[],
+): number[] {
+  return [...list.keys()].filter(
+    index => !samePhrase(other[index], list[index]),
+  );
+}
+
 export function diffPhrases(
   before: readonly Phrase[],
   after: readonly Phrase[],
 ): PhraseDiff {
-  const written = [...after.keys()].filter(
-    index => !samePhrase(before[index], after[index]),
-  );
   const displaced = new Map(
-    before
-      .filter((phrase, index) => !samePhrase(after[index], phrase))
-      .map(phrase => [phrase.id, phrase]),
+    differingIndexes(before, after).map(index => [before[index].id, index]),
   );
+  const moved: Run[] = [];
+  const written: number[] = [];
   const reworded: Phrase[] = [];
   const newContents: string[] = [];
 
-  for (const index of written) {
+  for (const index of differingIndexes(after, before)) {
     const phrase = after[index];
-    const old = displaced.get(phrase.id);
+    const oldIndex = displaced.get(phrase.id);
     displaced.delete(phrase.id);
-    if (!old || !sameWording(old, phrase)) {
+    if (oldIndex === undefined) {
+      written.push(index);
       newContents.push(phrase.content);
-      if (old) {
-        reworded.push(old);
+    } else if (samePhrase(before[oldIndex], phrase)) {
+      addToRuns(moved, oldIndex, index - oldIndex);
+    } else {
+      written.push(index);
+      if (!sameWording(before[oldIndex], phrase)) {
+        reworded.push(before[oldIndex]);
+        newContents.push(phrase.content);
       }
     }
   }
 
-  const removed = [...displaced.values()];
+  const removed = [...displaced.values()].map(index => before[index]);
   const oldContents = [...removed, ...reworded].map(phrase => phrase.content);
-  return { removed, written, reworded, oldContents, newContents };
+  return { removed, moved, written, reworded, oldContents, newContents };
 }
 
 export function samePhrases(
