@@ -143,6 +143,16 @@ CREATE TABLE `word_choices` (
 	`reading` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `markings` (
+	`key` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`kind` text NOT NULL,
+	`subject` text,
+	`status` text NOT NULL,
+	`word_count` integer NOT NULL,
+	`marked_at` text NOT NULL,
+	`undo_json` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `attachments` (
 	`text_id` text PRIMARY KEY NOT NULL,
 	`media_path` text NOT NULL,
