@@ -19,9 +19,9 @@ test('after a second start, the login holds each sample text once and whole', as
 
   const account = await openAccount(server.url, { email, password });
   const bodies = (await account.pull())
-    .filter(({ table }) => table === 'phrases')
+    .filter(row => row.table === 'phrases')
     .map(({ payload }) =>
-      payload.phrases.map(({ lead, content }) => lead + content).join(''),
+      payload?.phrases.map(({ lead, content }) => lead + content).join(''),
     );
   expect(bodies.sort()).toEqual(
     [

@@ -161,6 +161,8 @@ test('a take plays against the original, and going away stops sound and frees th
     page.waitForFunction(
       opened => opened.every(track => track.readyState === 'ended'),
       tracks,
+      // Sooner than a take would end by itself.
+      { timeout: 8000 },
     );
   const interrupt = () =>
     page.evaluate(() => dispatchEvent(new Event('soundinterruption')));
