@@ -1,0 +1,60 @@
+/** The level check: a starting point, forty words, and the words that it offers to mark. */
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Screen, useLeaveGuard } from '../../components';
+import type { Answer } from '../../hooks/levelCheck';
+import { useMarker } from '../../hooks/markings';
+import { QUESTIONS, type StartingPoint } from '../../lib/level/check';
+import type { ScreenProps } from '../../navigation/routes';
+import { CheckQuestion } from './components/CheckQuestion';
+import { CheckResult } from './components/CheckResult';
+import { CheckStart } from './components/CheckStart';
+
+export function LevelCheckScreen({
+  navigation,
+}: ScreenProps<'LevelCheck'>): ReactNode {
+  const { t } = useTranslation();
+  const [start, setStart] = useState<StartingPoint>();
+  const [answers, setAnswers] = useState<Answer[]>([]);
+  const marker = useMarker();
+  const liftGuard = useLeaveGuard(answers.length > 0 && !marker.isSuccess);
+
+  function leave(): void {
+    liftGuard();
+    navigation.popTo('Tabs', { screen: 'Library' });
+  }
+
+  const previous = (
+    <IconButton
+      icon={Undo2}
+      label={t('level.check.previous')}
+      disabled={answers.length === 0}
+      onPress={() => setAnswers(answers.slice(0, -1))}
+    />
+  );
+  return (
+    <Screen
+      title={t('level.check.title')}
+      actions={start && answers.length < QUESTIONS && previous}
+    >
+      {!start && <CheckStart onChoose={setStart} />}
+      {start &&
+        (answers.length < QUESTIONS ? (
+          <CheckQuestion
+            start={start}
+            answers={answers}
+            onAnswer={answer => setAnswers([...answers, answer])}
+          />
+        ) : (
+          <CheckResult
+            start={start}
+            answers={answers}
+            marker={marker}
+            onLeave={leave}
+          />
+        ))}
+    </Screen>
+  );
+}

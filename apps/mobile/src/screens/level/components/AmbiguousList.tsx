@@ -1,0 +1,138 @@
+/** The items of a word list that could be several words, for the learner to settle. */
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Button,
+  SheetBody,
+  useSheets,
+  WordRow,
+} from '../../../components';
+import type { Ambiguity } from '../../../hooks/wordList';
+import type { DictEntry } from '../../../hooks/words';
+import {
+  describeWord,
+  type WordInBrief,
+} from '../../../lib/words/describeWord';
+import { ListNote } from './ListNote';
+
+/** By the ambiguity's key. Null is a choice to leave it out. */
+export type Settled = ReadonlyMap<string, DictEntry | null>;
+
+export interface Settling {
+  settled: Settled;
+  onSettle: (settled: Settled) => void;
+}
+
+/** In place of a meaning, it has that of each word it could be. */
+function describeAmbiguity({
+  written,
+  readings: [reading = ''],
+  entries,
+}: Ambiguity): WordInBrief {
+  return {
+    ...describeWord({ lemma: written, reading }),
+    meaning: entries.map(({ senses }) => `${senses[0].glosses[0]}?`).join(' '),
+  };
+}
+
+export function AmbiguousList({
+  ambiguous,
+  settled,
+  onSettle,
+}: Settling & { ambiguous: Ambiguity[] }): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useSheets();
+
+  function settleRest(): void {
+    const commonest = ambiguous.map(
+      ({ key, entries }) => [key, entries[0]] as const,
+    );
+    onSettle(new Map([...commonest, ...settled]));
+  }
+
+  function ask(item: Ambiguity): void {
+    function settle(entry: DictEntry | null): void {
+      sheets.close();
+      onSettle(new Map(settled).set(item.key, entry));
+    }
+    sheets.show(
+      <CandidatesSheet
+        item={item}
+        chosen={settled.get(item.key)}
+        onChoose={settle}
+      />,
+    );
+  }
+
+  return (
+    <FlashList
+      data={ambiguous}
+      keyExtractor={({ key }) => key}
+      ListHeaderComponent={
+        <ListNote tab="ambiguous">
+          <Button
+            look="bare"
+            size="small"
+            label={t('level.list.commonest')}
+            disabled={ambiguous.every(({ key }) => settled.has(key))}
+            onPress={settleRest}
+          />
+        </ListNote>
+      }
+      renderItem={({ item }) => {
+        const entry = settled.get(item.key);
+        return (
+          <WordRow
+            {...(entry ? describeWord(entry, entry) : describeAmbiguity(item))}
+            ticked={Boolean(entry)}
+            trailing={
+              entry === undefined && (
+                <Badge label={t('level.list.choose')} tone="amber-ink" />
+              )
+            }
+            onPress={() => ask(item)}
+          />
+        );
+      }}
+    />
+  );
+}
+
+interface SheetProps {
+  item: Ambiguity;
+  chosen: DictEntry | null | undefined;
+  onChoose: (entry: DictEntry | null) => void;
+}
+
+function CandidatesSheet({
+  item: { written, entries },
+  chosen,
+  onChoose,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SheetBody
+      flush
+      title={t('level.list.whichWord', { written })}
+      footer={
+        <Button
+          look="quiet"
+          label={t('level.list.leaveOut')}
+          onPress={() => onChoose(null)}
+        />
+      }
+    >
+      {entries.map(entry => (
+        <WordRow
+          key={entry.id}
+          {...describeWord(entry, entry)}
+          ticked={entry.id === chosen?.id}
+          onPress={() => onChoose(entry)}
+        />
+      ))}
+    </SheetBody>
+  );
+}

@@ -1,0 +1,24 @@
+/** The line above a list of matches, with room for a button. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '../../../components';
+import type { Matches } from '../../../hooks/wordList';
+
+interface Props {
+  tab: keyof Matches;
+  children?: ReactNode;
+}
+
+export function ListNote({ tab, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center">
+      <Text tone="ink-faint" className="flex-1 px-4 py-3">
+        {t(`level.list.about.${tab}`)}
+      </Text>
+      {children}
+    </View>
+  );
+}

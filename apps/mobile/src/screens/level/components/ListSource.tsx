@@ -1,0 +1,97 @@
+/** Takes a word list as a paste or as a file. */
+import type { TFunction } from 'i18next';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, TextField } from '../../../components';
+import { usePickWordList, type WordList } from '../../../hooks/wordList';
+import { refusalMessage } from '../../../i18n/refusalMessage';
+import { cleanText } from '../../../lib/importing/cleanText';
+import { ImportRefusal } from '../../../lib/importing/refusal';
+import {
+  MOST_ROWS,
+  readTable,
+  WordListRefusal,
+} from '../../../lib/wordList/table';
+import { FormFrame } from '../../textForm/components/FormFrame';
+import { Option } from './Options';
+
+function describeRefusal(t: TFunction, error: unknown): string {
+  if (error instanceof WordListRefusal) {
+    return t(`level.list.refused.${error.reason}`, { limit: MOST_ROWS });
+  }
+  if (
+    error instanceof ImportRefusal &&
+    (error.reason === 'fileTooLarge' || error.reason === 'notText')
+  ) {
+    return t(`level.list.refused.${error.reason}`, error.figures);
+  }
+  return refusalMessage(error);
+}
+
+interface Props {
+  pasted: string;
+  onPaste: (text: string) => void;
+  onList: (list: WordList | null) => void;
+}
+
+export function ListSource({ pasted, onPaste, onList }: Props): ReactNode {
+  const { t } = useTranslation();
+  const picker = usePickWordList();
+  const [initial] = useState(pasted);
+  const [error, setError] = useState<string>();
+
+  function paste(text: string): void {
+    setError(undefined);
+    onPaste(text);
+  }
+
+  function preview(): void {
+    try {
+      onList({ fileName: null, table: readTable(cleanText(pasted)) });
+    } catch (refusal) {
+      setError(
+        pasted.trim()
+          ? describeRefusal(t, refusal)
+          : t('level.list.refused.noText'),
+      );
+    }
+  }
+
+  return (
+    <FormFrame
+      locked={picker.isPending}
+      footer={
+        <Button
+          label={t('level.list.preview')}
+          busy={picker.isPending}
+          onPress={preview}
+        />
+      }
+    >
+      <Option
+        icon={FileUp}
+        title={t('level.list.chooseFile')}
+        hint={t('level.list.chooseFileHint')}
+        onPress={() =>
+          picker.mutate(undefined, { onSuccess: list => onList(list) })
+        }
+      />
+      {picker.isError && (
+        <Notice look="error" message={describeRefusal(t, picker.error)} />
+      )}
+      <TextField
+        multiline
+        label={t('level.list.words')}
+        placeholder={t('level.list.placeholder')}
+        hint={t('level.list.hint')}
+        error={error}
+        defaultValue={initial}
+        spellCheck={false}
+        onChangeText={paste}
+        className="h-48"
+      />
+    </FormFrame>
+  );
+}

@@ -1,0 +1,72 @@
+/** A word list's items in three tabs: matched, ambiguous and without a match. */
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Tabs, Text } from '../../../components';
+import type { Matches } from '../../../hooks/wordList';
+import type { Ticks } from '../useTicks';
+import { AmbiguousList, type Settling } from './AmbiguousList';
+import { ListNote } from './ListNote';
+import { TickList } from './TickList';
+
+const tabs = ['matched', 'ambiguous', 'unmatched'] as const;
+
+interface Props extends Settling {
+  matches: Matches;
+  ticks: Ticks;
+}
+
+export function MatchTabs({ matches, ticks, ...settling }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<keyof Matches>('matched');
+  const lists = {
+    matched: (
+      <TickList
+        entries={matches.matched}
+        ticks={ticks}
+        header={<ListNote tab="matched" />}
+      />
+    ),
+    ambiguous: <AmbiguousList ambiguous={matches.ambiguous} {...settling} />,
+    unmatched: <UnmatchedList unmatched={matches.unmatched} />,
+  };
+  return (
+    <View className="flex-1">
+      <Tabs
+        options={tabs.map(value => ({
+          value,
+          label: t(`level.list.tabs.${value}`, {
+            count: matches[value].length,
+          }),
+        }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {matches[tab].length > 0 ? (
+        lists[tab]
+      ) : (
+        <Text tone="ink-soft" className="px-8 py-12 text-center">
+          {t(`level.list.empty.${tab}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function UnmatchedList({ unmatched }: Pick<Matches, 'unmatched'>): ReactNode {
+  return (
+    <FlashList
+      data={unmatched}
+      ListHeaderComponent={<ListNote tab="unmatched" />}
+      renderItem={({ item }) => (
+        <View className="mx-4 border-b-hairline border-line py-3">
+          <Text variant="prose" numberOfLines={2}>
+            {item}
+          </Text>
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+/** The words that open up the most of the unfinished library. */
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Loaded, Screen } from '../../components';
+import { useBestWords } from '../../hooks/overview';
+import { formatComprehension } from '../../lib/reading/comprehension';
+import type { ScreenProps } from '../../navigation/routes';
+import { PlanList } from './components/PlanList';
+
+export function BestWordsScreen({
+  navigation,
+}: ScreenProps<'BestWords'>): ReactNode {
+  const { t } = useTranslation();
+  const best = useBestWords();
+  return (
+    <Screen title={t('library.bestWords.title')}>
+      <Loaded query={best}>
+        {plan =>
+          plan.words.length > 0 ? (
+            <PlanList
+              plan={plan}
+              reason={t('level.best.why', {
+                count: plan.textCount,
+                figure: formatComprehension(plan.current),
+              })}
+            />
+          ) : (
+            <EmptyState
+              icon={TrendingUp}
+              title={t('level.best.empty')}
+              message={t('level.best.emptyMessage')}
+              action={{
+                label: t('level.best.add'),
+                onPress: () => navigation.navigate('TextForm', {}),
+              }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

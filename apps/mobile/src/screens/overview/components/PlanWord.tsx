@@ -1,0 +1,44 @@
+/** A word worth learning. A tap opens it, and its tick says that it is known already. */
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, Text, WordRow } from '../../../components';
+import type { PlanRow } from '../../../hooks/overview';
+import { useMarkWithUndo } from '../../study/useMarkWithUndo';
+
+export function PlanWord({
+  word,
+  inBrief,
+  textId,
+}: PlanRow & { textId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mark } = useMarkWithUndo(textId);
+  const { lemma, reading, status, count, textCount } = word;
+  const notes = [
+    status === 'learning' && t('common.status.learning'),
+    t('study.timesInBrief', { count }),
+    textCount !== undefined && t('level.best.texts', { count: textCount }),
+  ];
+  return (
+    <WordRow
+      {...inBrief}
+      status={status}
+      trailing={
+        <Text variant="caption" tone="ink-faint" className="text-right">
+          {notes.filter(Boolean).join('\n')}
+        </Text>
+      }
+      action={
+        <IconButton
+          icon={Check}
+          label={t('level.overview.know', { word: inBrief.headword })}
+          onPress={() => mark([word], 'known')}
+        />
+      }
+      onPress={() => navigation.navigate('Word', { lemma, reading })}
+    />
+  );
+}
