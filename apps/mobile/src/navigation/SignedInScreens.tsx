@@ -7,8 +7,13 @@ import { AchievementsScreen } from '../screens/achievements/AchievementsScreen';
 import { AuthorsScreen } from '../screens/authors/AuthorsScreen';
 import { ChatThreadScreen } from '../screens/chat/ChatThreadScreen';
 import { TextEditorScreen } from '../screens/editor/TextEditorScreen';
+import { HeadStartScreen } from '../screens/level/HeadStartScreen';
+import { LevelCheckScreen } from '../screens/level/LevelCheckScreen';
+import { WordListImportScreen } from '../screens/level/WordListImportScreen';
 import { NoteScreen } from '../screens/notes/NoteScreen';
 import { TextNotesScreen } from '../screens/notes/TextNotesScreen';
+import { BestWordsScreen } from '../screens/overview/BestWordsScreen';
+import { TextOverviewScreen } from '../screens/overview/TextOverviewScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -28,6 +33,7 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
       <Stack.Screen name="TextEditor" component={TextEditorScreen} />
+      <Stack.Screen name="TextOverview" component={TextOverviewScreen} />
       <Stack.Screen name="TextVocabulary" component={TextVocabularyScreen} />
       <Stack.Screen name="TextNotes" component={TextNotesScreen} />
       <Stack.Screen name="Training" component={TrainingScreen} />
@@ -35,6 +41,10 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="Kanji" component={KanjiScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="Achievements" component={AchievementsScreen} />
+      <Stack.Screen name="HeadStart" component={HeadStartScreen} />
+      <Stack.Screen name="LevelCheck" component={LevelCheckScreen} />
+      <Stack.Screen name="WordListImport" component={WordListImportScreen} />
+      <Stack.Screen name="BestWords" component={BestWordsScreen} />
       <Stack.Screen name="Note" component={NoteScreen} />
       <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
       <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
