@@ -8,15 +8,23 @@ import { Glyph } from './Glyph';
 
 interface Props {
   onRemove: () => void;
+  /** Letting go can also count as a press on the row, which should be ignored meanwhile. */
+  onSwiping: (swiping: boolean) => void;
   children: ReactNode;
 }
 
 /** In a list that recycles rows, give it the item's id as `key`. A swipe must never be the only way to remove. */
-export function SwipeToRemove({ onRemove, children }: Props): ReactNode {
+export function SwipeToRemove({
+  onRemove,
+  onSwiping,
+  children,
+}: Props): ReactNode {
   return (
     <Swipeable
       rightThreshold={96}
       renderRightActions={renderBin}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableClose={() => onSwiping(false)}
       onSwipeableOpen={() => onRemove()}
     >
       <View className="bg-page">{children}</View>

@@ -7,7 +7,7 @@ export const bookmarks = {
   empty: {
     word: {
       title: 'No bookmarked words',
-      message: 'Tap a word as you read, then the bookmark beside it.',
+      message: 'Tap a word as you read, then its bookmark.',
     },
     sentence: {
       title: 'No bookmarked sentences',

@@ -13,15 +13,15 @@ export const editor = {
     timings: 'Timings',
     copy: 'Copy all',
   },
-  cannotSplit: 'Put the cursor inside a phrase, where it should split.',
+  cannotSplit: 'Put the cursor inside a phrase to split it.',
   cannotMerge: 'This is the last phrase. Merge from the one before it.',
-  deleted: 'Phrase {{phrase, number}} deleted',
+  deleted: 'Phrase {{phrase}} deleted',
   timings: {
     title: 'Timings',
     none: 'Training Mode needs timings.',
     add: 'Add timings',
     tap: 'Tap to time',
-    tapFrom: 'Tap to time from phrase {{phrase, number}}',
+    tapFrom: 'Tap to time from phrase {{phrase}}',
     tapHelp: 'Play the recording, and tap as each phrase ends',
     firstUntimed: 'The first without a timing',
     type: 'Type timings',
@@ -37,11 +37,10 @@ export const editor = {
     hint: 'If you hear a phrase before its timing starts, shift earlier.',
     scope: 'Phrases to shift',
     all: 'All phrases',
-    from: 'From phrase {{phrase, number}} on',
+    from: 'From phrase {{phrase}} on',
     apply: 'Shift',
     unreadable: 'Enter a number of seconds, such as 1.5',
-    tooEarly:
-      'Phrase {{phrase, number}} would end before the recording starts.',
+    tooEarly: 'Phrase {{phrase}} would end before the recording starts.',
     done: 'Timings shifted',
   },
   problems: {
@@ -52,7 +51,7 @@ export const editor = {
       'A phrase holds at most {{limit, number}} characters. Split this one.',
   },
   refused: {
-    phrase: 'Fix phrase {{phrase, number}} before saving.',
+    phrase: 'Fix phrase {{phrase}} before saving.',
     noText: 'A text needs at least one phrase.',
     textTooLong:
       'A text holds at most {{limit, number}} characters. Shorten it to save.',

@@ -12,12 +12,10 @@ function trimPhrase(draft: Draft, index: number): Draft {
     index,
     content.trim(),
   );
-  const pair = trimmed.phrases
-    .slice(index, index + 2)
-    .map((phrase, at) => ({
-      ...phrase,
-      lead: at === 0 ? phrase.lead + before : after + phrase.lead,
-    }));
+  const pair = trimmed.phrases.slice(index, index + 2).map((phrase, at) => ({
+    ...phrase,
+    lead: at === 0 ? phrase.lead + before : after + phrase.lead,
+  }));
   return splicePhrases(trimmed, index, 2, pair);
 }
 

@@ -73,7 +73,9 @@ export function divideTimings(
   share: number,
 ): [Timings, Timings] {
   const middle = isTimed(whole)
-    ? whole.startMs + 1 + Math.round((whole.endMs - whole.startMs - 2) * share)
+    ? whole.startMs +
+      1 +
+      Math.round(Math.max(0, whole.endMs - whole.startMs - 2) * share)
     : null;
   return [
     { startMs: whole.startMs, endMs: middle },

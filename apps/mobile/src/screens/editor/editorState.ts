@@ -50,10 +50,14 @@ function revise(
   };
 }
 
-/** Selects the first phrase that differs, so that the learner sees what came back. */
+/** Shows what came back: the selected phrase if it changed in place, or else the first that differs. */
 function travel(state: EditorState, history: History<Draft>): EditorState {
   const left = state.history.present.phrases;
   const { phrases } = history.present;
+  const [was, is] = [left[state.selected], phrases.at(state.selected)];
+  if (was !== is && was.id === is?.id) {
+    return revise(state, history, state.selected);
+  }
   const changed = phrases.findIndex((phrase, index) => phrase !== left[index]);
   return revise(state, history, changed < 0 ? phrases.length : changed);
 }

@@ -19,7 +19,7 @@ export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const query = useBookmarks(kind);
-  const { mutate: remove } = useRemoveBookmark();
+  const { mutate: remove, isError: failed } = useRemoveBookmark();
   const { mutate: restore } = useRestoreBookmark();
 
   function removeWithUndo(bookmark: Bookmark): void {
@@ -45,6 +45,8 @@ export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
             keyExtractor={item => item.bookmark.id}
             renderItem={({ item }) => (
               <BookmarkRow
+                // A row that was swiped away comes back if removing it fails.
+                key={`${item.bookmark.id} ${failed}`}
                 item={item}
                 onRemove={() => removeWithUndo(item.bookmark)}
               />

@@ -1,7 +1,7 @@
 /** One bookmark. A tap opens its source, and a swipe or its ribbon removes it. */
 import { useNavigation } from '@react-navigation/native';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,9 @@ interface Props {
 
 export function BookmarkRow({ item, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
-  const open = useOpenSource(item);
+  const openSource = useOpenSource(item);
+  const swiping = useRef(false);
+  const open = openSource && (() => !swiping.current && openSource());
   const { bookmark, brief, textTitle } = item;
   const ribbon = (
     <IconButton
@@ -38,7 +40,10 @@ export function BookmarkRow({ item, onRemove }: Props): ReactNode {
     </Text>
   );
   return (
-    <SwipeToRemove key={bookmark.id} onRemove={onRemove}>
+    <SwipeToRemove
+      onRemove={onRemove}
+      onSwiping={now => (swiping.current = now)}
+    >
       <View testID="bookmark-row">
         {brief ? (
           <WordRow

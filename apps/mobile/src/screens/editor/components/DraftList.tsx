@@ -7,6 +7,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { DraftPhrase } from '../../../lib/editing/draft';
 import type { EditorState } from '../editorState';
@@ -44,6 +45,12 @@ export function DraftList({
       revealSelected();
     }
   }, [revision, opening]);
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () =>
+      revealSelected(),
+    );
+    return () => listener.remove();
+  }, []);
 
   return (
     <FlashList

@@ -59,6 +59,7 @@ export const DraftRow = memo(function DraftRow({
         {showsTimings && (
           <TimingFields
             {...field}
+            selected={selected}
             faulty={problem !== null && problem !== 'phraseTooLong'}
           />
         )}

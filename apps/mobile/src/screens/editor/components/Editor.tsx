@@ -1,18 +1,10 @@
 /** An open draft: its phrases over the toolbar, or Tap to time in their place. */
-import Redo from 'lucide-react-native/icons/redo-2';
 import Timer from 'lucide-react-native/icons/timer';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useMemo, useReducer, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  IconButton,
-  Notice,
-  Screen,
-  useSheets,
-} from '../../../components';
+import { Button, Notice, Screen, useSheets } from '../../../components';
 import type { OpenedText } from '../../../hooks/editing';
 import type { Spot } from '../../../lib/editing/moves';
 import { phraseLimit } from '../../../lib/editing/problems';
@@ -23,6 +15,7 @@ import { editorReducer, openEditor } from '../editorState';
 import { useSaving } from '../useSaving';
 import { DraftList } from './DraftList';
 import { EditorToolbar } from './EditorToolbar';
+import { HistoryButtons } from './HistoryButtons';
 import { TimingsMenu } from './TimingsMenu';
 
 interface Props {
@@ -59,6 +52,7 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
   function openTimings(): void {
     sheets.show(
       <TimingsMenu
+        textId={opened.textId}
         phrases={draft.phrases}
         selected={selected}
         onTap={setTappingFrom}
@@ -72,11 +66,12 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
 
   const saveButton = (
     <Button
+      look={tappingFrom === null ? 'solid' : 'bare'}
       size="small"
       label={t('common.save')}
       busy={saving}
       onPress={save}
-      className="ml-1 mr-2.5"
+      className={tappingFrom === null ? 'ml-1 mr-2.5' : 'ml-1'}
     />
   );
   if (tappingFrom !== null) {
@@ -106,31 +101,18 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
       title={t('editor.title')}
       actions={
         <>
-          <IconButton
-            icon={Undo}
-            label={t('common.undo')}
-            disabled={saving || history.past.length === 0}
-            onPress={() => dispatch({ type: 'undo' })}
-          />
-          <IconButton
-            icon={Redo}
-            label={t('editor.redo')}
-            disabled={saving || history.future.length === 0}
-            onPress={() => dispatch({ type: 'redo' })}
+          <HistoryButtons
+            history={history}
+            disabled={saving}
+            onPress={type => dispatch({ type })}
           />
           {saveButton}
         </>
       }
     >
-      {!showsTimings && (
-        <View className="px-4 pb-2 pt-1">
-          <Notice
-            icon={Timer}
-            message={t('editor.timings.none')}
-            action={{ label: t('editor.timings.add'), onPress: openTimings }}
-          />
-        </View>
-      )}
+      <View className="border-b-hairline border-line">
+        {!showsTimings && <UntimedNotice onPress={openTimings} />}
+      </View>
       <DraftList
         state={state}
         dispatch={dispatch}
@@ -147,5 +129,18 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
       {/* Takes the touches, since an edit made now would miss the save. */}
       {saving && <View collapsable={false} className="absolute inset-0" />}
     </Screen>
+  );
+}
+
+function UntimedNotice({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="px-4 pb-3 pt-1">
+      <Notice
+        icon={Timer}
+        message={t('editor.timings.none')}
+        action={{ label: t('editor.timings.add'), onPress }}
+      />
+    </View>
   );
 }

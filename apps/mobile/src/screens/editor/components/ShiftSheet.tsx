@@ -10,12 +10,12 @@ import {
   useSheets,
   useShowToast,
 } from '../../../components';
+import type { DraftPhrase } from '../../../lib/editing/draft';
 import { parseTime } from '../../../lib/editing/timeText';
 import { firstShiftedOut, type Shift } from '../../../lib/editing/timings';
-import type { Timings } from '../../../lib/media/time';
 
 export interface ShiftTask {
-  phrases: readonly Timings[];
+  phrases: readonly DraftPhrase[];
   selected: number;
   onShift: (shift: Shift) => void;
 }

@@ -10,13 +10,21 @@ import { shownTime, typeTime } from '../../../lib/editing/timings';
 import { DraftInput } from './DraftInput';
 import type { FieldProps } from './WordingField';
 
+/** Frames on every row would outweigh the words. */
+const looks = {
+  resting: 'border-transparent bg-page text-ink-faint focus:border-accent',
+  selected: 'border-line-strong bg-surface text-ink focus:border-accent',
+  faulty: 'border-danger bg-surface text-ink focus:border-danger',
+};
+
 interface Props extends FieldProps {
+  selected: boolean;
   faulty: boolean;
 }
 
 export function TimingFields(props: Props): ReactNode {
   return (
-    <View className="-mt-1 flex-row items-center gap-2 pb-2.5">
+    <View className="-ml-2 -mt-2 flex-row items-center gap-2 pb-1.5">
       <TimeField edge="startMs" {...props} />
       <Text aria-hidden tone="ink-faint">
         –
@@ -30,10 +38,12 @@ function TimeField({
   edge,
   phrase,
   index,
+  selected,
   faulty,
   dispatch,
 }: Props & { edge: Edge }): ReactNode {
   const { t } = useTranslation();
+  const sound = selected ? looks.selected : looks.resting;
   return (
     <DraftInput
       label={t(`editor.edges.${edge}.label`, { phrase: index + 1 })}
@@ -51,10 +61,8 @@ function TimeField({
         })
       }
       className={clsx(
-        'min-h-11 max-w-36 flex-1 rounded-control border bg-surface px-1 py-0 text-center',
-        faulty
-          ? 'border-danger focus:border-danger'
-          : 'border-line focus:border-accent',
+        'min-h-11 min-w-20 shrink rounded-control border px-2 py-0 text-center web:[field-sizing:content]',
+        faulty ? looks.faulty : sound,
       )}
     />
   );

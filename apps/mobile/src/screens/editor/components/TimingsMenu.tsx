@@ -6,16 +6,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, useSheets, type MenuItem } from '../../../components';
+import { timingProblem } from '../../../lib/editing/problems';
 import { isTimed } from '../../../lib/media/time';
+import { PhrasePlayer } from '../../media/PhrasePlayer';
 import { ShiftSheet, type ShiftTask } from './ShiftSheet';
 
 interface Props extends ShiftTask {
+  textId: string;
   onTap: (fromIndex: number) => void;
   /** Left out once the fields are showing. */
   onType?: () => void;
 }
 
-export function TimingsMenu({ onTap, onType, ...task }: Props): ReactNode {
+export function TimingsMenu({
+  textId,
+  onTap,
+  onType,
+  ...task
+}: Props): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
   const { phrases, selected } = task;
@@ -50,6 +58,13 @@ export function TimingsMenu({ onTap, onType, ...task }: Props): ReactNode {
           onPress: () => sheets.show(<ShiftSheet {...task} />),
         },
       ]}
-    />
+    >
+      {!timingProblem(phrases[selected]) && (
+        <PhrasePlayer
+          phrase={{ ...phrases[selected], textId }}
+          className="mx-4 mb-2"
+        />
+      )}
+    </MenuSheet>
   );
 }

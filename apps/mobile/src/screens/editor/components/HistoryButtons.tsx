@@ -1,0 +1,38 @@
+/** Undo and Redo. */
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components';
+import type { History } from '../../../lib/editing/history';
+
+interface Props {
+  history: History<unknown>;
+  disabled: boolean;
+  onPress: (way: 'undo' | 'redo') => void;
+}
+
+export function HistoryButtons({
+  history,
+  disabled,
+  onPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon={Undo}
+        label={t('common.undo')}
+        disabled={disabled || history.past.length === 0}
+        onPress={() => onPress('undo')}
+      />
+      <IconButton
+        icon={Redo}
+        label={t('editor.redo')}
+        disabled={disabled || history.future.length === 0}
+        onPress={() => onPress('redo')}
+      />
+    </>
+  );
+}

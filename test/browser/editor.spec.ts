@@ -1,0 +1,189 @@
+/** The Dynamic Text editor: wording, splits and merges, timings, and leaving. */
+import {
+  copiedText,
+  expect,
+  expectAccessible,
+  pickFile,
+  row,
+  seedText,
+  test,
+} from '../support/fixtures';
+import { sampleMedia } from '../support/media/samples';
+import {
+  chooseFromTimings,
+  expectTiming,
+  phraseField,
+  saveEdits,
+  splitPhrase,
+  timeField,
+} from '../support/steps/editor';
+import {
+  addText,
+  formField,
+  openText,
+  saveButton,
+} from '../support/steps/library';
+import { expectSpans, takePlays, watchPlayback } from '../support/steps/media';
+import {
+  button,
+  closeSheet,
+  expectComprehension,
+  goBack,
+  markWord,
+  sheet,
+  word,
+} from '../support/steps/reader';
+
+test('check 11: an edited phrase updates tokens and comprehension, and no change is dropped unasked', async ({
+  page,
+}) => {
+  await addText(page, '猫', '猫が鳴く。\n犬が走って、鳥が飛ぶ。');
+  await markWord(page, word(page, '猫'), 'Known');
+  await expectComprehension(page, '16.7%');
+  await button(page, 'Edit').click();
+
+  await button(page, 'Split').click();
+  await expect(page.getByText('Put the cursor inside a phrase')).toBeVisible();
+  await splitPhrase(page, 2, 6);
+  await expect(phraseField(page, 3)).toHaveValue('鳥が飛ぶ。');
+  await phraseField(page, 1).click();
+  await button(page, 'Merge next').click();
+  await expect(phraseField(page, 1)).toHaveValue('猫が鳴く。\n犬が走って、');
+  await button(page, 'Undo').click();
+  await expect(phraseField(page, 1)).toHaveValue('猫が鳴く。');
+  await phraseField(page, 2).click();
+  await button(page, 'Delete').click();
+
+  await phraseField(page, 2).fill('猫が眠る。');
+  await button(page, 'Undo').click();
+  await expect(phraseField(page, 2)).toHaveValue('鳥が飛ぶ。');
+  await button(page, 'Redo').click();
+  await button(page, 'Copy all').click();
+  await expect.poll(() => copiedText(page)).toBe('猫が鳴く。\n猫が眠る。');
+  await expectAccessible(page);
+
+  await goBack(page);
+  await button(sheet(page), 'Keep editing').click();
+  await saveEdits(page);
+  await expect(word(page, '眠る')).toBeVisible();
+  await expect(word(page, '鳥')).toBeHidden();
+  await expectComprehension(page, '50.0%');
+
+  await button(page, 'Edit').click();
+  await expect(phraseField(page, 2)).toHaveValue('猫が眠る。');
+  await phraseField(page, 1).clear();
+  await phraseField(page, 2).clear();
+  await saveButton(page).click();
+  await expect(
+    page.getByText('A text needs at least one phrase'),
+  ).toBeVisible();
+  await goBack(page);
+  await button(sheet(page), 'Discard').click();
+  await expectComprehension(page, '50.0%');
+});
+
+test('5,000 subtitles open where the learner is, shift, and flag a bad timing wherever it is', async ({
+  account,
+  openDevice,
+}) => {
+  const cues = Array.from({ length: 5000 }, (_, at) => ({
+    lead: '\n',
+    content: '猫がいます。',
+    startMs: at * 3000,
+    endMs: at * 3000 + 1800,
+  }));
+  const text = seedText('映画', cues, { sourceType: 'srt' });
+  const position = {
+    phraseId: text.phrases[1200].id,
+    readAt: new Date().toISOString(),
+  };
+  await account.push([...text.rows, row('positions', position, text.id)]);
+  const page = await openDevice(account);
+  await openText(page, '映画');
+  await button(page, 'Edit').click();
+  await expect(phraseField(page, 1201)).toBeInViewport();
+
+  await phraseField(page, 1202).click();
+  await chooseFromTimings(page, 'Shift timings');
+  await formField(page, 'Seconds').fill('2.5');
+  await button(sheet(page), 'Shift').click();
+  await expect(sheet(page).getByRole('alert')).toHaveText(
+    'Phrase 1 would end before the recording starts.',
+  );
+  await sheet(page).getByRole('radio', { name: 'From phrase 1202 on' }).click();
+  await button(sheet(page), 'Shift').click();
+  await expectTiming(page, 1201, '1:00:00.000', '1:00:01.800');
+  await expectTiming(page, 1202, '1:00:00.500', '1:00:02.300');
+  await expect(sheet(page)).toBeHidden();
+
+  await splitPhrase(page, 1203, 2);
+  await expectTiming(page, 1203, '1:00:03.500', '1:00:04.100');
+  await expectTiming(page, 1204, '1:00:04.100', '1:00:05.300');
+
+  const end = timeField(page, 'End', 1202);
+  const flag = page.getByTestId('draft-1201').getByRole('alert');
+  await end.fill('59:00');
+  await expect(flag).toHaveText('The end must come after the start');
+  await end.fill('soon');
+  await page.getByTestId('draft').evaluate(list => (list.scrollTop = 0));
+  await expect(flag).toBeHidden();
+  await saveButton(page).click();
+  await expect(flag).toHaveText('Write a time like 1:05.250');
+  await expect(flag).toBeInViewport();
+  await expect(end).toHaveValue('soon');
+  await end.fill('１：００：０３');
+  await expect(flag).toBeHidden();
+  await saveEdits(page);
+
+  const pushed = async () =>
+    (await account.pull()).find(({ table }) => table === 'phrases').payload
+      .phrases;
+  await expect.poll(async () => (await pushed()).length).toBe(5001);
+  const phrases = await pushed();
+  expect(phrases[1201]).toMatchObject({ startMs: 3_600_500, endMs: 3_603_000 });
+  expect(phrases.at(-1).startMs).toBe(cues.at(-1).startMs - 2500);
+});
+
+test('an untimed text is timed by tapping, undone in one step, and checked by ear', async ({
+  page,
+}) => {
+  await addText(page, '朗読', '猫がいます。魚を食べます。');
+  await button(page, 'Training Mode').click();
+  await button(page, 'Open Edit').click();
+  await button(page, 'Add timings').click();
+  await sheet(page).getByRole('button', { name: 'Tap to time' }).click();
+  await pickFile(
+    button(page, 'Attach audio or video'),
+    sampleMedia('tone.mp3'),
+  );
+
+  await button(page, 'Play').click();
+  const timer = page.getByRole('timer');
+  const seconds = async () => Number((await timer.textContent()).slice(-2));
+  for (const phrase of [1, 2]) {
+    await expect(page.getByText(`Phrase ${phrase} of 2`)).toBeVisible();
+    await expect
+      .poll(seconds, { intervals: [100] })
+      .toBeGreaterThan((await seconds()) + 1);
+    await button(page, 'Phrase ends here').click();
+  }
+  await expect(page.getByText('That was the last phrase')).toBeVisible();
+  await button(page, 'Done').click();
+
+  await button(page, 'Undo').click();
+  await expectTiming(page, 1, '', '');
+  await button(page, 'Redo').click();
+  await expect(timeField(page, 'Start', 1)).toHaveValue('0:00.000');
+  const endOf = async phrase =>
+    1000 * Number((await timeField(page, 'End', phrase).inputValue()).slice(2));
+  const [first, second] = [await endOf(1), await endOf(2)];
+  expect(first).toBeGreaterThanOrEqual(2000);
+  expect(second).toBeGreaterThan(first + 900);
+
+  await watchPlayback(page);
+  await chooseFromTimings(page, 'Play phrase');
+  expectSpans(await takePlays(page, 1), [{ startMs: first, endMs: second }]);
+  await closeSheet(page);
+  await saveEdits(page);
+  await expect(button(page, 'Phrases 1–2')).toBeVisible();
+});
