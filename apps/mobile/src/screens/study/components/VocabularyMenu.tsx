@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../../components';
 import type { VocabularyFilter } from '../../../lib/review/scope';
+import { useAnkiExportItem } from '../../level/menuItems';
 
 interface Props {
   filter: VocabularyFilter;
@@ -15,9 +16,10 @@ interface Props {
   onSelect: () => void;
 }
 
-export function VocabularyMenu({ count, onSelect }: Props): ReactNode {
+export function VocabularyMenu({ filter, count, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const ankiExport = useAnkiExportItem(filter, count);
   return (
     <MenuSheet
       title={t('study.vocabulary')}
@@ -27,6 +29,7 @@ export function VocabularyMenu({ count, onSelect }: Props): ReactNode {
           title: t('study.words.select'),
           onPress: onSelect,
         },
+        ankiExport,
         {
           icon: Gauge,
           title: t('library.headStart.title'),
