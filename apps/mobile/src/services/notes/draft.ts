@@ -38,11 +38,12 @@ export interface OpenedNote {
 /** A short note is saved at every key. The longest is costly to save, and waits a second. */
 const CHARACTERS_PER_MS = 500;
 
-function excessOf(unsaved: Partial<Note>): DraftState['problem'] {
-  if ('bodyHtml' in unsaved) {
+function excessOf(change: Partial<Note>): DraftState['problem'] {
+  const { excess } = splitByFit(change);
+  if ('bodyHtml' in excess) {
     return 'bodyTooLong';
   }
-  return 'title' in unsaved ? 'titleTooLong' : null;
+  return 'title' in excess ? 'titleTooLong' : null;
 }
 
 export function createDraft(
@@ -78,7 +79,7 @@ export function createDraft(
           storeEdits(tx, { noteId, base, changed, isNew }, device.randomId()),
         );
       }
-      report({ problem: excessOf(excess) });
+      report({ problem: excessOf(pending) });
     } catch {
       pending = { ...changed, ...pending };
       report({ problem: 'saveFailed' });
@@ -114,6 +115,11 @@ export function createDraft(
     state: () => state,
     edit(change) {
       pending = { ...pending, ...change };
+      // Said at once, or the learner could leave before the save finds it.
+      const problem = excessOf(change);
+      if (problem) {
+        report({ problem });
+      }
       alarm.ringWithin(base.bodyHtml.length / CHARACTERS_PER_MS);
     },
     subscribe(listener) {

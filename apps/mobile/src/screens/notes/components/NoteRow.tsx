@@ -76,7 +76,7 @@ function Place({
 }): ReactNode {
   return (
     name !== null && (
-      <View className="shrink flex-row items-center gap-1">
+      <View className="max-w-[55%] shrink flex-row items-center gap-1">
         <Glyph icon={icon} tone="ink-faint" size={13} />
         <Text
           variant="caption"
