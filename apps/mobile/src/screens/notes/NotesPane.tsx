@@ -18,7 +18,6 @@ export function NotesPane(choice: FolderChoice): ReactNode {
     <>
       {hasControls && (
         <>
-          {' '}
           <View className="px-4 pb-1 pt-3">
             <SearchField label={t('notes.search')} onSearch={setQuery} />
           </View>
