@@ -55,7 +55,7 @@ CREATE TABLE `sync_state` (
 	`row_id` text NOT NULL,
 	`dirty` integer NOT NULL,
 	`updated_at` integer NOT NULL,
-	`seen_stamp` integer DEFAULT 0 NOT NULL,
+	`seen_stamp` integer DEFAULT -62167219200000 NOT NULL,
 	`sent_stamp` integer,
 	`sent_print` integer,
 	`refusal` text,
