@@ -3,10 +3,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from './sheet/useConfirm';
+import { useConfirm, type Question } from './sheet/useConfirm';
 
 /** Returns a function that lifts the guard, to call after saving and before navigating. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  wording?: Partial<Question>,
+): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -21,6 +24,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
         confirmLabel: t('common.discard.confirm'),
         cancelLabel: t('common.discard.cancel'),
         destructive: true,
+        ...wording,
       }));
     if (leave) {
       navigation.dispatch(data.action);

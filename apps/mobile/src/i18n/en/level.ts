@@ -75,8 +75,8 @@ export const level = {
     leave: {
       title: 'Leave the level check?',
       message: 'Nothing has been marked yet, and your answers will be lost.',
-      confirm: 'Leave',
-      cancel: 'Carry on',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Carry on',
     },
   },
   list: {

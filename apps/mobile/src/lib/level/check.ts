@@ -15,10 +15,10 @@ export type StartingPoint = keyof typeof startingPoints;
  * Questions take turns at these chances of being known. Even ones find where knowledge ends,
  * hard ones how far it trails on, and easy ones whether the words to be offered are safe.
  */
-const AIMS = [0.8, 0.5, 0.3, 0.6, 0.2];
+const AIMS = [0.7, 0.35, 0.15, 0.5, 0.25];
 
 /** The least chance at which a word is offered. Most of those offered are far surer. */
-const CONFIDENT = 0.88;
+const CONFIDENT = 0.86;
 
 export function nextRank(
   start: StartingPoint,

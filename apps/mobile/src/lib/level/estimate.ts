@@ -16,13 +16,6 @@ export interface Estimate {
   reach(chance: number): number;
 }
 
-interface Curve {
-  /** The rank at which the chance has fallen by half. */
-  midpoint: number;
-  steepness: number;
-  ceiling: number;
-}
-
 const LAST_RANK = 30_000;
 const STEEPNESSES = [1.2, 1.7, 2.4, 3.4, 5];
 const CEILINGS = [1, 0.93];
@@ -38,37 +31,42 @@ function geometricSteps(from: number, to: number, steps: number): number[] {
   );
 }
 
-function chanceOn(
-  { midpoint, steepness, ceiling }: Curve,
-  rank: number,
-): number {
-  return ceiling / (1 + (rank / midpoint) ** steepness);
+/** The ranks at which a curve may have fallen by half. */
+const MIDPOINTS = geometricSteps(5, LAST_RANK, 48);
+const families = STEEPNESSES.flatMap(steepness =>
+  CEILINGS.map(ceiling => ({
+    steepness,
+    ceiling,
+    scales: MIDPOINTS.map(midpoint => midpoint ** -steepness),
+  })),
+);
+const CURVES = families.length * MIDPOINTS.length;
+
+/** The chance of knowing the word of this rank, on each curve. */
+function chancesAt(rank: number): number[] {
+  const chances: number[] = [];
+  for (const { steepness, ceiling, scales } of families) {
+    const fall = rank ** steepness;
+    for (const scale of scales) {
+      chances.push(ceiling / (1 + fall * scale));
+    }
+  }
+  return chances;
 }
 
-function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-function drawCurves(): (Curve & { logSize: number })[] {
+/** A curve's vocabulary is the area under it. */
+function measureLogSizes(): number[] {
   const edges = geometricSteps(1, LAST_RANK, 40);
-  const bands = edges.slice(1).map((end, at) => ({
-    middle: (edges[at] + end) / 2,
-    width: end - edges[at],
-  }));
-  return geometricSteps(5, LAST_RANK, 60)
-    .flatMap(midpoint =>
-      STEEPNESSES.map(steepness => ({ midpoint, steepness })),
-    )
-    .flatMap(shape => CEILINGS.map(ceiling => ({ ...shape, ceiling })))
-    .map(curve => ({
-      ...curve,
-      logSize: Math.log(
-        sum(bands.map(({ middle, width }) => width * chanceOn(curve, middle))),
-      ),
-    }));
+  const sizes = new Array<number>(CURVES).fill(0);
+  edges.slice(1).forEach((end, at) => {
+    chancesAt((edges[at] + end) / 2).forEach((chance, curve) => {
+      sizes[curve] += chance * (end - edges[at]);
+    });
+  });
+  return sizes.map(Math.log);
 }
 
-let drawn: ReturnType<typeof drawCurves> | undefined;
+let logSizes: number[] | undefined;
 
 /** `holds` must be true up to some rank and false beyond it. */
 function lastRankWhere(holds: (rank: number) => boolean): number {
@@ -85,25 +83,23 @@ export function estimate(
   guess: number,
   answers: readonly RankedAnswer[],
 ): Estimate {
-  const curves = (drawn ??= drawCurves());
-  const weights = curves.map(curve => {
-    const surprise = (curve.logSize - Math.log(guess)) / GUESS_SPREAD;
-    return answers.reduce(
-      (weight, { rank, known }) => {
-        const yes = SLIPS + (1 - 2 * SLIPS) * chanceOn(curve, rank);
-        return weight * (known ? yes : 1 - yes);
-      },
-      Math.exp(-(surprise ** 2) / 2),
-    );
+  logSizes ??= measureLogSizes();
+  const weights = logSizes.map(logSize => {
+    const surprise = (logSize - Math.log(guess)) / GUESS_SPREAD;
+    return Math.exp(-(surprise * surprise) / 2);
   });
-  const total = sum(weights);
-  const mean = (of: (curve: (typeof curves)[number]) => number): number =>
-    curves.reduce((part, curve, at) => part + weights[at] * of(curve), 0) /
+  for (const { rank, known } of answers) {
+    chancesAt(rank).forEach((chance, curve) => {
+      weights[curve] *= SLIPS + (1 - 2 * SLIPS) * (known ? chance : 1 - chance);
+    });
+  }
+  const total = weights.reduce((sum, weight) => sum + weight);
+  const mean = (values: readonly number[]): number =>
+    values.reduce((sum, value, curve) => sum + weights[curve] * value, 0) /
     total;
 
   return {
-    size: Math.exp(mean(curve => curve.logSize)),
-    reach: chance =>
-      lastRankWhere(rank => mean(curve => chanceOn(curve, rank)) >= chance),
+    size: Math.exp(mean(logSizes)),
+    reach: chance => lastRankWhere(rank => mean(chancesAt(rank)) >= chance),
   };
 }

@@ -25,7 +25,15 @@ export class WordListRefusal extends Error {
 
 /** Anki's header lines, and the one that tells Excel the delimiter. */
 const preamble = /^(?:\s*(?:#[a-z ]+:.*|sep=.)(?:\n|$))*/i;
-const DELIMITERS = ['\t', ',', ';', '|'];
+/** By Anki's names for them. */
+const DELIMITERS: Record<string, string> = {
+  tab: '\t',
+  comma: ',',
+  semicolon: ';',
+  pipe: '|',
+};
+/** Their commas and semicolons part no columns. */
+const markup = /&#?\w+;|<[^<>\n]*>|\[[^[\]\n]*\]/g;
 const SAMPLE_ROWS = 200;
 const MOST_TITLE_ROWS = 10;
 
@@ -42,22 +50,32 @@ function parse(text: string, delimiter: string, preview: number): Cells[] {
  * The delimiter that cuts the most rows to one width, and of equals the first to occur. Papa's own
  * guess is thrown by a title row, and by the commas and semicolons between glosses.
  */
-function delimiterOf(text: string): string {
-  const sample = text.slice(0, 50_000);
-  const [best] = DELIMITERS.map(delimiter => {
-    const rows = parse(sample, delimiter, SAMPLE_ROWS);
-    const cut = rows.filter(row => row.length > 1);
-    const alike = [...groupBy(cut, row => row.length).values()];
-    const isTabbed = delimiter === '\t' && cut.length > rows.length / 2;
-    return {
-      delimiter,
-      fit: isTabbed
-        ? Infinity
-        : Math.max(0, ...alike.map(group => group.length)),
-      firstAt: cut[0]?.[0].length ?? 0,
-    };
-  }).sort((a, b) => b.fit - a.fit || a.firstAt - b.firstAt);
+function guessDelimiter(text: string): string {
+  const sample = text.slice(0, 50_000).replace(markup, '_');
+  const [best] = Object.values(DELIMITERS)
+    .map(delimiter => {
+      const rows = parse(sample, delimiter, SAMPLE_ROWS);
+      const cut = rows.filter(row => row.length > 1);
+      const alike = [...groupBy(cut, row => row.length).values()];
+      const isTabbed = delimiter === '\t' && cut.length > rows.length / 2;
+      return {
+        delimiter,
+        fit: isTabbed
+          ? Infinity
+          : Math.max(0, ...alike.map(group => group.length)),
+        firstAt: cut[0]?.[0].length ?? 0,
+      };
+    })
+    .sort((a, b) => b.fit - a.fit || a.firstAt - b.firstAt);
   return best.delimiter;
+}
+
+function declaredDelimiter(text: string): string | undefined {
+  const name =
+    /^(?:#separator:|sep=)(.+)/im.exec(text)?.[1].toLowerCase() ?? '';
+  return name.length === 1
+    ? name
+    : Object.entries(DELIMITERS).find(([known]) => known === name.trim())?.[1];
 }
 
 const japaneseHeadings = [
@@ -97,7 +115,7 @@ function headerIndex(rows: readonly Cells[]): number {
 /** Takes clean text. Throws a WordListRefusal for what cannot be a word list. */
 export function readTable(text: string): Table {
   const body = text.replace(preamble, '');
-  const delimiter = delimiterOf(body);
+  const delimiter = declaredDelimiter(text) ?? guessDelimiter(body);
   const all = parse(body, delimiter, 0);
   const headerAt = headerIndex(all);
   const rows = all.slice(headerAt + 1);

@@ -19,7 +19,10 @@ export function LevelCheckScreen({
   const [start, setStart] = useState<StartingPoint>();
   const [answers, setAnswers] = useState<Answer[]>([]);
   const marker = useMarker();
-  const liftGuard = useLeaveGuard(answers.length > 0 && !marker.isSuccess);
+  const liftGuard = useLeaveGuard(
+    answers.length > 0 && !marker.isSuccess,
+    t('level.check.leave', { returnObjects: true }),
+  );
 
   function leave(): void {
     liftGuard();

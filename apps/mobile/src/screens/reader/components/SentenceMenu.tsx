@@ -11,6 +11,7 @@ import { MenuSheet, Text, useSheets, useShowToast } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import { useServices } from '../../../store/services';
 import { ExplainSheet } from '../../assistant/ExplainSheet';
+import { useMarkRestItem } from '../../level/menuItems';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
 import { useBookmarkItem } from './useBookmarkItem';
 
@@ -21,6 +22,7 @@ export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
   const showToast = useShowToast();
   const { device } = useServices();
   const { id, textId, index: phraseIndex, content } = phrase;
+  const markUpToHere = useMarkRestItem(textId, phraseIndex);
   const bookmark = useBookmarkItem(t('reader.sentence.bookmark'), {
     kind: 'sentence',
     targetId: id,
@@ -51,6 +53,7 @@ export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
           onPress: () =>
             navigation.navigate('Training', { textId, phraseIndex }),
         },
+        markUpToHere,
         {
           icon: Pencil,
           title: t('reader.sentence.edit'),

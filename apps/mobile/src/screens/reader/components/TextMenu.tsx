@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../../components';
 import { useSetFinished, type TextSummary } from '../../../hooks/reading';
+import { useMarkRestItem, useSrtExportItem } from '../../level/menuItems';
 import { useBookmarkItem } from './useBookmarkItem';
 
 export function TextMenu({ text }: { text: TextSummary }): ReactNode {
@@ -17,6 +18,8 @@ export function TextMenu({ text }: { text: TextSummary }): ReactNode {
   const textId = text.id;
   const finished = text.finishedAt !== null;
   const setFinished = useSetFinished(textId);
+  const markRest = useMarkRestItem(textId);
+  const exportSrt = useSrtExportItem(text);
   const bookmark = useBookmarkItem(t('reader.menu.bookmark'), {
     kind: 'text',
     targetId: textId,
@@ -41,11 +44,13 @@ export function TextMenu({ text }: { text: TextSummary }): ReactNode {
           title: t('reader.menu.notes'),
           onPress: () => navigation.navigate('TextNotes', { textId }),
         },
+        markRest,
         {
           icon: CircleCheck,
           title: t(finished ? 'reader.end.unfinish' : 'reader.end.finish'),
           onPress: () => setFinished.mutate(!finished),
         },
+        exportSrt,
         {
           icon: Info,
           title: t('reader.menu.details'),
