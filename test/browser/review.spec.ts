@@ -52,12 +52,14 @@ test('a word goes from a text through days of review, offline', async ({
     await expect(page.getByText('Second look')).toBeVisible();
     await showAnswer(page);
     await expect(button(page.getByTestId('easy-sentence'), '魚')).toBeVisible();
-    await replyButton(page, 'Got it').click();
+    await expect(replyButton(page, 'Good')).toContainText('3 days');
+    await replyButton(page, 'Good').click();
     await expect(page.getByTestId('outcomes')).toHaveText('1Again0Good2Known');
     await expect(
-      page.getByText('1 due tomorrow', { exact: true }),
+      page.getByText('1 due in 3 days', { exact: true }),
     ).toBeVisible();
-    await button(page, 'Done').click();
+    await button(page, 'Undo last answer').click();
+    await button(page, 'Back').click();
     await expect(button(page, 'Review')).toBeDisabled();
   });
 

@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { button, sheet } from './reader';
 
-type Reply = 'Again' | 'Good' | 'Got it' | 'Known';
+type Reply = 'Again' | 'Good' | 'Known';
 
 /** The rows of words or kanji on the screen in front, or only those that mention `text`. */
 export function wordRows(page: Page, text?: string | RegExp): Locator {

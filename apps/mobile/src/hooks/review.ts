@@ -1,4 +1,4 @@
-/** A sitting of review: its cards, the replies to them, and the sentences on their backs. */
+/** A sitting of review: its cards, the answers to them, and the sentences on their backs. */
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
@@ -16,7 +16,7 @@ import {
 import type { SourcedWord } from '../db/study/vocabulary';
 import type { Answer } from '../lib/review/schedule';
 import type { ReviewScope } from '../lib/review/scope';
-import { progressOf, type Progress, type Reply } from '../lib/review/sitting';
+import { progressOf, type Progress } from '../lib/review/sitting';
 import { useLearner } from '../store/learner';
 import { useLocalMutation, useLocalQuery, type Query } from './local';
 
@@ -33,14 +33,14 @@ export function useSittingCards(scope: ReviewScope): Query<ReviewCard[]> {
 }
 
 interface Turn {
-  reply: Reply;
-  stored?: Promise<TakeBack | void>;
+  answer: Answer;
+  stored: Promise<TakeBack | void>;
 }
 
 export interface Sitting extends Progress {
-  /** How many replies have been given. */
+  /** How many answers have been given. */
   turn: number;
-  reply(card: ReviewCard, reply: Reply): void;
+  answer(card: ReviewCard, answer: Answer): void;
   undo(): void;
 }
 
@@ -63,15 +63,12 @@ export function useSitting(size: number): Sitting {
   return {
     ...progressOf(
       size,
-      turns.map(taken => taken.reply),
+      turns.map(taken => taken.answer),
     ),
     turn,
-    reply(card, reply) {
-      const stored =
-        reply === 'gotIt'
-          ? undefined
-          : store([card, reply]).catch(() => rewindTo(turn));
-      setTurns([...turns, { reply, stored }]);
+    answer(card, answer) {
+      const stored = store([card, answer]).catch(() => rewindTo(turn));
+      setTurns([...turns, { answer, stored }]);
     },
     undo() {
       takeBack(turns[turn - 1]);

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { newCard } from '../../src/lib/review/card';
-import { daysUntil, schedule } from '../../src/lib/review/schedule';
-import { progressOf, repliesOffered } from '../../src/lib/review/sitting';
+import { answers, daysUntil, schedule } from '../../src/lib/review/schedule';
+import { progressOf } from '../../src/lib/review/sitting';
 
 const noon = new Date(2027, 0, 8, 12);
 
@@ -70,7 +70,7 @@ describe('a sitting', () => {
       current: 0,
       done: [false, true],
     });
-    expect(progressOf(2, ['again', 'good', 'again', 'gotIt'])).toEqual({
+    expect(progressOf(2, ['again', 'good', 'again', 'good'])).toEqual({
       current: undefined,
       outcomes: ['again', 'good'],
       done: [true, true],
@@ -82,11 +82,11 @@ describe('a sitting', () => {
     const property = fc.property(fc.nat(5), presses, (size, buttons) => {
       const replies = [];
       for (const button of buttons) {
-        const { current, outcomes, done } = progressOf(size, replies);
+        const { current, done } = progressOf(size, replies);
         expect(current === undefined).toBe(done.every(Boolean));
         if (current !== undefined) {
           expect(done[current]).toBe(false);
-          replies.push(repliesOffered(outcomes[current] !== undefined)[button]);
+          replies.push(answers[button]);
         }
       }
     });

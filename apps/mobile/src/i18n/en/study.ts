@@ -104,7 +104,7 @@ export const study = {
     secondLook: 'Second look',
     source: 'From {{title}}',
     easy: 'You know all the other words · {{title}}',
-    answers: { again: 'Again', good: 'Good', known: 'Known', gotIt: 'Got it' },
+    answers: { again: 'Again', good: 'Good', known: 'Known' },
     days_one: '{{count, number}} day',
     days_other: '{{count, number}} days',
     never: 'No review',

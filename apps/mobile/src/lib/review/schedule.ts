@@ -29,6 +29,11 @@ export function schedule(card: Card, answer: Answer, now: Date): Card {
   };
 }
 
+/** The card as its second look finds it. */
+export function lapsed(card: Card): Card {
+  return { ...card, intervalDays: intervalAfter(card, 'again') };
+}
+
 /** Zero for what is due today or overdue. */
 export function daysUntil(dueAt: string, now: number): number {
   return Math.max(0, differenceInCalendarDays(dueAt, now));

@@ -50,7 +50,7 @@ export function ReviewScreen({
                 key={turn}
                 drawn={cards[current]}
                 secondLook={outcomes[current] !== undefined}
-                onReply={reply => sitting.reply(cards[current], reply)}
+                onAnswer={sitting.answer}
               />
             </>
           )

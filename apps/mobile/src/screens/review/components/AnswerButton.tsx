@@ -6,31 +6,28 @@ import { View } from 'react-native';
 
 import { Springy, Text } from '../../../components';
 import type { Card } from '../../../lib/review/card';
-import { intervalAfter } from '../../../lib/review/schedule';
-import type { Reply } from '../../../lib/review/sitting';
+import { intervalAfter, type Answer } from '../../../lib/review/schedule';
 
-const solid = { face: 'bg-accent', tone: 'on-accent' } as const;
 const looks = {
   again: { face: 'bg-fill', tone: 'ink' },
-  good: solid,
-  gotIt: solid,
+  good: { face: 'bg-accent', tone: 'on-accent' },
   known: { face: 'bg-accent-tint', tone: 'accent' },
 } as const;
 
 interface Props {
   card: Card;
-  reply: Reply;
+  answer: Answer;
   onPress: () => void;
 }
 
-export function AnswerButton({ card, reply, onPress }: Props): ReactNode {
+export function AnswerButton({ card, answer, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { face, tone } = looks[reply];
+  const { face, tone } = looks[answer];
   const wait =
-    reply === 'known'
+    answer === 'known'
       ? t('study.review.never')
       : t('study.review.days', {
-          count: intervalAfter(card, reply === 'gotIt' ? 'again' : reply),
+          count: intervalAfter(card, answer),
         });
   return (
     <Springy onPress={onPress} className="flex-1">
@@ -43,7 +40,7 @@ export function AnswerButton({ card, reply, onPress }: Props): ReactNode {
           tone={tone}
           className="text-center"
         >
-          {t(`study.review.answers.${reply}`)}
+          {t(`study.review.answers.${answer}`)}
         </Text>
         <Text
           variant="caption"

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components';
 import type { ReviewCard } from '../../../hooks/review';
-import { repliesOffered, type Reply } from '../../../lib/review/sitting';
+import { answers, lapsed, type Answer } from '../../../lib/review/schedule';
 import { describeKanji, describeWord } from '../../../lib/words/describeWord';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
 import { AnswerButton } from './AnswerButton';
@@ -17,10 +17,10 @@ import { WordAnswer } from './WordAnswer';
 interface Props {
   drawn: ReviewCard;
   secondLook: boolean;
-  onReply: (reply: Reply) => void;
+  onAnswer: (drawn: ReviewCard, answer: Answer) => void;
 }
 
-export function Flashcard({ drawn, secondLook, onReply }: Props): ReactNode {
+export function Flashcard({ drawn, secondLook, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const [turned, setTurned] = useState(false);
   const isKanji = 'kanji' in drawn;
@@ -28,6 +28,7 @@ export function Flashcard({ drawn, secondLook, onReply }: Props): ReactNode {
     ? describeKanji(drawn.lemma, drawn.kanji)
     : describeWord(drawn, drawn.entry);
   const spoken = reading || headword;
+  const card = secondLook ? lapsed(drawn.card) : drawn.card;
   const isNew = drawn.card.intervalDays === 0;
   const note = secondLook ? 'secondLook' : isNew && 'fresh';
 
@@ -54,12 +55,12 @@ export function Flashcard({ drawn, secondLook, onReply }: Props): ReactNode {
         {!isKanji && drawn.source && <PhrasePlayer phrase={drawn.source} />}
         {turned ? (
           <View className="flex-row gap-2">
-            {repliesOffered(secondLook).map(reply => (
+            {answers.map(answer => (
               <AnswerButton
-                key={reply}
-                card={drawn.card}
-                reply={reply}
-                onPress={() => onReply(reply)}
+                key={answer}
+                card={card}
+                answer={answer}
+                onPress={() => onAnswer({ ...drawn, card }, answer)}
               />
             ))}
           </View>
