@@ -171,6 +171,16 @@ test.each([0, 100 * YEARS])(
   },
 );
 
+test('a note that was stamped before 1970 is kept as a copy too', async () => {
+  const [a, b] = await openPhones(2);
+  a.skew = -100 * YEARS;
+  await a.save(note(id, '先'));
+  await b.save(note(id, '後'));
+  await b.sync(beforePush(b, () => a.sync()));
+  await settle([a, b]);
+  expect(await notesOn(a)).toEqual(['メモ (conflict copy): 先', 'メモ: 後']);
+});
+
 test('the copy of a note with the longest title still syncs', async () => {
   const title = '𠮟'.repeat(200);
   const [a, b] = await openPhones(2);

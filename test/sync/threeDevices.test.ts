@@ -166,6 +166,6 @@ test(
           await device.databases.remove(databaseName(userId));
         }
       }),
-      { seed: 1, numRuns: seeds, unbiased: true },
+      { seed: 1, numRuns: seeds, unbiased: true, endOnFailure: true },
     ),
 );

@@ -8,6 +8,9 @@ import {
   text,
 } from 'drizzle-orm/sqlite-core';
 
+/** Before every stamp. Zero is not, since a wrong clock can stamp a row before 1970. */
+const NOTHING_SEEN = Date.parse('0000-01-01T00:00:00Z');
+
 /**
  * A row for every synced row, deleted ones included. Stamps are milliseconds
  * since the epoch, by the server's clock as far as we know it.
@@ -20,7 +23,7 @@ export const syncState = sqliteTable(
     dirty: integer('dirty', { mode: 'boolean' }).notNull(),
     updatedAt: integer('updated_at').notNull(),
     /** The stamp of the newest version that the server has shown us. */
-    seenStamp: integer('seen_stamp').notNull().default(0),
+    seenStamp: integer('seen_stamp').notNull().default(NOTHING_SEEN),
     /** The stamp of the version last sent, whether or not a reply came. */
     sentStamp: integer('sent_stamp'),
     /** The fingerprint of that version, if it is a note or a text's phrases. */
