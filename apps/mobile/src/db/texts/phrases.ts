@@ -61,12 +61,13 @@ export async function replacePhrases(
     await db.delete(phrases).where(among(textId, removed));
   }
   if (moved.length > 0) {
+    // Materialised, or SQLite would try every phrase of the library against every run.
     await db.run(sql`
-      update phrases set phrase_index = new_index from (
+      with places as materialized (
         select old.key as moved_key, phrase_index + (value ->> 2) as new_index
         from ${jsonValues(moved)} cross join phrases as old
         where text_id = ${textId} and phrase_index between value ->> 0 and value ->> 1
-      ) where key = moved_key`);
+      ) update phrases set phrase_index = new_index from places where key = moved_key`);
   }
   for (const chunk of chunks(written, PHRASES_PER_STATEMENT)) {
     await upsertAll(

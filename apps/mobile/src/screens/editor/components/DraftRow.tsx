@@ -27,7 +27,7 @@ interface Props extends RowTools {
   revision: number;
 }
 
-export const DraftRow = memo(function DraftRow({
+function Row({
   selected,
   revision,
   cursor,
@@ -71,4 +71,7 @@ export const DraftRow = memo(function DraftRow({
       </View>
     </View>
   );
-});
+}
+
+/** Typing in one row draws no other. */
+export const DraftRow = memo(Row);
