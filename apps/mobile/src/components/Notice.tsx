@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const looks = {
   plain: { tint: 'bg-fill', tone: 'ink-soft' },
@@ -29,6 +30,7 @@ export function Notice({
   action,
 }: Props): ReactNode {
   const { tint, tone } = looks[look];
+  useAnnouncement(look === 'plain' ? undefined : message);
   return (
     <View className={clsx('flex-row items-center rounded-control pl-3', tint)}>
       <Glyph icon={icon} tone={tone} size={18} />

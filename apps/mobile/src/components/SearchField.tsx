@@ -3,11 +3,11 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 
 import { Glyph } from './Glyph';
 import { IconButton } from './IconButton';
-import { Input, type InputProps } from './TextField';
+import { Input, type InputHandle, type InputProps } from './Input';
 
 interface Props extends Omit<InputProps, 'onChangeText' | 'ref'> {
   onSearch: (query: string) => void;
@@ -15,7 +15,7 @@ interface Props extends Omit<InputProps, 'onChangeText' | 'ref'> {
 
 export function SearchField({ onSearch, ...rest }: Props): ReactNode {
   const { t } = useTranslation();
-  const input = useRef<TextInput>(null);
+  const input = useRef<InputHandle>(null);
   const [filled, setFilled] = useState(Boolean(rest.defaultValue));
 
   function search(query: string): void {

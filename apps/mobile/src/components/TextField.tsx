@@ -1,37 +1,11 @@
 /** A labelled input with its error beneath it. */
 import clsx from 'clsx';
-import type { ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { usePalette } from '../theme/palette';
+import { Input, type InputProps } from './Input';
 import { Text } from './Text';
-
-/** `value` and `maxLength` break Japanese composition on iOS: give `defaultValue`, and a new `key` to reset it. */
-export interface InputProps extends Omit<
-  TextInputProps,
-  'value' | 'maxLength'
-> {
-  label: string;
-  ref?: Ref<TextInput>;
-}
-
-/** The bare input, for places that draw their own frame. */
-export function Input({ label, className, ...rest }: InputProps): ReactNode {
-  const palette = usePalette();
-  return (
-    <TextInput
-      aria-label={label}
-      placeholderTextColor={palette['ink-faint']}
-      cursorColor={palette.accent}
-      textAlignVertical={rest.multiline ? 'top' : 'center'}
-      className={clsx(
-        'min-w-0 font-ja-regular text-[16px] text-ink outline-none placeholder:text-ink-faint',
-        className,
-      )}
-      {...rest}
-    />
-  );
-}
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldProps {
   label: string;
@@ -46,6 +20,7 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="footnote" tone="ink-soft">

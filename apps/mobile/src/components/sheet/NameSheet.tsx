@@ -1,12 +1,14 @@
 /** Asks for one short name: of an author, a folder or a conversation. */
 import { countCharacters } from '@surayomi/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { InputHandle } from '../Input';
 import { TextField } from '../TextField';
 import { SheetBody } from './SheetBody';
 import { SheetButtons } from './SheetButtons';
 import { useSheets } from './SheetHost';
+import { SLIDE_MS } from './SheetPanel';
 
 interface Props {
   title: string;
@@ -27,6 +29,13 @@ export function NameSheet({
   const [typed, setTyped] = useState(initialName);
   const [error, setError] = useState<string>();
   const [busy, setBusy] = useState(false);
+  const input = useRef<InputHandle>(null);
+
+  // `autoFocus` comes before Android has focused the sheet's window, and brings no keyboard.
+  useEffect(() => {
+    const timer = setTimeout(() => input.current?.focus(), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   async function trySaving(name: string): Promise<string | void> {
     if (name === '') {
@@ -61,7 +70,7 @@ export function NameSheet({
       }
     >
       <TextField
-        autoFocus
+        ref={input}
         label={t('common.name')}
         defaultValue={initialName}
         error={error}

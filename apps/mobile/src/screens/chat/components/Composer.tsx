@@ -4,9 +4,15 @@ import clsx from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 
-import { Glyph, Input, Notice, Springy } from '../../../components';
+import {
+  Glyph,
+  Input,
+  Notice,
+  Springy,
+  type InputHandle,
+} from '../../../components';
 import type { Outbox, OutboxState } from '../../../hooks/chat';
 import { FailureNotice } from '../../assistant/components/FailureNotice';
 
@@ -18,9 +24,8 @@ interface Props extends Pick<OutboxState, 'failure'> {
 
 export function Composer({ outbox, opening, failure }: Props): ReactNode {
   const { t } = useTranslation();
-  const input = useRef<TextInput>(null);
-  const [initial] = useState(outbox.draft() || opening);
-  const [typed, setTyped] = useState(initial);
+  const input = useRef<InputHandle>(null);
+  const [typed, setTyped] = useState(() => outbox.draft() || opening);
   const message = typed.trim();
   const tooLong = countCharacters(message) > limits.chatMessageLength;
   const canSend = message !== '' && !tooLong;
@@ -53,7 +58,7 @@ export function Composer({ outbox, opening, failure }: Props): ReactNode {
           multiline
           label={t('ai.chat.message')}
           placeholder={t('ai.chat.placeholder')}
-          defaultValue={initial}
+          defaultValue={typed}
           onChangeText={type}
           className="max-h-36 min-h-11 flex-1 rounded-[22px] bg-fill px-4 py-2.5"
         />

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '../../../components';
+import { Input, Text } from '../../../components';
 import type { Edge } from '../../../lib/editing/draft';
 import { shownTime, typeTime } from '../../../lib/editing/timings';
-import { DraftInput } from './DraftInput';
 import type { FieldProps } from './WordingField';
 
 /** Frames on every row would outweigh the words. */
@@ -45,7 +44,7 @@ function TimeField({
   const { t } = useTranslation();
   const sound = selected ? looks.selected : looks.resting;
   return (
-    <DraftInput
+    <Input
       label={t(`editor.edges.${edge}.label`, { phrase: index + 1 })}
       placeholder={t(`editor.edges.${edge}.placeholder`)}
       // The numeric pads have no colon.

@@ -2,12 +2,12 @@
 import { useRef, type Dispatch, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Input } from '../../../components';
 import type { DraftPhrase } from '../../../lib/editing/draft';
 import type { Spot } from '../../../lib/editing/moves';
 import { rewordPhrase } from '../../../lib/editing/wording';
 import { cleanText } from '../../../lib/importing/cleanText';
 import type { EditorAction } from '../editorState';
-import { DraftInput } from './DraftInput';
 
 export interface FieldProps {
   phrase: DraftPhrase;
@@ -36,7 +36,9 @@ export function WordingField({
   }
 
   return (
-    <DraftInput
+    <Input
+      autoCapitalize="none"
+      spellCheck={false}
       multiline
       scrollEnabled={false}
       label={t('editor.phrase', { phrase: index + 1 })}

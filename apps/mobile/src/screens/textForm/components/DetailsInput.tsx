@@ -1,5 +1,5 @@
 /** One typed line of the details form. */
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { TextField } from '../../../components';
@@ -12,11 +12,10 @@ interface Props extends ComponentProps<typeof TextField> {
 
 export function DetailsInput({ control, name, ...input }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const [initial] = useState(field.value);
   return (
     <TextField
       ref={field.ref}
-      defaultValue={initial}
+      defaultValue={field.value}
       error={fieldState.error?.message}
       enterKeyHint="done"
       onChangeText={field.onChange}

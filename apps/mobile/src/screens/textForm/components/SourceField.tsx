@@ -1,5 +1,5 @@
 /** Takes a new text as a paste or as a file. */
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,13 +38,12 @@ export function SourceField({ source }: Props): ReactNode {
 
 function PasteBox({ source }: Props): ReactNode {
   const { t } = useTranslation();
-  const [initial] = useState(source.pasted);
   return (
     <TextField
       multiline
       label={t('library.form.text')}
       placeholder={t('library.form.textPlaceholder')}
-      defaultValue={initial}
+      defaultValue={source.pasted}
       error={source.error}
       spellCheck={false}
       onChangeText={source.paste}
