@@ -1,6 +1,6 @@
 /** Draws the current toast. A modal hides the app's outlet, so the sheet has its own. */
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
@@ -15,7 +15,7 @@ export function ToastOutlet({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
     return null;
   }
   const place =
-    edge === 'top'
+    edge === 'top' || Keyboard.isVisible()
       ? { top: insets.top + 8 }
       : { bottom: insets.bottom + CLEAR_OF_BARS };
   return (

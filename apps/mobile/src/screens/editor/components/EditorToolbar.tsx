@@ -6,7 +6,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BarButton, useShowToast } from '../../../components';
 import { tidyDraft } from '../../../lib/editing/tidy';
@@ -36,12 +36,6 @@ export function EditorToolbar({
   const { device } = useServices();
   const draft = history.present;
 
-  /** The keyboard would cover the toast. */
-  function say(message: string): void {
-    Keyboard.dismiss();
-    showToast(message);
-  }
-
   function split(): void {
     const offset =
       cursor.current?.phraseId === draft.phrases[selected].id
@@ -49,7 +43,7 @@ export function EditorToolbar({
         : 0;
     const edited = splitPhrase(draft, selected, offset, device.randomId());
     if (edited === draft) {
-      return say(t('editor.cannotSplit'));
+      return showToast(t('editor.cannotSplit'));
     }
     dispatch({ type: 'edit', draft: edited, select: selected + 1 });
   }
@@ -57,22 +51,22 @@ export function EditorToolbar({
   function merge(): void {
     const edited = mergeWithNext(draft, selected);
     if (edited === draft) {
-      return say(t('editor.cannotMerge'));
+      return showToast(t('editor.cannotMerge'));
     }
     dispatch({ type: 'edit', draft: edited });
   }
 
   function remove(): void {
     if (draft.phrases.length === 1) {
-      return say(t('editor.refused.noText'));
+      return showToast(t('editor.refused.noText'));
     }
     dispatch({ type: 'edit', draft: removePhrase(draft, selected) });
-    say(t('editor.deleted', { phrase: selected + 1 }));
+    showToast(t('editor.deleted', { phrase: selected + 1 }));
   }
 
   async function copy(): Promise<void> {
     await device.copyText(wholeText(tidyDraft(draft).phrases));
-    say(t('reader.textCopied'));
+    showToast(t('reader.textCopied'));
   }
 
   return (
