@@ -185,3 +185,17 @@ test('silence is a timeout, not a lost connection', async () => {
     await failure(createTransport(url).send({ url: '/', timeout: 20 })),
   ).toBe('timeout');
 });
+
+test('so is a failure at the deadline, which is all that Android reports', async () => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
+  const { url } = await scripted(() => {
+    vi.setSystemTime(Date.now() + 30_000);
+    return 'drop';
+  });
+  expect(
+    await failure(createTransport(url).send({ url: '/', timeout: 30_000 })),
+  ).toBe('timeout');
+});

@@ -47,11 +47,14 @@ function refusal({ status, data }: AxiosResponse<string>): ApiError {
     : new ApiError(bareStatusCodes[status] ?? 'bad_reply', `HTTP ${status}`);
 }
 
-function throwUnanswered(error: unknown): never {
+function throwUnanswered(error: unknown, deadline: number): never {
   if (axios.isCancel(error)) {
     throw new ApiError('cancelled');
   }
-  const timedOut = axios.isAxiosError(error) && error.code === 'ETIMEDOUT';
+  // Android reports a timeout as it does any failure of the network.
+  const timedOut =
+    Date.now() >= deadline ||
+    (axios.isAxiosError(error) && error.code === 'ETIMEDOUT');
   throw new ApiError(timedOut ? 'timeout' : 'unreachable');
 }
 
@@ -81,9 +84,10 @@ export function createTransport(baseUrl: string): Transport {
         ? { Authorization: `Bearer ${accessToken}` }
         : {};
       const sentAt = Date.now();
+      const deadline = sentAt + (call.timeout ?? defaultTimeoutMs);
       const response = await http
         .request<string>({ ...call, headers })
-        .catch(throwUnanswered);
+        .catch(error => throwUnanswered(error, deadline));
       learnClock(
         Date.parse(String(response.headers[serverTimeHeader])),
         sentAt,
