@@ -45,7 +45,12 @@ export function Root({
   const branch = pickBranch(useSession());
   const scheme = useScheme();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
-  const options = { headerShown: false, ...stackOptions };
+  const options = {
+    headerShown: false,
+    // iOS 26 would swipe back from anywhere, even from a slider.
+    fullScreenGestureEnabled: false,
+    ...stackOptions,
+  };
 
   return (
     <View className="flex-1 bg-page">

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { Glyph, Row } from '../../../components';
@@ -90,6 +90,8 @@ function renderArrow(): ReactElement {
 const styles = StyleSheet.create({
   chosen: { paddingLeft: 14 },
   list: {
+    // Edge to edge, the library counts Android's status bar twice.
+    top: -(StatusBar.currentHeight ?? 0),
     marginTop: 4,
     borderWidth: 1,
     borderRadius: radii.control,
