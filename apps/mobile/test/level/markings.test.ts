@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
+import { readProgress } from '../../src/db/achievements/progress';
+import { unlockAchievements } from '../../src/db/achievements/unlock';
 import {
   markWords,
   readMarkings,
@@ -84,6 +86,19 @@ describe('marking many words', () => {
     await write(tx => setWordStatus(tx, [dog], 'known'));
     expect(await undo(marking)).toBe(1);
     expect(await statuses()).toBe('known,learning,known,unknown');
+  });
+
+  it('is undone with the achievements that it earned, and no others', async () => {
+    await write(unlockAchievements);
+    const before = await read(readProgress);
+    const marking = await mark(
+      await learner.dictionary.ranked(1, 600),
+      'known',
+    );
+    expect(await write(unlockAchievements)).not.toEqual([]);
+    await undo(marking);
+    expect(before.achievements).toHaveLength(1);
+    expect(await read(readProgress)).toEqual(before);
   });
 
   it('stores nothing when it fails halfway', async () => {

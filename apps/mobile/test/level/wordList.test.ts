@@ -77,6 +77,14 @@ describe('an entry as decks write it', () => {
     ['わたし', '私:わたし'],
     ['ねこ', '猫:ねこ'],
     ['たべます', '食べる:たべる'],
+    ['います', '居る:いる'],
+    ['いぬ', '犬:いぬ'],
+    ['いつ', '何時:いつ'],
+    ['せんせい', '先生:せんせい'],
+    ['居ます', '居る:いる'],
+    ['CD\tしーでぃー', 'ＣＤ:しー・でぃー'],
+    ['続けます', '続ける:つづける'],
+    ['猫\nCD', '猫:ねこ ＣＤ:しー・でぃー'],
     ['はし', '?はし'],
     ['あめ', '?あめ'],
     ['かみ', '?かみ'],
@@ -177,6 +185,7 @@ describe('a file', () => {
 
   it.each([
     ['noJapanese', 'neko,cat\ninu,dog'],
+    ['tooManyRows', '猫,'.repeat(50_001)],
     ['tooManyRows', '猫\n'.repeat(50_001)],
   ])('is refused for %s', (reason, text) => {
     expect(() => readTable(text)).toThrow(new WordListRefusal(reason));

@@ -1,13 +1,16 @@
 /** Marks many words at once, and takes that back. */
 import type { Word } from '@surayomi/japanese';
-import { desc, eq, lte, or } from 'drizzle-orm';
+import { and, desc, eq, gte, lte, or } from 'drizzle-orm';
 
+import { tiersOf } from '../../lib/achievements/tiers';
 import { chunks } from '../../lib/async/chunks';
 import { yieldNow } from '../../lib/async/yielding';
 import { withStatus } from '../../lib/review/card';
+import { isKnown } from '../achievements/progress';
+import { isAnyOf } from '../bulk';
 import type { Db } from '../orm';
 import { markings } from '../schema/markings';
-import { words } from '../schema/study';
+import { achievements, words } from '../schema/study';
 import { withSources } from '../study/sources';
 import type { Transaction } from '../transaction';
 import { updateWordCards, type VocabUndo } from '../words/vocab';
@@ -70,6 +73,30 @@ export async function markWords(
   return marking;
 }
 
+/** A list imported by mistake must not leave "2,000 words known" behind. */
+async function withdrawAchievements(
+  tx: Transaction,
+  markedAt: string,
+): Promise<void> {
+  const known = await tx.db.$count(words, isKnown);
+  const codes = tiersOf('words')
+    .filter(({ goal }) => goal > known)
+    .map(({ code }) => code);
+  const unearned = await tx.db
+    .select({ id: achievements.id })
+    .from(achievements)
+    .where(
+      and(
+        isAnyOf(achievements.code, codes),
+        gte(achievements.unlockedAt, markedAt),
+      ),
+    );
+  await tx.remove(
+    'achievements',
+    unearned.map(({ id }) => id),
+  );
+}
+
 /** A word that has been reviewed or marked since keeps that later work. Gives the number of words put back. */
 export async function undoMarking(
   tx: Transaction,
@@ -97,6 +124,9 @@ export async function undoMarking(
   const undo = before.filter(({ rowId }) => untouched.has(rowId));
   for (const step of chunks(undo, WORDS_PER_STEP)) {
     await tx.save('vocab', step);
+  }
+  if (marking.status === 'known') {
+    await withdrawAchievements(tx, marking.markedAt);
   }
   return undo.length;
 }

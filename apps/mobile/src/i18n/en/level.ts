@@ -1,13 +1,13 @@
 export const level = {
   headStart: {
     title: 'Your level',
-    heading: 'Start from what you already know',
+    heading: 'Start from what you know',
     message:
       'Mark your words in one go, and every text shows how much of it you will really understand.',
     check: 'Take the level check',
     checkHint: '{{count}} words, about five minutes',
     list: 'Import a word list',
-    listHint: 'From Anki, a spreadsheet or another app',
+    listHint: 'From Anki or a spreadsheet',
   },
   markings: {
     title: 'Marked in one go',
@@ -43,7 +43,7 @@ export const level = {
       'A rough idea is enough. The words get easier or harder as you answer.',
     beginner: {
       title: 'Beginner',
-      hint: 'I know greetings and some everyday words',
+      hint: 'I know some everyday words',
     },
     intermediate: {
       title: 'Intermediate',
@@ -85,7 +85,7 @@ export const level = {
     placeholder: '食べる\n猫, ねこ\n勉強(する)',
     hint: 'One word a line, or rows copied from a spreadsheet.',
     chooseFile: 'Choose a file',
-    chooseFileHint: 'CSV, TSV, or Anki’s “Notes in Plain Text”',
+    chooseFileHint: "CSV, TSV or Anki's text export",
     preview: 'Preview',
     change: 'Change list',
     refused: {
@@ -112,7 +112,7 @@ export const level = {
     },
     tabs: {
       matched: 'Matched {{count, number}}',
-      ambiguous: 'Ambiguous {{count, number}}',
+      ambiguous: 'Unclear {{count, number}}',
       unmatched: 'No match {{count, number}}',
     },
     about: {
@@ -164,16 +164,16 @@ export const level = {
     goal_one: 'Learn this word to reach <figure>{{figure}}</figure>',
     goal_other:
       'Learn these {{count, number}} words to reach <figure>{{figure}}</figure>',
-    why: 'They come up most often here, so no shorter list gets you there.',
+    why: 'No shorter list gets you there. Tick any word that you know already.',
     study_one: 'Study this word',
     study_other: 'Study these {{count, number}} words',
     know: 'I know {{word}}',
   },
   best: {
     why_one:
-      'They come up most often in your unfinished text, of which you now know {{figure}}.',
+      'You know {{figure}} of your unfinished text. Tick any word that you know already.',
     why_other:
-      'They come up most often in your {{count, number}} unfinished texts. Taken together, you now know {{figure}} of those.',
+      'You know {{figure}} of your {{count, number}} unfinished texts, taken together. Tick any word that you know already.',
     texts_one: '{{count, number}} text',
     texts_other: '{{count, number}} texts',
     empty: 'Nothing left to learn here',

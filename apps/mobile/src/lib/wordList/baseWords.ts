@@ -25,9 +25,14 @@ export function baseWords(analyser: Analyser, written: string): BaseWord[] {
   const [lead, tail] = [tokens.slice(0, at), after].map(part =>
     part.map(token => token.reading).join(''),
   );
-  return analyser
+  const possible = analyser
     .alternatives(written, core.offset)
     .filter(token => token.kind === 'word' && token.surface === core.surface)
+    .filter(token => token.forms.length > 0 || token.surface !== written);
+  // A list that has 続けます means 続ける, not the potential of 続く.
+  const fewestForms = Math.min(...possible.map(token => token.forms.length));
+  return possible
+    .filter(token => token.forms.length === fewestForms)
     .map(token => ({
       ...wordOf(token),
       readings: [

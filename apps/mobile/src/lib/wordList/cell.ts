@@ -17,7 +17,8 @@ const LETTER = KANJI + KANA;
 const pattern = (source: string): RegExp => new RegExp(source, 'gu');
 
 const japanese = new RegExp(`[${LETTER}]`, 'u');
-const bareWord = new RegExp(`^[${LETTER}]+$`, 'u');
+/** Capitals too, for CD and JR. */
+const bareWord = new RegExp(`^[${LETTER}A-ZＡ-Ｚ]+$`, 'u');
 /** 勉強(する), きれい[な]. In square brackets after a lone kanji it is a reading: 名[な]. */
 const ENDING = '[~-]?(?:を?する|します|[なのにとだ])';
 const endingNote = pattern(

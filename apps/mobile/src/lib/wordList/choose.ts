@@ -1,13 +1,14 @@
 /** Decides which dictionary entry an item of a word list means, or that only the learner can tell. */
 import { isKana, toHiragana } from '@surayomi/japanese';
 
-import type { Item } from './cell';
+import { hasJapanese, type Item } from './cell';
 
 interface Entry {
   /** Ids run from the commonest entry. */
   id: number;
   rank: number | null;
   lemma: string;
+  reading: string;
   headword: string;
   senses: readonly { pos: readonly string[] }[];
 }
@@ -22,6 +23,8 @@ export interface Candidate<E extends Entry = Entry> {
 const SPELLING_LEAD = 5;
 /** By sound alone it must be out of sight. わたし is 私, but あめ may be 雨 or 飴. */
 const SOUND_LEAD = 200;
+/** Less will do over a word that hardly anyone would list in kana. せんせい is 先生, not 専制. */
+const RARE_RIVAL = { from: 12_000, lead: 20 };
 
 const attaches = /^(?:suf|pref|ctr|n-suf|n-pref)$/;
 const follows = /^(?:prt|aux.*)$/;
@@ -55,40 +58,57 @@ function clearLeader<E extends Entry>(
   return leads ? first : null;
 }
 
+function chooseBySpelling<E extends Entry>(item: Item, entries: E[]): E | null {
+  const used = prefer(entries, entry => fitsUse(entry, item));
+  const spelled = prefer(used, ({ headword, lemma }) =>
+    [headword, lemma].includes(item.written),
+  );
+  return clearLeader(spelled, SPELLING_LEAD);
+}
+
+function chooseForKana<E extends Entry>(item: Item, entries: E[]): E | null {
+  const { written, isAffix } = item;
+  const sound = toHiragana(written);
+  // The first kana tells the script, and still does when the rest is conjugated.
+  const isSpelledSo = ({ headword }: E): boolean =>
+    isKana(headword) && headword[0] === written[0];
+
+  // 一つ can be read いつ, but nobody would list it so.
+  const usual = prefer(entries, entry => entry.reading === sound);
+  // さん needs no tilde to be the title rather than 酸.
+  const used = prefer(
+    usual,
+    entry => fitsUse(entry, item) || (!isAffix && isSpelledSo(entry)),
+  );
+  // Any word can be put in hiragana, so there the spelling counts only for the commonest.
+  const likely =
+    written === sound && !isSpelledSo(used[0])
+      ? used
+      : prefer(used, isSpelledSo);
+
+  if (isSpelledSo(likely[0])) {
+    return clearLeader(likely, SPELLING_LEAD);
+  }
+  const hasRareRival = likely[1]?.id >= RARE_RIVAL.from;
+  return clearLeader(likely, hasRareRival ? RARE_RIVAL.lead : SOUND_LEAD);
+}
+
 /** Takes candidates with the commonest first. Null when several fit, or none fits the reading given. */
 export function choose<E extends Entry>(
   item: Item,
   candidates: readonly Candidate<E>[],
 ): E | null {
-  const { written } = item;
-  const inKana = isKana(written);
+  const inKana = isKana(item.written);
+  const anyReading =
+    inKana || !hasJapanese(item.written) || item.readings.length === 0;
   const fitting = candidates
     .filter(
       ({ readings }) =>
-        inKana ||
-        item.readings.length === 0 ||
-        readings.some(reading => item.readings.includes(reading)),
+        anyReading || readings.some(reading => item.readings.includes(reading)),
     )
     .map(({ entry }) => entry);
   if (fitting.length <= 1) {
     return fitting[0] ?? null;
   }
-
-  const isSpelledSo = (entry: E): boolean =>
-    entry.headword === written || entry.lemma === written;
-  const isHiragana = inKana && written === toHiragana(written);
-  // さん needs no tilde to be the title rather than 酸.
-  const entries = prefer(
-    fitting,
-    entry =>
-      fitsUse(entry, item) ||
-      (isHiragana && !item.isAffix && isSpelledSo(entry)),
-  );
-  // Any word can be put in hiragana, so there the spelling counts only for the commonest.
-  const spelled =
-    isHiragana && !isSpelledSo(entries[0])
-      ? entries
-      : prefer(entries, isSpelledSo);
-  const bySound = inKana && !isSpelledSo(spelled[0]);
-  return clearLeader(spelled, bySound ? SOUND_LEAD : SPELLING_LEAD);
+  return (inKana ? chooseForKana : chooseBySpelling)(item, fitting);
 }

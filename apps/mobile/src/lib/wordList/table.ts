@@ -118,18 +118,20 @@ export function readTable(text: string): Table {
   const delimiter = declaredDelimiter(text) ?? guessDelimiter(body);
   const all = parse(body, delimiter, 0);
   const headerAt = headerIndex(all);
-  const rows = all.slice(headerAt + 1);
+  const isOneLineOfWords =
+    all.length === 1 && filled(all[0]).every(hasJapanese);
+  const rows = isOneLineOfWords
+    ? filled(all[0]).map(cell => [cell])
+    : all.slice(headerAt + 1);
   if (rows.length > MOST_ROWS) {
     throw new WordListRefusal('tooManyRows');
   }
   if (!rows.some(row => row.some(hasJapanese))) {
     throw new WordListRefusal('noJapanese');
   }
-  const isOneLineOfWords =
-    all.length === 1 && filled(all[0]).every(hasJapanese);
   return {
     header:
       all[headerAt] ?? /^#columns:(.*)/m.exec(text)?.[1].split(delimiter) ?? [],
-    rows: isOneLineOfWords ? filled(all[0]).map(cell => [cell]) : rows,
+    rows,
   };
 }

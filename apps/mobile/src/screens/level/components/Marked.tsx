@@ -37,7 +37,6 @@ export function Marked({
       <View>
         <EmptyState icon={CircleCheck} {...wording} />
       </View>
-      {/* Not at the foot, where the toast of a new achievement would cover them. */}
       <View className="gap-2 px-8">
         <Button label={t('level.markings.toLibrary')} onPress={onLeave} />
         {marking && (

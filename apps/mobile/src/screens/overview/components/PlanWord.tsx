@@ -1,6 +1,6 @@
 /** A word worth learning. A tap opens it, and its tick says that it is known already. */
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +33,8 @@ export function PlanWord({
       }
       action={
         <IconButton
-          icon={Check}
+          icon={CircleCheck}
+          tone="ink-faint"
           label={t('level.overview.know', { word: inBrief.headword })}
           onPress={() => mark([word], 'known')}
         />
