@@ -15,7 +15,13 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   testTimeout: 60_000,
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  moduleNameMapper: {
+    '/global\\.css$': '<rootDir>/test/wholeApp/nativeStyles.ts',
+  },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/setUpRendering.js'],
   transform: {
     '\\.(m?js|tsx?)$': [

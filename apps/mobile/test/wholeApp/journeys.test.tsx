@@ -1,0 +1,162 @@
+/**
+ * Every screen of the real app, on React Native's components and NativeWind's phone styles.
+ *
+ * @jest-environment ./test/wholeApp/environment.mjs
+ */
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { configure, fireEvent, screen } from '@testing-library/react-native';
+
+import { fonts, palettes } from '../../src/theme/tokens';
+import { back, faults, fill, launch, pick, press, see, signIn } from './steps';
+
+jest.setTimeout(300_000);
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(() => expect([...faults]).toEqual([]));
+
+async function addStory() {
+  await signIn(await launch());
+  await press('Add');
+  await fill('Text', '猫が本を読む。');
+  await fill('Title', 'Story');
+  await press('Save');
+  await see('0.0%');
+}
+
+test('the account and Settings, light and dark', async () => {
+  const account = await launch();
+  await press('Forgot password?');
+  await see('Send code');
+  await back();
+  await press('Create account');
+  await see(/An account keeps/);
+  await back();
+  await signIn(account);
+
+  await press('Settings', 'tab');
+  for (const [row, sign] of [
+    [/Verify e-mail/, 'Code'],
+    ['Change password', 'Current password'],
+    ['About', 'Tanaka Corpus'],
+  ]) {
+    await press(row);
+    await see(sign);
+    await back();
+  }
+  for (const [theme, { ink }] of Object.entries(palettes)) {
+    await press(new RegExp(theme, 'i'), 'radio');
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+      color: ink.toLowerCase(),
+      fontFamily: fonts['ui-bold'],
+    });
+  }
+});
+
+test('a text is read, looked up, explained and studied', async () => {
+  await addStory();
+  await press('猫');
+  await see(/^cat/);
+  await press('Bookmark word');
+  await press('Known', 'radio');
+  await see('In your vocabulary');
+  await pick('Sentences in your library');
+  await see('Once');
+  await press('cat');
+  await see(/11 strokes/);
+  await back(2);
+  await press('Comprehension 33.3%');
+  await see('66.7%');
+  await back();
+  await press('Achievements');
+  await see('Streak');
+  await back();
+
+  fireEvent(screen.getByRole('button', { name: '猫' }), 'accessibilityAction');
+  await press('Explain');
+  await press('Save to Notes');
+  await pick('Open note');
+  await press('Bold', 'checkbox');
+  await back();
+  await press('More');
+  await pick('Notes on this text');
+  await see(/A canned translation/);
+  await back();
+  await press('More');
+  await pick('Words in this text');
+  await press('Review');
+  await press('Show answer');
+  await press(/^Good/);
+  await see('1 left');
+  await back(3);
+
+  await press('Study', 'tab');
+  await press('Kanji', 'tab');
+  await see('All 3');
+  await press('Notebook', 'tab');
+  await see(/A canned translation/);
+  await press('Bookmarks', 'tab');
+  await press('Remove bookmark: 猫');
+  await press('Chat', 'tab');
+  await press('New conversation');
+  await fill('Message', 'こんにちは');
+  await press('Send');
+  await press('Copy reply');
+  await see('Copied');
+});
+
+test('subtitles are trained with and retimed', async () => {
+  await signIn(await launch());
+  await press('Add');
+  await press('File', 'radio');
+  await press(/Choose a .txt/);
+  await see('2 phrases');
+  await press('Attach audio or video');
+  await see('tone.m4a');
+  await press('Save');
+  await press('Training Mode');
+  await press('Play');
+  await press('Pause');
+  await press('Record yourself');
+  await press('Stop recording');
+  await back();
+
+  await press('Edit');
+  await fill('End of phrase 1', '0:00.5');
+  await see('The end must come after the start');
+  await fill('End of phrase 1', '0:02.5');
+  await press('Save');
+  await see('Text saved');
+});
+
+test('authors, recommendations and the head start', async () => {
+  await addStory();
+  await back();
+  await press('Authors');
+  await press('New author');
+  await fill('Name', '宮沢賢治');
+  await pick('Save');
+  await back();
+  await press('Actions for Story');
+  await pick('Edit details');
+  fireEvent.press(await screen.findByLabelText('Author: No author'));
+  fireEvent.press(await screen.findByText('宮沢賢治'));
+  await press('Save');
+  await see('Changes saved');
+  await see('宮沢賢治');
+  await press('Recommended', 'tab');
+  await press(/Best words/);
+  await see(/^cat/);
+  await back();
+
+  await press(/Already know/);
+  await press(/Take the level check/);
+  await press(/Beginner/);
+  await see('Do you know this word?');
+  await back();
+  await press(/Import a word list/);
+  await fill('Or paste your words', '猫\n読む');
+  await press('Preview');
+  await press('Import 2 words');
+  await press('Go to Library');
+  await see('You know 2 words');
+});
