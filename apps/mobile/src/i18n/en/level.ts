@@ -80,7 +80,7 @@ export const level = {
     },
   },
   list: {
-    title: 'Import a word list',
+    title: 'Word list',
     words: 'Or paste your words',
     placeholder: '食べる\n猫, ねこ\n勉強(する)',
     hint: 'One word a line, or rows copied from a spreadsheet.',
