@@ -89,7 +89,7 @@ test('furigana stands over the kanji of new words, all words or none', async ({
   const reading = word(page, '食べる').getByText('た', { exact: true });
   await expect(reading).toHaveCSS('opacity', '1');
   await markWord(page, word(page, '食べる'), 'Known');
-  await expect(reading).toHaveCSS('opacity', '0');
+  await expect(reading).toBeHidden();
 
   await button(page, 'Text size and furigana').click();
   await sheet(page).getByRole('radio', { name: 'All' }).click();

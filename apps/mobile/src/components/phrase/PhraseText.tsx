@@ -3,11 +3,12 @@ import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { FuriganaMode } from '../../lib/preferences';
-import { lineUnits } from '../../lib/reading/lineUnits';
+import { lineUnits, type LineUnit } from '../../lib/reading/lineUnits';
 import type { ShownToken } from '../../lib/reading/shownToken';
 import { useScheme } from '../../theme/palette';
 import { tokenStyles } from './tokenStyles';
 import { TokenView } from './TokenView';
+import { useWordActions } from './useWordActions';
 
 const LARGEST_SIZE = 40;
 
@@ -17,7 +18,6 @@ interface Props {
   size: number;
   furigana: FuriganaMode;
   emphasise?: (token: ShownToken) => boolean;
-  /** Keep it stable, or every token is drawn again. */
   onPressToken?: (token: ShownToken) => void;
   /** What a screen reader offers in place of a long press. */
   onSentenceAction?: () => void;
@@ -39,29 +39,38 @@ export function PhraseText({
   );
   const units = useMemo(() => lineUnits(tokens), [tokens]);
   const content = tokens.map(token => token.surface).join('');
+  const actions = useWordActions(onPressToken, onSentenceAction);
+
+  function renderToken(token: ShownToken, key: number): ReactNode {
+    return (
+      <TokenView
+        key={key}
+        token={token}
+        content={content}
+        look={look}
+        furigana={furigana}
+        emphasised={emphasise?.(token) ?? false}
+        actions={actions}
+      />
+    );
+  }
+
+  function renderUnit(unit: LineUnit, key: number): ReactNode {
+    if (unit.length === 0) {
+      return <View key={`break ${key}`} className="w-full" />;
+    }
+    return unit.length === 1 && unit[0].kind !== 'punctuation' ? (
+      renderToken(unit[0], key)
+    ) : (
+      <View key={key} cssInterop={false} style={look.unit}>
+        {unit.map(renderToken)}
+      </View>
+    );
+  }
 
   return (
     <View className="select-none flex-row flex-wrap items-end">
-      {units.map((unit, at) =>
-        unit.length === 0 ? (
-          <View key={`break ${at}`} className="w-full" />
-        ) : (
-          <View key={at} cssInterop={false} style={look.unit}>
-            {unit.map((token, place) => (
-              <TokenView
-                key={place}
-                token={token}
-                content={content}
-                look={look}
-                furigana={furigana}
-                emphasised={emphasise?.(token) ?? false}
-                onPress={onPressToken}
-                onSentenceAction={onSentenceAction}
-              />
-            ))}
-          </View>
-        ),
-      )}
+      {units.map(renderUnit)}
     </View>
   );
 }

@@ -1,12 +1,13 @@
-/** One token: tinted and underlined by its status, with readings over its kanji. */
+/** One token, tinted and underlined by its status. A screen holds hundreds, so each has as few views as it can. */
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { i18n } from '../../i18n/i18n';
 import type { FuriganaMode } from '../../lib/preferences';
-import { rubySpans, type RubySpan } from '../../lib/reading/rubySpans';
+import { keepOnlyRoom, rubySpans } from '../../lib/reading/rubySpans';
 import type { ShownToken } from '../../lib/reading/shownToken';
+import { RubyText } from './RubyText';
 import type { TokenStyles } from './tokenStyles';
+import type { WordActions } from './useWordActions';
 
 interface Props {
   token: ShownToken;
@@ -14,8 +15,7 @@ interface Props {
   look: TokenStyles;
   furigana: FuriganaMode;
   emphasised: boolean;
-  onPress?: (token: ShownToken) => void;
-  onSentenceAction?: () => void;
+  actions?: WordActions;
 }
 
 export const TokenView = memo(function TokenView({
@@ -24,104 +24,61 @@ export const TokenView = memo(function TokenView({
   look,
   furigana,
   emphasised,
-  onPress,
-  onSentenceAction,
+  actions,
 }: Props): ReactNode {
-  const textStyle = [
-    look.text,
-    look[token.counted ? token.status : 'known'],
+  const { counted, status } = token;
+  const isWord = token.kind !== 'punctuation';
+  const unseen = furigana === 'notKnown' && status === 'known';
+  const spans = rubySpans(
+    furigana === 'none' ? { ...token, reading: '' } : token,
+    content,
+  );
+  const isStack = isWord && spans.length === 1;
+  const style = [
+    look[counted ? status : 'known'],
     emphasised && look.emphasised,
   ];
-  const readingStyle = [
-    look.reading,
-    furigana === 'notKnown' && token.status === 'known' && styles.unseen,
-  ];
 
-  function renderText(text: string, key?: number): ReactNode {
-    return (
-      <Text
-        key={key}
-        cssInterop={false}
-        allowFontScaling={false}
-        style={[textStyle, styles.shrinks]}
-      >
-        {text}
-      </Text>
+  const text = (unseen ? spans.map(keepOnlyRoom) : spans).map((span, at) => {
+    const run = (
+      <RubyText
+        key={at}
+        span={span}
+        look={look}
+        style={style}
+        unseen={unseen}
+      />
     );
-  }
-
-  function renderSpan(
-    { text, reading, overhang: [left, right] }: RubySpan,
-    key: number,
-  ): ReactNode {
-    if (reading === undefined) {
-      return renderText(text, key);
-    }
-    const overhang = {
-      marginLeft: -left * look.size,
-      marginRight: -right * look.size,
-    };
-    return (
-      <View key={key} cssInterop={false} style={styles.shrinks}>
-        <Text
-          aria-hidden
-          cssInterop={false}
-          allowFontScaling={false}
-          style={[readingStyle, overhang]}
-        >
-          {reading}
-        </Text>
-        {renderText(text)}
-      </View>
-    );
-  }
-
-  const spans =
-    furigana === 'none'
-      ? renderText(token.surface)
-      : rubySpans(token, content).map(renderSpan);
-  if (!onPress || token.kind === 'punctuation') {
-    return token.counted ? (
-      <View cssInterop={false} style={styles.word}>
-        {spans}
-      </View>
+    return isStack || span.reading === undefined ? (
+      run
     ) : (
-      spans
+      <View key={at} cssInterop={false} style={look.span}>
+        {run}
+      </View>
     );
+  });
+  if (!isWord) {
+    return text;
   }
-  return (
+
+  const box = isStack ? look.stack : look.word;
+  return actions ? (
     <Pressable
       role="button"
       aria-label={token.surface}
       accessibilityLanguage="ja"
-      accessibilityHint={
-        token.counted ? i18n.t(`common.status.${token.status}`) : undefined
-      }
-      accessibilityActions={
-        onSentenceAction && [
-          { name: 'sentence', label: i18n.t('reader.sentenceActions') },
-        ]
-      }
-      onAccessibilityAction={onSentenceAction}
-      testID={token.counted ? `word-${token.status}` : undefined}
+      accessibilityHint={counted ? actions.hints[status] : undefined}
+      {...actions.sentence}
+      testID={counted ? `word-${status}` : undefined}
       cssInterop={false}
-      onPress={() => onPress(token)}
-      style={({ pressed }) => [styles.word, pressed && styles.pressed]}
+      onPress={() => actions.press(token)}
+      style={({ pressed }) => (pressed ? [box, look.pressed] : box)}
     >
-      {spans}
+      {text}
     </Pressable>
+  ) : (
+    <View cssInterop={false} style={box}>
+      {text}
+    </View>
   );
-});
-
-const styles = StyleSheet.create({
-  word: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    alignSelf: 'stretch',
-    flexShrink: 1,
-    marginHorizontal: 0.75,
-  },
-  shrinks: { flexShrink: 1 },
-  pressed: { opacity: 0.5 },
-  unseen: { opacity: 0 },
 });

@@ -1,12 +1,13 @@
 /** The styles of running Japanese. They follow the learner's text size, which no class can. */
+import type { Status } from '@surayomi/contract';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { RUBY_SCALE } from '../../lib/reading/rubySpans';
 import { fonts, palettes, type Scheme } from '../../theme/tokens';
 
-type Part =
-  'unit' | 'text' | 'reading' | 'unknown' | 'learning' | 'known' | 'emphasised';
-export type TokenStyles = Record<Part, TextStyle> & { size: number };
+type Box = 'unit' | 'word' | 'stack' | 'span' | 'pressed';
+type Lettering = Status | 'reading' | 'unseen' | 'emphasised';
+export type TokenStyles = Record<Box | Lettering, TextStyle> & { size: number };
 
 const made = new Map<string, TokenStyles>();
 
@@ -19,31 +20,36 @@ function make(
   const palette = palettes[scheme];
   const readingHeight = Math.round(size * 0.66);
   const textHeight = Math.round(size * 1.32);
-  const underline = (
-    width: number,
+  const text = (
+    underline: number,
     colour: string,
     tint: string,
   ): TextStyle => ({
-    borderBottomWidth: width,
-    paddingBottom: 3 - width,
+    fontFamily: fonts['ja-regular'],
+    fontSize: size,
+    lineHeight: textHeight,
+    color: palette.ink,
+    textAlign: 'center',
+    includeFontPadding: false,
+    flexShrink: 1,
+    borderBottomWidth: underline,
+    paddingBottom: 3 - underline,
     borderBottomColor: colour,
     backgroundColor: tint,
   });
+  const line: TextStyle = {
+    maxWidth: '100%',
+    minHeight: textHeight + 3 + (withReadings ? readingHeight + 2 : size / 2),
+  };
+  const row: TextStyle = { flexDirection: 'row', alignItems: 'flex-end' };
+  const word = { ...line, flexShrink: 1, marginHorizontal: 0.75 };
   const styles = StyleSheet.create({
-    unit: {
-      flexDirection: 'row',
-      alignItems: 'flex-end',
-      maxWidth: '100%',
-      minHeight: textHeight + 3 + (withReadings ? readingHeight + 2 : size / 2),
-    },
-    text: {
-      fontFamily: fonts['ja-regular'],
-      fontSize: size,
-      lineHeight: textHeight,
-      color: palette.ink,
-      textAlign: 'center',
-      includeFontPadding: false,
-    },
+    unit: { ...line, ...row },
+    word: { ...word, ...row },
+    stack: { ...word, justifyContent: 'flex-end' },
+    span: { flexShrink: 1 },
+    pressed: { opacity: 0.5 },
+    unseen: { opacity: 0 },
     reading: {
       fontFamily: fonts['ja-regular'],
       fontSize: size * RUBY_SCALE,
@@ -52,9 +58,9 @@ function make(
       textAlign: 'center',
       includeFontPadding: false,
     },
-    unknown: underline(1, palette['info-line'], palette['info-tint']),
-    learning: underline(3, palette['amber-line'], palette['amber-tint']),
-    known: underline(0, 'transparent', 'transparent'),
+    unknown: text(1, palette['info-line'], palette['info-tint']),
+    learning: text(3, palette['amber-line'], palette['amber-tint']),
+    known: text(0, 'transparent', 'transparent'),
     emphasised: { color: palette.accent, fontFamily: fonts['ja-bold'] },
   });
   return { ...styles, size };

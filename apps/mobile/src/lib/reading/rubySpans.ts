@@ -37,3 +37,14 @@ export function rubySpans(token: Token, content: string): RubySpan[] {
     };
   });
 }
+
+/** Drops a hidden reading, unless it widens its word: marking a word known must not move a line. */
+export function keepOnlyRoom(span: RubySpan): RubySpan {
+  const {
+    text,
+    reading = '',
+    overhang: [left, right],
+  } = span;
+  const widens = reading.length * RUBY_SCALE > text.length + left + right;
+  return widens ? span : { ...span, reading: undefined };
+}

@@ -1,5 +1,5 @@
 /** Follows where the learner is in a text, and saves it as they read. */
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useSavePosition, type TextSummary } from '../../hooks/reading';
 import { afterScroll, type Visit } from '../../lib/reading/readingPlace';
@@ -66,7 +66,10 @@ export function useReadingPlace(
     [saveSoon],
   );
 
-  return { destination, index, jumpTo, onScrolled, onRead };
+  return useMemo(
+    () => ({ destination, index, jumpTo, onScrolled, onRead }),
+    [destination, index, jumpTo, onScrolled, onRead],
+  );
 }
 
 /** Saves once scrolling rests, or at once on leaving. */

@@ -1,14 +1,11 @@
 /** The text's phrases, virtualised. The list holds only their indexes; the phrases near the view are read as needed. */
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Loading } from '../../../components';
-import {
-  PHRASES_PER_PAGE,
-  usePhraseWindow,
-  type TextSummary,
-} from '../../../hooks/reading';
+import { PHRASES_PER_PAGE, usePhraseWindow } from '../../../hooks/reading';
+import { DRAW_DISTANCE } from '../../../react/drawDistance';
 import type { ReadingPlace } from '../useReadingPlace';
 import { PhraseRow } from './PhraseRow';
 import { TextEnd } from './TextEnd';
@@ -20,20 +17,26 @@ const viewabilityConfig = {
 };
 
 interface Props {
-  text: TextSummary;
+  textId: string;
+  phraseCount: number;
+  finished: boolean;
   place: ReadingPlace;
 }
 
-export function PhraseList({ text, place }: Props): ReactNode {
+export const PhraseList = memo(PlainPhraseList);
+
+function PlainPhraseList({
+  textId,
+  phraseCount,
+  finished,
+  place,
+}: Props): ReactNode {
   const { destination, onRead } = place;
   const { byIndex, complete } = usePhraseWindow(
-    text.id,
+    textId,
     Math.floor(place.index / PHRASES_PER_PAGE),
   );
-  const indexes = useMemo(
-    () => [...Array(text.phraseCount).keys()],
-    [text.phraseCount],
-  );
+  const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
   const highlighted = destination.lookingUp ? destination.anchor : null;
 
   // Opening on rows of their true height lands exactly on the phrase.
@@ -65,6 +68,7 @@ export function PhraseList({ text, place }: Props): ReactNode {
     <FlashList
       testID="phrases"
       data={indexes}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={String}
       renderItem={renderItem}
       initialScrollIndex={destination.anchor || undefined}
@@ -77,9 +81,7 @@ export function PhraseList({ text, place }: Props): ReactNode {
       }}
       keyboardDismissMode="none"
       keyboardShouldPersistTaps="handled"
-      ListFooterComponent={
-        <TextEnd textId={text.id} finished={text.finishedAt !== null} />
-      }
+      ListFooterComponent={<TextEnd textId={textId} finished={finished} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 /** One phrase of the reader. A tap looks a word up, and a long press acts on the sentence. */
 import clsx from 'clsx';
-import { memo, useCallback, useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -31,10 +31,7 @@ export const PhraseRow = memo(function PhraseRow({
   const sheets = useSheets();
   const lookUp = useLookUp();
 
-  const openMenu = useCallback(
-    () => sheets.show(<SentenceMenu phrase={phrase} />),
-    [sheets, phrase],
-  );
+  const openMenu = (): void => sheets.show(<SentenceMenu phrase={phrase} />);
   // Lifting the finger after a long press would also count as a tap on the word under it.
   const heldDown = useRef(false);
   const longPress = useLongPressGesture({
@@ -49,15 +46,12 @@ export const PhraseRow = memo(function PhraseRow({
     },
   });
 
-  const openWord = useCallback(
-    (token: ShownToken) => {
-      if (!heldDown.current) {
-        lookUp(token, phrase);
-        onRead(phrase.index);
-      }
-    },
-    [lookUp, onRead, phrase],
-  );
+  function openWord(token: ShownToken): void {
+    if (!heldDown.current) {
+      lookUp(token, phrase);
+      onRead(phrase.index);
+    }
+  }
 
   const startsParagraph = phrase.index === 0 || phrase.lead.includes('\n');
   return (

@@ -2,7 +2,7 @@
 import Slider from '@react-native-community/slider';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,11 @@ interface Props {
 
 const thumbHigh = { height: 44 };
 
-export function PositionBar({ phraseCount, place, onFind }: Props): ReactNode {
+export const PositionBar = memo(function PositionBar({
+  phraseCount,
+  place,
+  onFind,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const sheets = useSheets();
@@ -78,4 +82,4 @@ export function PositionBar({ phraseCount, place, onFind }: Props): ReactNode {
       />
     </View>
   );
-}
+});

@@ -1,8 +1,10 @@
 /** An open text: its header, its phrases and the bars below them. */
+import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton, Screen, useSheets } from '../../../components';
 import { useAnalyseFirst, type TextSummary } from '../../../hooks/reading';
@@ -22,10 +24,19 @@ interface Props {
 
 export function Reader({ text, soughtIndex }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const sheets = useSheets();
   const place = useReadingPlace(text, soughtIndex);
   const [finding, setFinding] = useState(false);
   useAnalyseFirst(text);
+
+  const find = useLatestCallback(() => setFinding(true));
+  const edit = useLatestCallback(() =>
+    navigation.navigate('TextEditor', {
+      textId: text.id,
+      phraseIndex: place.index,
+    }),
+  );
 
   const actions = (
     <>
@@ -41,7 +52,13 @@ export function Reader({ text, soughtIndex }: Props): ReactNode {
   return (
     <Screen title={text.title} actions={actions}>
       <View className="flex-1 border-y-hairline border-line">
-        <PhraseList key={place.destination.turn} text={text} place={place} />
+        <PhraseList
+          key={place.destination.turn}
+          textId={text.id}
+          phraseCount={text.phraseCount}
+          finished={text.finishedAt !== null}
+          place={place}
+        />
       </View>
       {finding ? (
         <FindBar
@@ -54,9 +71,9 @@ export function Reader({ text, soughtIndex }: Props): ReactNode {
           <PositionBar
             phraseCount={text.phraseCount}
             place={place}
-            onFind={() => setFinding(true)}
+            onFind={find}
           />
-          <Toolbar textId={text.id} phraseIndex={place.index} />
+          <Toolbar textId={text.id} onEdit={edit} />
         </>
       )}
     </Screen>

@@ -1,6 +1,6 @@
 /** What follows the last phrase: the offer to mark the text as finished. */
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,10 @@ interface Props {
   finished: boolean;
 }
 
-export function TextEnd({ textId, finished }: Props): ReactNode {
+export const TextEnd = memo(function TextEnd({
+  textId,
+  finished,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { mutate: setFinished } = useSetFinished(textId);
   return (
@@ -33,4 +36,4 @@ export function TextEnd({ textId, finished }: Props): ReactNode {
       />
     </View>
   );
-}
+});

@@ -4,7 +4,7 @@ import Award from 'lucide-react-native/icons/award';
 import Copy from 'lucide-react-native/icons/copy';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,10 +13,13 @@ import { useCopyText } from '../../../hooks/reading';
 
 interface Props {
   textId: string;
-  phraseIndex: number;
+  onEdit: () => void;
 }
 
-export function Toolbar({ textId, phraseIndex }: Props): ReactNode {
+export const Toolbar = memo(function Toolbar({
+  textId,
+  onEdit,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useShowToast();
@@ -33,9 +36,7 @@ export function Toolbar({ textId, phraseIndex }: Props): ReactNode {
       <BarButton
         icon={Pencil}
         label={t('reader.toolbar.edit')}
-        onPress={() =>
-          navigation.navigate('TextEditor', { textId, phraseIndex })
-        }
+        onPress={onEdit}
       />
       <BarButton icon={Copy} label={t('reader.toolbar.copy')} onPress={copy} />
       <BarButton
@@ -50,4 +51,4 @@ export function Toolbar({ textId, phraseIndex }: Props): ReactNode {
       />
     </View>
   );
-}
+});
