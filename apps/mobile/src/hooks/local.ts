@@ -26,7 +26,7 @@ export type Mutation<Input = void, Result = void> = UseMutationResult<
 >;
 
 /** It gives null, never undefined, for what is not there. */
-type Read<T> = (db: Db, learner: Learner) => Promise<T>;
+export type Read<T> = (db: Db, learner: Learner) => Promise<T>;
 
 /** Runs a query's read, and notes the tables that it depends on. */
 export function readLocal<T>(

@@ -1,7 +1,7 @@
 /** One word: its dictionary entry, its status, and what else it might be. */
 import type { Status } from '@surayomi/contract';
 import { kanjiIn, type Token, type Word } from '@surayomi/japanese';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { DictEntry, KanjiEntry } from '../db/dictionary/dictionary';
 import type { ShownPhrase } from '../db/texts/shownPhrases';
@@ -15,10 +15,12 @@ import {
 import { wordOf, type ShownToken } from '../lib/reading/shownToken';
 import { useLearner } from '../store/learner';
 import {
+  localQuery,
   useLocalMutation,
   useLocalQuery,
   type Mutation,
   type Query,
+  type Read,
 } from './local';
 
 export type { DictEntry, KanjiEntry, MetWord };
@@ -31,24 +33,39 @@ export interface WordLookup {
 }
 
 /** `surface` is how a text spells the word, whose kanji may not be the headword's. */
-export function useWordLookup(word: Word, surface = ''): Query<WordLookup> {
-  return useLocalQuery(
+function wordLookup(word: Word, surface: string): [QueryKey, Read<WordLookup>] {
+  return [
     ['words', word.lemma, word.reading, 'lookup', surface],
     async (db, { dictionary }) => {
-      const [[entry], [status]] = await Promise.all([
+      const [[entry], kanji, [status]] = await Promise.all([
         dictionary.entries([word]),
+        dictionary.kanji([...new Set(kanjiIn(surface + word.lemma))]),
         readStatuses(db, [word]),
       ]);
-      const kanji = await dictionary.kanji([
-        ...new Set(kanjiIn(surface + (entry?.headword ?? word.lemma))),
-      ]);
+      const spellings = surface + (entry?.headword ?? word.lemma);
       return {
         entry: entry ?? null,
-        kanji: kanji.filter(found => found !== undefined),
+        kanji: kanji
+          .filter(found => found !== undefined)
+          .filter(({ char }) => spellings.includes(char)),
         status,
       };
     },
-  );
+  ];
+}
+
+export function useWordLookup(word: Word, surface = ''): Query<WordLookup> {
+  return useLocalQuery(...wordLookup(word, surface));
+}
+
+/** Readies `useWordLookup` for a token. It never fails: whoever shows the word reports that. */
+export function usePrefetchLookup(): (token: Token) => Promise<void> {
+  const learner = useLearner();
+  const client = useQueryClient();
+  return token =>
+    client.prefetchQuery(
+      localQuery(learner, ...wordLookup(wordOf(token), token.surface)),
+    );
 }
 
 export function useSetWordStatus(): Mutation<

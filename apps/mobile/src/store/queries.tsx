@@ -1,10 +1,14 @@
 /** TanStack Query, set up for data that lives on the device. */
 import {
   MutationCache,
+  notifyManager,
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+
+// By default results wait for a timer, which lets a frame go by without them.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Short, so that memory stays level through a novel. Reading again is cheap. */
 const KEEP_UNUSED_MS = 5000;

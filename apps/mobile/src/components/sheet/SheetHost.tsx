@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { ToastOutlet } from '../toast/ToastOutlet';
@@ -37,6 +37,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     turn: 0,
     content: null as ReactNode,
   });
+  const wanted = useRef(false);
   const onScreen = useRef(false);
   const untilHidden = useRef<(() => void)[]>([]);
   const untilDismissed = useRef<(() => void)[]>([]);
@@ -46,11 +47,13 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       show(content) {
         Keyboard.dismiss();
         settle(untilDismissed.current);
+        wanted.current = true;
         onScreen.current = true;
         setSheet(({ turn }) => ({ open: true, turn: turn + 1, content }));
       },
       async close() {
         settle(untilDismissed.current);
+        wanted.current = false;
         if (onScreen.current) {
           setSheet(current => ({ ...current, open: false }));
           await new Promise<void>(resolve => untilHidden.current.push(resolve));
@@ -63,7 +66,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   );
 
   function onHidden(): void {
-    onScreen.current = false;
+    onScreen.current = wanted.current;
     settle(untilHidden.current);
   }
 
@@ -81,7 +84,11 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         animationOutTiming={SLIDE_MS}
         statusBarTranslucent
         onBackButtonPress={sheets.close}
-        onModalHide={onHidden}
+        useNativeDriver={Platform.OS !== 'web'}
+        // iOS dismisses a little after the fade, and can present nothing until then.
+        {...(Platform.OS === 'ios'
+          ? { onDismiss: onHidden }
+          : { onModalHide: onHidden })}
         style={styles.modal}
       >
         <SheetPanel open={sheet.open} onClose={sheets.close}>

@@ -67,7 +67,7 @@ export function EntryPage({
     <>
       <Headword word={met} entry={entry} token={token} />
       <SheetBody flush footer={footer}>
-        <View className="px-4 pb-3">
+        <View testID="meanings" className="px-4 pb-3">
           {entry ? (
             <Senses senses={entry.senses} />
           ) : (

@@ -1,5 +1,5 @@
 /** An entry's meanings, numbered, with the part of speech named wherever it changes. */
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -8,7 +8,9 @@ import type { DictEntry } from '../../../hooks/words';
 
 const FIRST_SENSES = 4;
 
-export function Senses({ senses }: Pick<DictEntry, 'senses'>): ReactNode {
+export const Senses = memo(function Senses({
+  senses,
+}: Pick<DictEntry, 'senses'>): ReactNode {
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(senses.length <= FIRST_SENSES + 1);
   const shown = expanded ? senses : senses.slice(0, FIRST_SENSES);
@@ -73,4 +75,4 @@ export function Senses({ senses }: Pick<DictEntry, 'senses'>): ReactNode {
       )}
     </View>
   );
-}
+});
