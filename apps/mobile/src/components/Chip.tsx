@@ -1,7 +1,7 @@
 /** Pills: a Chip filters or picks, and a Badge only labels. */
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Glyph } from './Glyph';
@@ -78,7 +78,10 @@ interface BadgeProps {
   tone?: keyof typeof badgeTints;
 }
 
-export function Badge({ label, tone = 'ink-soft' }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'ink-soft',
+}: BadgeProps): ReactNode {
   return (
     <View className={clsx('shrink rounded-full px-2 py-0.5', badgeTints[tone])}>
       <Text variant="caption" weight="bold" tone={tone} numberOfLines={1}>
@@ -86,4 +89,4 @@ export function Badge({ label, tone = 'ink-soft' }: BadgeProps): ReactNode {
       </Text>
     </View>
   );
-}
+});

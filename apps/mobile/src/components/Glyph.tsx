@@ -1,6 +1,6 @@
 /** A Lucide icon in a role colour. */
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '../theme/palette';
@@ -13,7 +13,7 @@ interface Props {
   size?: number;
 }
 
-export function Glyph({
+export const Glyph = memo(function Glyph({
   icon: Shape,
   tone = 'ink-soft',
   fill,
@@ -29,4 +29,4 @@ export function Glyph({
       />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 /** All of the app's lettering: a step of the type scale in a role colour. */
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -57,7 +57,7 @@ function holdsJapanese(children: ReactNode): boolean {
 }
 
 /** Japanese gets its own typeface, or Android would draw the Chinese shapes of kanji. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'ink',
   weight = variants[variant][1],
@@ -75,4 +75,4 @@ export function Text({
       {children}
     </NativeText>
   );
-}
+});

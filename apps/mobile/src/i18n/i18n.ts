@@ -20,3 +20,7 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
   initAsync: false,
 });
+
+// The built-in one makes and keeps a new Intl.NumberFormat, which is slow, for each different number.
+const numbers = new Intl.NumberFormat(i18n.language);
+i18n.services.formatter?.add('number', value => numbers.format(value));

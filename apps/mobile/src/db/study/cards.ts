@@ -81,9 +81,10 @@ export async function readCards(
     limit = -1,
   }: Selection = {},
 ): Promise<ListedCard[]> {
-  const rows = await db.values<CardRow>(sql`
-    select lemma, reading, count, status, due_at, interval_days, ease from ${cardsOf(scope)}
-    where ${where} order by ${order} limit ${limit} offset ${offset}`);
+  const [json] = await db.get<[string]>(sql`
+    select json_group_array(json_array(lemma, reading, count, status, due_at, interval_days, ease))
+    from (select * from ${cardsOf(scope)} where ${where} order by ${order} limit ${limit} offset ${offset})`);
+  const rows: CardRow[] = JSON.parse(json);
   return rows.map(
     ([lemma, reading, count, status, dueAt, intervalDays, ease]) => ({
       lemma,

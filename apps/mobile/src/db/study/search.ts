@@ -64,7 +64,8 @@ function readSpelledWith(
   // A short English word spells a few kana, which the middle of too many readings would hold.
   const place = isLatin(query) ? sql`= 1` : sql`> 0`;
   return readCards(db, scope, {
-    where: sql`(instr(lemma, ${query}) or instr(reading, ${kana}) ${place})`,
+    // The inner query scans only the index of names, a fraction of the table.
+    where: sql`key in (select key from words where instr(lemma, ${query}) or instr(reading, ${kana}) ${place})`,
     order: sql`lemma = ${query} or reading = ${kana} desc, ${cardOrders.frequency}`,
     limit: MOST_SHOWN,
   });
@@ -78,25 +79,31 @@ export async function searchWords(
 ): Promise<FoundWords> {
   const scope: ReviewScope = { deck: 'words', ...filter };
   const query = typed.normalize('NFKC');
-  const hits = await lookUp(references, query);
-
-  const held = byName(await readCards(db, scope, { where: isAnyWordOf(hits) }));
-  const own = byName([
-    ...hits.flatMap(hit => held.get(wordName(hit)) ?? []),
-    ...(await readSpelledWith(db, scope, query)),
+  const [hits, spelled] = await Promise.all([
+    lookUp(references, query),
+    readSpelledWith(db, scope, query),
   ]);
 
-  const others = hits
-    .filter(hit => !own.has(wordName(hit)))
+  const held = byName(await readCards(db, scope, { where: isAnyWordOf(hits) }));
+  const own = hits
+    .flatMap(entry => {
+      const card = held.get(wordName(entry));
+      return card ? { ...card, entry } : [];
+    })
     .slice(0, MOST_SHOWN);
-  const filteredOut = byName(
-    await readCards(db, { deck: 'chosenWords', words: others }),
-  );
+  const ownBySpelling = spelled
+    .filter(card => !held.has(wordName(card)))
+    .slice(0, MOST_SHOWN - own.length);
+  const others = hits
+    .filter(hit => !held.has(wordName(hit)))
+    .slice(0, MOST_SHOWN);
+
+  const [alsoOwn, filteredOut] = await Promise.all([
+    withEntries(references.dictionary, ownBySpelling),
+    readCards(db, { deck: 'chosenWords', words: others }).then(byName),
+  ]);
   return {
-    own: await withEntries(
-      references.dictionary,
-      [...own.values()].slice(0, MOST_SHOWN),
-    ),
+    own: [...own, ...alsoOwn],
     others: others.map(entry => ({
       ...(filteredOut.get(wordName(entry)) ?? unlistedCard(entry)),
       entry,

@@ -26,15 +26,18 @@ export async function searchPhrases(
   query: string,
   kana: string,
 ): Promise<number[]> {
-  const rows = await db.values<[number]>(sql`
-    select phrase_index from phrases
-    where text_id = ${textId} and (instr(lower(content), lower(${query})) or key in (
-      select phrase_key from text_words
-      cross join words on words.key = text_words.word_key
-      cross join tokens on tokens.word_key = words.key
-      where text_id = ${textId} and (lemma = ${query} or words.reading = ${kana})))
-    order by phrase_index`);
-  return rows.flat();
+  const holdsQuery = /[a-z]/i.test(query)
+    ? sql`instr(lower(content), lower(${query}))`
+    : sql`instr(content, ${query})`;
+  // The span of keys keeps a common word's tokens in other texts out of it.
+  const [indexes] = await db.get<[string]>(sql`
+    select json_group_array(phrase_index order by phrase_index) from phrases
+    where text_id = ${textId} and (${holdsQuery} or key in (
+      select phrase_key
+      from (select min(key) as low, max(key) as high from phrases where text_id = ${textId})
+      cross join (select key from words where lemma = ${query} or reading = ${kana}) as meant
+      cross join tokens on word_key = meant.key and phrase_key between low and high))`);
+  return JSON.parse(indexes);
 }
 
 export async function savePosition(

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { RowGroup } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading';
+import { drawingFor } from '../../../react/drawDistance';
 import { useListing } from '../useListing';
 import { Filters } from './Filters';
 import { NothingListed } from './NothingListed';
@@ -35,6 +36,7 @@ export function TextList({ texts, query, overview }: Props): ReactNode {
     <FlashList
       ref={list}
       data={listing.shown}
+      {...drawingFor(query)}
       keyExtractor={text => text.id}
       renderItem={({ item }) => (
         <TextRow text={item} recommended={recommended} />

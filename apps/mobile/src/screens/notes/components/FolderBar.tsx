@@ -2,7 +2,7 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,7 @@ export interface FolderChoice {
   onChoose: (name: string | undefined) => void;
 }
 
-export function FolderBar({
+export const FolderBar = memo(function FolderBar({
   folders,
   chosen,
   onChoose,
@@ -62,7 +62,7 @@ export function FolderBar({
       {chosen && <FolderActions folder={chosen} onRenamed={onChoose} />}
     </>
   );
-}
+});
 
 interface ActionsProps {
   folder: Folder;

@@ -9,6 +9,7 @@ import { ScrollView } from 'react-native';
 
 import { EmptyState, Loaded } from '../../../components';
 import { useNotes, type NoteFilter } from '../../../hooks/notes';
+import { drawingFor } from '../../../react/drawDistance';
 import { NoteRow } from './NoteRow';
 
 export function NoteList(filter: NoteFilter): ReactNode {
@@ -27,8 +28,15 @@ export function NoteList(filter: NoteFilter): ReactNode {
           <FlashList
             key={filter.folder}
             data={notes}
+            {...drawingFor(filter.query)}
             keyExtractor={note => note.id}
-            renderItem={({ item }) => <NoteRow note={item} filter={filter} />}
+            renderItem={({ item }) => (
+              <NoteRow
+                note={item}
+                folder={filter.folder}
+                textId={filter.textId}
+              />
+            )}
             onEndReached={query.readMore}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

@@ -4,7 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Folder from 'lucide-react-native/icons/folder';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -15,13 +15,15 @@ import { shortTime } from '../../../lib/shortTime';
 import { useServices } from '../../../store/services';
 import { NoteMenu } from './NoteMenu';
 
-interface Props {
+/** A folder or text that the whole list shares is not repeated in each row. */
+interface Props extends Omit<NoteFilter, 'query'> {
   note: NoteSummary;
-  /** What the whole list shares is not repeated in each row. */
-  filter: NoteFilter;
 }
 
-export function NoteRow({ note, filter }: Props): ReactNode {
+export const NoteRow = memo(function NoteRow({
+  note,
+  ...filter
+}: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheets = useSheets();
@@ -65,7 +67,7 @@ export function NoteRow({ note, filter }: Props): ReactNode {
       />
     </View>
   );
-}
+});
 
 function Place({
   icon,

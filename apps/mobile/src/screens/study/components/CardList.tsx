@@ -7,6 +7,8 @@ import {
 } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 
+import { drawingFor } from '../../../react/drawDistance';
+
 interface Props<Item> extends FlashListProps<Item> {
   /** A new search starts from the top. */
   query?: string;
@@ -21,6 +23,7 @@ export function CardList<Item>({ query, ...rest }: Props<Item>): ReactNode {
   return (
     <FlashList
       ref={list}
+      {...drawingFor(query)}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

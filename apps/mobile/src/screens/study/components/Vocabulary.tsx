@@ -4,21 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  ChipStrip,
-  IconButton,
-  SearchField,
-  useSheets,
-} from '../../../components';
+import { IconButton, SearchField, useSheets } from '../../../components';
 import { useText } from '../../../hooks/reading';
 import { useTally } from '../../../hooks/tallies';
 import { useWordSearch } from '../../../hooks/vocabulary';
 import type { ListView } from '../useListView';
 import { useSelection } from '../useSelection';
-import { SortChip, StatusChips } from './ListControls';
-import { ReviewPrompt } from './ReviewPrompt';
 import { SelectionBar } from './SelectionBar';
-import { TextChip } from './TextChip';
+import { VocabularyControls } from './VocabularyControls';
 import { VocabularyList } from './VocabularyList';
 import { VocabularyMenu } from './VocabularyMenu';
 
@@ -37,19 +30,13 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
 
   const controls =
     tally && (tally.all > 0 || textId) ? (
-      <>
-        <StatusChips view={view} tally={tally} />
-        <ChipStrip>
-          <TextChip
-            chosen={text ?? undefined}
-            onChoose={id => view.change({ textId: id })}
-          />
-          {!search.data && <SortChip view={view} />}
-        </ChipStrip>
-        {!search.data && (
-          <ReviewPrompt scope={{ deck: 'words', ...filter }} tally={tally} />
-        )}
-      </>
+      <VocabularyControls
+        view={view}
+        textId={textId}
+        text={text ?? undefined}
+        tally={tally}
+        searching={Boolean(search.data)}
+      />
     ) : null;
 
   function openMenu(): void {

@@ -1,6 +1,6 @@
 /** The words of a filter, or what a search found among them and in the dictionary. */
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded } from '../../../components';
@@ -45,25 +45,28 @@ export function VocabularyList({
   view,
   query,
   search,
-  selection,
+  selection: { ticked, toggle },
   header,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { sort, change, ...filter } = view;
   const words = useVocabulary(filter, sort);
   const found = search.data;
+  const results = useMemo(() => found && inSections(found), [found]);
 
-  function renderItem({ item }: { item: Item }): ReactElement {
-    return typeof item === 'string' ? (
-      <SectionLabel label={t(`study.words.${item}`)} />
-    ) : (
-      <VocabularyRow
-        word={item}
-        ticked={selection.ticked?.has(wordName(item))}
-        onToggle={selection.toggle}
-      />
-    );
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: Item }): ReactElement =>
+      typeof item === 'string' ? (
+        <SectionLabel label={t(`study.words.${item}`)} />
+      ) : (
+        <VocabularyRow
+          word={item}
+          ticked={ticked?.has(wordName(item))}
+          onToggle={toggle}
+        />
+      ),
+    [ticked, toggle],
+  );
 
   const empty = found ? (
     <EmptyState
@@ -80,7 +83,7 @@ export function VocabularyList({
       {() => (
         <CardList<Item>
           query={query}
-          data={found ? inSections(found) : words.data}
+          data={results ?? words.data}
           keyExtractor={keyOf}
           getItemType={item => typeof item}
           renderItem={renderItem}

@@ -1,0 +1,42 @@
+/** What stands above the words: the filters and, unless a search is showing, the order and the way into Review. */
+import { memo, type ReactNode } from 'react';
+
+import { ChipStrip } from '../../../components';
+import type { TextSummary } from '../../../hooks/reading';
+import type { Tally } from '../../../hooks/tallies';
+import type { ListView } from '../useListView';
+import { SortChip, StatusChips } from './ListControls';
+import { ReviewPrompt } from './ReviewPrompt';
+import { TextChip } from './TextChip';
+
+interface Props {
+  view: ListView;
+  textId: string | undefined;
+  text: TextSummary | undefined;
+  tally: Tally;
+  searching: boolean;
+}
+
+export const VocabularyControls = memo(function VocabularyControls({
+  view,
+  textId,
+  text,
+  tally,
+  searching,
+}: Props): ReactNode {
+  return (
+    <>
+      <StatusChips view={view} tally={tally} />
+      <ChipStrip>
+        <TextChip chosen={text} onChoose={id => view.change({ textId: id })} />
+        {!searching && <SortChip view={view} />}
+      </ChipStrip>
+      {!searching && (
+        <ReviewPrompt
+          scope={{ deck: 'words', status: view.status, textId }}
+          tally={tally}
+        />
+      )}
+    </>
+  );
+});
