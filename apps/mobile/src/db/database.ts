@@ -58,7 +58,11 @@ export async function openDatabase(
     await connection.query('pragma locking_mode = exclusive');
     await connection.query('pragma journal_mode = wal');
     await connection.query('pragma synchronous = normal');
-    await connection.query('pragma cache_size = -16000');
+    await connection.query('pragma cache_size = -32000');
+    await connection.query('pragma temp_store = memory');
+    // Each batch of a novel's analysis rewrites the same index pages, which are best copied out of the log once.
+    await connection.query('pragma wal_autocheckpoint = 16000');
+    await connection.query('pragma journal_size_limit = 8000000');
     await atomically(connection, () => migrate(connection));
   } catch (error) {
     await connection.close();

@@ -4,6 +4,7 @@ import type { Payload, Phrase } from '@surayomi/contract';
 import { followPlaces } from '../db/editing/followPlaces';
 import { followWords } from '../db/editing/followWords';
 import type { Db } from '../db/orm';
+import { readStates } from '../db/synced/syncQueue';
 import { syncedTables } from '../db/synced/syncedTables';
 import { readPhrases, replacePhrases } from '../db/texts/phrases';
 import type { Transaction } from '../db/transaction';
@@ -20,6 +21,7 @@ export interface OpenedText {
   textId: string;
   details: Payload<'texts'>;
   phrases: Phrase[];
+  version: string;
 }
 
 /** `replaced`: another device's version gave way, and is kept as a copy. `restored`: another device had deleted the text. */
@@ -32,13 +34,24 @@ async function readDetails(
   return (await syncedTables.texts.read(db, [textId])).get(textId);
 }
 
+/** It changes whenever the phrases do, here or by sync, and is far quicker to read than a novel. */
+async function readVersion(db: Db, textId: string): Promise<string> {
+  const [state] = (
+    await readStates(db, 'phrases', [{ rowId: textId }])
+  ).values();
+  return `${state?.updatedAt} ${state?.seenStamp}`;
+}
+
 export async function openForEditing(
   db: Db,
   textId: string,
 ): Promise<OpenedText | null> {
   const details = await readDetails(db, textId);
   const phrases = await readPhrases(db, textId);
-  return details && phrases.length > 0 ? { textId, details, phrases } : null;
+  const version = await readVersion(db, textId);
+  return details && phrases.length > 0
+    ? { textId, details, phrases, version }
+    : null;
 }
 
 async function storeDraft(
@@ -71,7 +84,10 @@ export async function saveDraft(
   await analysis.analyseText(textId);
 
   const outcome = await database.write(async (tx): Promise<SaveOutcome> => {
-    const stored = await readPhrases(tx.db, textId);
+    const untouched = (await readVersion(tx.db, textId)) === opened.version;
+    const stored = untouched
+      ? opened.phrases
+      : await readPhrases(tx.db, textId);
     const deleted = !(await readDetails(tx.db, textId));
     if (deleted) {
       await tx.save('texts', [{ rowId: textId, payload: opened.details }]);

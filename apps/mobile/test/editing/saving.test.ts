@@ -2,6 +2,7 @@ import { payloadSchemas } from '@surayomi/contract';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { row } from '../../../../dev/seed/rows';
 import { openTestLearner } from '../../../../test/support/testLearner';
 import {
   isBookmarked,
@@ -30,6 +31,7 @@ import { vocabId } from '../../src/lib/ids';
 import { wholeText } from '../../src/lib/reading/wholeText';
 import { defaultSettings } from '../../src/lib/training/settings';
 import { openForEditing, saveDraft } from '../../src/services/editPhrases';
+import { receiveRows } from '../../src/sync/receive';
 
 const fish = { lemma: '魚', reading: 'さかな' };
 const newId = '0b1c2d3e-0000-4000-8000-000000000001';
@@ -250,9 +252,11 @@ describe('what points at a phrase', () => {
 describe('while the editor is open', () => {
   it('a version from another device is kept as a copy', async () => {
     const { phrases } = rewordPhrase(removePhrase(draft, 1), 0, '雪が降る。');
-    await write(({ db }) =>
-      syncedTables.phrases.write(db, [{ rowId: textId, payload: { phrases } }]),
-    );
+    const pulled = {
+      ...row('phrases', { phrases }, textId),
+      updatedAt: new Date(learner.clock.now + 1000).toISOString(),
+    };
+    await write(tx => receiveRows(tx, [pulled], learner.device));
 
     expect(await save(rewordPhrase(draft, 1, '犬が走る。'))).toBe('replaced');
     await expectLibrary({

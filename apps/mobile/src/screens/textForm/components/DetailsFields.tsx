@@ -1,5 +1,5 @@
 /** A text's title, author and tags. */
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DetailsControl } from '../useDetailsForm';
@@ -7,7 +7,7 @@ import { AuthorField } from './AuthorField';
 import { DetailsInput } from './DetailsInput';
 import { TagsField } from './TagsField';
 
-export function DetailsFields({
+export const DetailsFields = memo(function DetailsFields({
   control,
 }: {
   control: DetailsControl;
@@ -24,4 +24,4 @@ export function DetailsFields({
       <TagsField control={control} />
     </>
   );
-}
+});

@@ -21,7 +21,7 @@ export function FilePreview({ file, busy, onChange }: Props): ReactNode {
   const { name, sourceType, phrases, skipped } = file;
   return (
     <>
-      <View className="rounded-card border border-line">
+      <View testID="file-preview" className="rounded-card border border-line">
         <View className="flex-row items-center gap-3 border-b-hairline border-line py-2.5 pl-4">
           <Glyph
             icon={sourceType === 'srt' ? Captions : FileText}
