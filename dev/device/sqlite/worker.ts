@@ -63,6 +63,11 @@ const worker = {
     databases[handle].close();
   },
 
+  /** Benchmarks start from a library that was built beforehand. */
+  async importFile(name: string, file: Blob): Promise<void> {
+    await pool.importDb(`/${name}`, await file.arrayBuffer());
+  },
+
   remove(name: string): void {
     for (const suffix of ['', '-wal', '-journal']) {
       pool.unlink(`/${name}${suffix}`);
