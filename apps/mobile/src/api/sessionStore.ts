@@ -6,6 +6,8 @@ import {
 } from '@surayomi/contract';
 
 import type { KeyStore } from '../device/storage';
+import { createListeners } from '../lib/async/listeners';
+import { createQueue } from '../lib/async/queue';
 import { parseJson } from './parseJson';
 
 export type { Session };
@@ -24,33 +26,22 @@ export interface SessionStore {
   onAccountDeleted(listener: (userId: string) => void): () => void;
 }
 
-function listen<Listener>(
-  listeners: Set<Listener>,
-  listener: Listener,
-): () => void {
-  listeners.add(listener);
-  return () => {
-    listeners.delete(listener);
-  };
-}
-
 export function createSessionStore(keyStore: KeyStore): SessionStore {
-  const changeListeners = new Set<() => void>();
-  const deletionListeners = new Set<(userId: string) => void>();
+  const changes = createListeners();
+  const deletions = createListeners<string>();
+  const inTurn = createQueue();
   let session: Session | null = null;
-  let lastWrite = Promise.resolve();
 
   function publish(next: Session | null): void {
     session = next;
-    changeListeners.forEach(listener => listener());
+    changes.notify();
   }
 
   function replace(next: Session | null): Promise<void> {
-    const write = (): Promise<void> =>
-      next ? keyStore.write(JSON.stringify(next)) : keyStore.clear();
     // In turn, or a slow write could land after the sign-out that followed it.
-    const written = lastWrite.then(write, write);
-    lastWrite = written;
+    const written = inTurn(() =>
+      next ? keyStore.write(JSON.stringify(next)) : keyStore.clear(),
+    );
     publish(next);
     return written;
   }
@@ -68,13 +59,13 @@ export function createSessionStore(keyStore: KeyStore): SessionStore {
       }
     },
     clear: () => replace(null),
-    subscribe: listener => listen(changeListeners, listener),
+    subscribe: changes.subscribe,
     async reportAccountDeleted(userId) {
-      deletionListeners.forEach(listener => listener(userId));
+      deletions.notify(userId);
       if (session?.user.id === userId) {
         await replace(null);
       }
     },
-    onAccountDeleted: listener => listen(deletionListeners, listener),
+    onAccountDeleted: deletions.subscribe,
   };
 }

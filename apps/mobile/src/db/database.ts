@@ -4,6 +4,7 @@
  * reads and writes, so that screens refresh without anyone listing them.
  */
 import type { SqlConnection } from '../device/sql';
+import { createListeners } from '../lib/async/listeners';
 import { createQueue } from '../lib/async/queue';
 import { migrate } from './migrate';
 import { createOrm, type Db } from './orm';
@@ -52,7 +53,7 @@ export async function openDatabase(
   now: () => number,
 ): Promise<Database> {
   const inTurn = createQueue();
-  const listeners = new Set<(tables: ReadonlySet<string>) => void>();
+  const listeners = createListeners<ReadonlySet<string>>();
 
   try {
     await connection.query('pragma locking_mode = exclusive');
@@ -79,14 +80,11 @@ export async function openDatabase(
         atomically(connection, () => job(createTransaction(db, now()))),
       );
       if (written.size > 0) {
-        listeners.forEach(listener => listener(written));
+        listeners.notify(written);
       }
       return result;
     },
-    onChange(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onChange: listeners.subscribe,
     close: () => inTurn(() => connection.close()),
   };
 }

@@ -3,6 +3,7 @@ import { ApiError, type ApiErrorCode } from '../api/apiError';
 import { readMeta } from '../db/meta';
 import { measureQueue } from '../db/synced/syncQueue';
 import type { Device } from '../device/device';
+import { createListeners } from '../lib/async/listeners';
 import { createQueue } from '../lib/async/queue';
 import type { Link } from './link';
 import { runRound } from './round';
@@ -38,7 +39,7 @@ export async function createSync(
   const { signal } = stopping;
   const link = { database, api, signal, randomId: () => device.randomId() };
   const inTurn = createQueue();
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   const alarm = createAlarm(nudge);
   const syncedAt = await database.read(db => readMeta(db, 'syncedAt'));
 
@@ -54,7 +55,7 @@ export async function createSync(
 
   function report(change: Partial<SyncStatus>): void {
     status = { ...status, ...change };
-    listeners.forEach(listener => listener());
+    listeners.notify();
   }
 
   function countReceived(rows: number): void {
@@ -126,10 +127,7 @@ export async function createSync(
       nudge();
     },
     status: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     async stop() {
       subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
       alarm.cancel();

@@ -1,6 +1,7 @@
 /** Uncaught errors, from React Native's global handler and Hermes's rejection tracker. */
 import { Platform } from 'react-native';
 
+import { createListeners } from '../../lib/async/listeners';
 import type { Crashes } from '../crashes';
 
 interface RejectionTracking {
@@ -12,14 +13,12 @@ interface RejectionTracking {
 }
 
 export function createCrashes(): Crashes {
-  const listeners = new Set<(error: unknown) => void>();
-  const announce = (error: unknown): void =>
-    listeners.forEach(listener => listener(error));
+  const listeners = createListeners<unknown>();
 
   const handleAsUsual = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => {
     try {
-      announce(error);
+      listeners.notify(error);
     } finally {
       handleAsUsual(error, isFatal);
     }
@@ -30,7 +29,7 @@ export function createCrashes(): Crashes {
     const hermes: RejectionTracking | null = HermesInternal;
     hermes?.enablePromiseRejectionTracker?.({
       allRejections: true,
-      onUnhandled: (_id, rejection) => announce(rejection),
+      onUnhandled: (_id, rejection) => listeners.notify(rejection),
       onHandled: () => {},
     });
   }
@@ -38,9 +37,6 @@ export function createCrashes(): Crashes {
   return {
     platform: Platform.OS,
     osVersion: String(Platform.Version),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
   };
 }

@@ -1,13 +1,14 @@
 /** Whether the phone has a connection, on NetInfo. */
 import NetInfo from '@react-native-community/netinfo';
 
+import { createListeners } from '../../lib/async/listeners';
 import type { Network } from '../device';
 
 export function createNetwork(): Network {
   // Left on, the reachability test polls a Google address on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   // Until the system says otherwise, a request is worth trying.
   let online = true;
 
@@ -15,15 +16,12 @@ export function createNetwork(): Network {
     const wasOnline = online;
     online = isConnected !== false;
     if (online !== wasOnline) {
-      listeners.forEach(listener => listener());
+      listeners.notify();
     }
   });
 
   return {
     isOnline: () => online,
-    subscribe(onChange) {
-      listeners.add(onChange);
-      return () => listeners.delete(onChange);
-    },
+    subscribe: listeners.subscribe,
   };
 }

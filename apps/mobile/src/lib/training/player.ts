@@ -1,4 +1,5 @@
 /** The one player behind every screen: it walks a plan's steps on a deck, by the clock handed in. */
+import { createListeners } from '../async/listeners';
 import type { Deck, SoundSession } from '../media/deck';
 import {
   createSpanPlayer,
@@ -53,7 +54,7 @@ export function createPlayer(
   session: Pick<SoundSession, 'hold'>,
   clock: Clock,
 ): Player {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   let state: PlayerState = { step: null, failure: null };
   let stepStartedAt = 0;
   let speed = 1;
@@ -64,7 +65,7 @@ export function createPlayer(
     if (step !== state.step || failure !== state.failure) {
       state = { step, failure };
       stepStartedAt = clock.now();
-      listeners.forEach(listener => listener());
+      listeners.notify();
     }
   }
 
@@ -122,9 +123,6 @@ export function createPlayer(
     positionMs: () => spans?.positionMs() ?? 0,
     stepElapsedMs: () => clock.now() - stepStartedAt,
     state: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
   };
 }

@@ -2,6 +2,7 @@
  * What the learner has written in one conversation that has no reply yet. Messages go out one
  * at a time, and each stays part of the stored draft until its reply is saved.
  */
+import { createListeners } from '../../lib/async/listeners';
 import { aiFailureOf, type AiFailure } from '../aiFailure';
 
 export interface OutboxState {
@@ -35,7 +36,7 @@ export function createOutbox({
   storeDraft,
   deliver,
 }: Options): Outbox {
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   let draft = storedDraft;
   let state: OutboxState = {
     waiting: [],
@@ -51,7 +52,7 @@ export function createOutbox({
 
   function update(changes: Partial<OutboxState>): void {
     state = { ...state, ...changes, hasDraft: draft !== '' };
-    listeners.forEach(listener => listener());
+    listeners.notify();
   }
 
   function startOver(text: string, failure: AiFailure | null): void {
@@ -78,10 +79,7 @@ export function createOutbox({
 
   return {
     state: () => state,
-    subscribe(onChange) {
-      listeners.add(onChange);
-      return () => listeners.delete(onChange);
-    },
+    subscribe: listeners.subscribe,
     draft: () => draft,
     setDraft(text) {
       draft = text;

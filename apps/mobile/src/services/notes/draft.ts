@@ -1,5 +1,6 @@
 /** An open note. It saves as the learner types, and notices when sync changes the note. */
 import { readNote } from '../../db/notes/notes';
+import { createListeners } from '../../lib/async/listeners';
 import { createQueue } from '../../lib/async/queue';
 import {
   isBlank,
@@ -52,7 +53,7 @@ export function createDraft(
 ): Draft {
   const inTurn = createQueue();
   const alarm = createAlarm(flush);
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   let base = note;
   let pending: Partial<Note> = {};
   let removed = false;
@@ -67,7 +68,7 @@ export function createDraft(
   function report(change: Partial<DraftState>): void {
     const { folder, textId } = { ...base, ...pending };
     state = { ...state, folder, textId, ...change };
-    listeners.forEach(listener => listener());
+    listeners.notify();
   }
 
   async function save(): Promise<void> {
@@ -123,12 +124,12 @@ export function createDraft(
       alarm.ringWithin(base.bodyHtml.length / CHARACTERS_PER_MS);
     },
     subscribe(listener) {
-      listeners.add(listener);
+      const unsubscribe = listeners.subscribe(listener);
       look();
       const stop = database.onChange(tables => tables.has('notes') && look());
       return () => {
         stop();
-        listeners.delete(listener);
+        unsubscribe();
       };
     },
     remove: () =>

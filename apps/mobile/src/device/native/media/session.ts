@@ -6,6 +6,7 @@ import {
   type SessionOptions,
 } from 'react-native-audio-api';
 
+import { createListeners } from '../../../lib/async/listeners';
 import type { SoundSession, SoundUse } from '../../../lib/media/deck';
 import { shareSession } from '../../../lib/media/shareSession';
 
@@ -41,11 +42,9 @@ async function end(): Promise<void> {
   await AudioManager.setAudioSessionActivity(false);
 }
 
-const listeners = new Set<() => void>();
+const interruptions = createListeners();
 
-export function interrupt(): void {
-  listeners.forEach(listener => listener());
-}
+export const interrupt = interruptions.notify;
 
 export function createSession(): SoundSession {
   AudioManager.addSystemEventListener('interruption', ({ type }) => {
@@ -60,9 +59,6 @@ export function createSession(): SoundSession {
   });
   return {
     hold: shareSession({ begin, end }),
-    onInterruption(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onInterruption: interruptions.subscribe,
   };
 }
