@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { steadyClock } from '../lib/media/time';
+import { steadyClock } from '../lib/async/clock';
 import {
   createPlayer,
   type Player,

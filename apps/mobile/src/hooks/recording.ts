@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { MediaFile } from '../device/media';
-import { steadyClock } from '../lib/media/time';
+import { steadyClock } from '../lib/async/clock';
 import { longestTake, type Cue } from '../lib/training/sequence';
 import { createTakes } from '../services/takes';
 import { useLearner } from '../store/learner';

@@ -1,7 +1,7 @@
 /** Unlocks achievements in the background, and picks out those that the learner has just earned here. */
 import { unlockAchievements } from '../db/achievements/unlock';
 import { kinds, type Kind, type Tier } from '../lib/achievements/tiers';
-import { createAlarm } from '../sync/timing';
+import { createAlarm } from '../lib/async/alarm';
 import type { Learner } from './learner';
 
 const sourceTables: Record<Kind, string> = {

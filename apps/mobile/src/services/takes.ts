@@ -1,7 +1,7 @@
 /** The learner's recordings of phrases: the latest of each, kept until they are discarded. */
 import type { Media, MediaFile } from '../device/media';
+import { wait, type Clock } from '../lib/async/clock';
 import { createQueue } from '../lib/async/queue';
-import { wait, type Clock } from '../lib/media/time';
 import type { MediaStore, Slot } from './mediaStore';
 
 export interface Takes {

@@ -3,11 +3,12 @@ import { ApiError, type ApiErrorCode } from '../api/apiError';
 import { readMeta } from '../db/meta';
 import { measureQueue } from '../db/synced/syncQueue';
 import type { Device } from '../device/device';
+import { createAlarm } from '../lib/async/alarm';
 import { createListeners } from '../lib/async/listeners';
 import { createQueue } from '../lib/async/queue';
 import type { Link } from './link';
 import { runRound } from './round';
-import { AFTER_EDIT_MS, backoffMs, createAlarm, IDLE_MS } from './timing';
+import { AFTER_EDIT_MS, backoffMs, IDLE_MS } from './timing';
 
 export interface SyncStatus {
   running: boolean;

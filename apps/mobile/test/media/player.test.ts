@@ -2,9 +2,9 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 
+import { steadyClock } from '../../src/lib/async/clock';
 import { createSlicedDeck } from '../../src/lib/media/mp3/slicedDeck';
 import { shareSession } from '../../src/lib/media/shareSession';
-import { steadyClock } from '../../src/lib/media/time';
 import { createPlayer } from '../../src/lib/training/player';
 import { fakeDeck } from './support';
 

@@ -3,9 +3,10 @@
  * and their reports are too sparse to stop by, so a timer stops it and each
  * report sets that timer again.
  */
+import type { Clock } from '../async/clock';
 import { createQueue } from '../async/queue';
 import type { Deck } from './deck';
-import type { Clock, Span } from './time';
+import type { Span } from './time';
 
 /** How far a true report may be from where the deck could have got to. */
 const SLACK_MS = 100;

@@ -1,4 +1,5 @@
 /** The one player behind every screen: it walks a plan's steps on a deck, by the clock handed in. */
+import { wait, type Clock } from '../async/clock';
 import { createListeners } from '../async/listeners';
 import type { Deck, SoundSession } from '../media/deck';
 import {
@@ -6,7 +7,7 @@ import {
   PastEndError,
   type SpanPlayer,
 } from '../media/spanPlayer';
-import { wait, type Clock, type Span } from '../media/time';
+import type { Span } from '../media/time';
 import {
   firstStep,
   nextStep,

@@ -1,5 +1,6 @@
 /** An open note. It saves as the learner types, and notices when sync changes the note. */
 import { readNote } from '../../db/notes/notes';
+import { createAlarm } from '../../lib/async/alarm';
 import { createListeners } from '../../lib/async/listeners';
 import { createQueue } from '../../lib/async/queue';
 import {
@@ -9,7 +10,6 @@ import {
   type Filing,
   type Note,
 } from '../../lib/notes/note';
-import { createAlarm } from '../../sync/timing';
 import type { Learner } from '../learner';
 import { storeEdits } from './storeEdits';
 

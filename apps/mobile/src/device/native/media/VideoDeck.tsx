@@ -13,8 +13,8 @@ import Video, {
   type VideoRef,
 } from 'react-native-video';
 
+import { steadyClock, wait } from '../../../lib/async/clock';
 import type { Deck, DeckListener } from '../../../lib/media/deck';
-import { steadyClock, wait } from '../../../lib/media/time';
 import type { DeckProps } from '../../media';
 import { fileAt } from './folder';
 import { interrupt } from './session';

@@ -6,8 +6,8 @@ import {
   type AudioTagHandle,
 } from 'react-native-audio-api';
 
+import { steadyClock } from '../../../lib/async/clock';
 import type { Deck, DeckListener } from '../../../lib/media/deck';
-import { steadyClock } from '../../../lib/media/time';
 import { pathToUri } from '../../files/fileUri';
 import { audioContext } from './session';
 
