@@ -3,10 +3,11 @@ import { limits, type Payload } from '@surayomi/contract';
 import { and, count, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import { derivedId } from '../lib/ids';
+import { firstCharacters } from '../lib/text/characters';
 import type { Db } from './orm';
+import type { Page } from './page';
 import { authors, phrases, texts } from './schema/library';
 import { bookmarks } from './schema/notebook';
-import type { Page } from './study/cards';
 import type { Transaction } from './transaction';
 
 export type BookmarkTarget = Omit<Payload<'bookmarks'>, 'createdAt'>;
@@ -26,7 +27,7 @@ export function bookmarkId({ kind, targetId }: BookmarkTarget): string {
 }
 
 export function toSnippet(text: string): string {
-  return [...text].slice(0, limits.snippetLength).join('');
+  return firstCharacters(text, limits.snippetLength);
 }
 
 export async function isBookmarked(

@@ -5,7 +5,7 @@ import { upsertAll } from './bulk';
 import type { Db } from './orm';
 import { texts } from './schema/library';
 import { attachments } from './schema/media';
-import { syncedTables } from './synced/syncedTables';
+import { readRow } from './synced/readRow';
 import type { Transaction } from './transaction';
 
 export type Attachment = Omit<typeof attachments.$inferSelect, 'textId'>;
@@ -44,7 +44,7 @@ export async function saveMedia(
     : tx.db.delete(attachments).where(eq(attachments.textId, textId)));
 
   const mediaKind = change?.kind ?? null;
-  const text = (await syncedTables.texts.read(tx.db, [textId])).get(textId);
+  const text = await readRow(tx.db, 'texts', textId);
   // Relinking alone is no edit, and must not outdate one made on another device.
   if (text && text.mediaKind !== mediaKind) {
     await tx.save('texts', [

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { Db } from '../db/orm';
-import type { Page } from '../db/study/cards';
+import type { Page } from '../db/page';
 import type { Learner } from '../services/learner';
 import { useLearner } from '../store/learner';
 import { readLocal } from './local';

@@ -1,6 +1,7 @@
 /** What Training Mode reads and remembers about a text. */
 import { recordStudyDay } from '../db/studyDays';
-import { readCues, readTrainingSettings } from '../db/training';
+import { readRow } from '../db/synced/readRow';
+import { readCues } from '../db/training';
 import type { Cue } from '../lib/training/sequence';
 import type { TrainingSettings } from '../lib/training/settings';
 import {
@@ -18,7 +19,7 @@ export function useTrainingSettings(
   textId: string,
 ): Query<TrainingSettings | null> {
   return useLocalQuery(['texts', textId, 'training'], db =>
-    readTrainingSettings(db, textId),
+    readRow(db, 'trainingSettings', textId),
   );
 }
 

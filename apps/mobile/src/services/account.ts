@@ -1,8 +1,7 @@
 /** What a signed-in learner can do to the account as a whole. */
-import { format } from 'date-fns/format';
-
 import { measureQueue } from '../db/synced/syncQueue';
 import { createQueue } from '../lib/async/queue';
+import { isoDay } from '../lib/dates';
 import type { Learner } from './learner';
 import type { Services } from './services';
 
@@ -63,7 +62,7 @@ export async function exportAccount({
   await sync.now();
   const { refused } = await database.read(measureQueue);
   const saved = await device.documents.save({
-    name: `surayomi-${format(device.now(), 'yyyy-MM-dd')}.json`,
+    name: `surayomi-${isoDay(device.now())}.json`,
     mimeType: 'application/json',
     content: await api.exportData(),
   });

@@ -4,8 +4,8 @@ import type { Payload, Phrase } from '@surayomi/contract';
 import { followPlaces } from '../db/editing/followPlaces';
 import { followWords } from '../db/editing/followWords';
 import type { Db } from '../db/orm';
+import { readRow } from '../db/synced/readRow';
 import { readStates } from '../db/synced/syncQueue';
-import { syncedTables } from '../db/synced/syncedTables';
 import { readPhrases, replacePhrases } from '../db/texts/phrases';
 import type { Transaction } from '../db/transaction';
 import type { Draft } from '../lib/editing/draft';
@@ -27,13 +27,6 @@ export interface OpenedText {
 /** `replaced`: another device's version gave way, and is kept as a copy. `restored`: another device had deleted the text. */
 export type SaveOutcome = 'saved' | 'replaced' | 'restored';
 
-async function readDetails(
-  db: Db,
-  textId: string,
-): Promise<Payload<'texts'> | undefined> {
-  return (await syncedTables.texts.read(db, [textId])).get(textId);
-}
-
 /** It changes whenever the phrases do, here or by sync, and is far quicker to read than a novel. */
 async function readVersion(db: Db, textId: string): Promise<string> {
   const [state] = (
@@ -46,7 +39,7 @@ export async function openForEditing(
   db: Db,
   textId: string,
 ): Promise<OpenedText | null> {
-  const details = await readDetails(db, textId);
+  const details = await readRow(db, 'texts', textId);
   const phrases = await readPhrases(db, textId);
   const version = await readVersion(db, textId);
   return details && phrases.length > 0
@@ -88,7 +81,7 @@ export async function saveDraft(
     const stored = untouched
       ? opened.phrases
       : await readPhrases(tx.db, textId);
-    const deleted = !(await readDetails(tx.db, textId));
+    const deleted = !(await readRow(tx.db, 'texts', textId));
     if (deleted) {
       await tx.save('texts', [{ rowId: textId, payload: opened.details }]);
     }

@@ -1,14 +1,14 @@
 /** Saves the vocabulary for Anki, and a timed text as subtitles. */
-import { format } from 'date-fns/format';
-
 import { readWholeVocabulary, type SourcedWord } from '../db/study/vocabulary';
 import { readPhrases } from '../db/texts/phrases';
 import { forEachYielding } from '../lib/async/yielding';
+import { isoDay } from '../lib/dates';
 import { toAnkiText, type AnkiNote } from '../lib/exporting/anki';
 import { toSrtCue } from '../lib/exporting/srt';
 import { groupBy } from '../lib/groupBy';
 import { isTimed } from '../lib/media/time';
 import type { VocabularyFilter } from '../lib/review/scope';
+import { firstCharacters } from '../lib/text/characters';
 import type { Learner } from './learner';
 
 export interface Exported {
@@ -52,7 +52,7 @@ export async function exportForAnki(
     alike.map(word => toNote(word, alike.length > 1)),
   );
   const saved = await device.documents.save({
-    name: `surayomi-words-${format(device.now(), 'yyyy-MM-dd')}.txt`,
+    name: `surayomi-words-${isoDay(device.now())}.txt`,
     mimeType: 'text/plain',
     content: toAnkiText(notes),
   });
@@ -69,9 +69,9 @@ export async function exportAsSrt(
   await forEachYielding(phrases.filter(isTimed), phrase =>
     cues.push(toSrtCue(phrase, cues.length + 1)),
   );
-  const name = [...text.title.replace(/^\.|[\\/:*?"<>|%#]/g, '_')];
+  const name = text.title.replace(/^\.|[\\/:*?"<>|%#]/g, '_');
   const saved = await device.documents.save({
-    name: `${name.slice(0, LONGEST_FILE_NAME).join('')}.srt`,
+    name: `${firstCharacters(name, LONGEST_FILE_NAME)}.srt`,
     mimeType: 'application/x-subrip',
     content: cues.join(''),
   });

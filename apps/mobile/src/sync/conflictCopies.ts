@@ -6,14 +6,15 @@ import {
   type TableName,
 } from '@surayomi/contract';
 
-import { readLastKnown } from '../db/synced/lastKnown';
-import { readStates, type RowState } from '../db/synced/syncQueue';
+import { readLastKnown } from '../db/synced/readRow';
 import type { Change, SyncedTable } from '../db/synced/syncedTable';
 import { syncedTables } from '../db/synced/syncedTables';
+import { readStates, type RowState } from '../db/synced/syncQueue';
 import type { Transaction } from '../db/transaction';
 import { i18n } from '../i18n/i18n';
 import { fingerprint } from '../lib/fingerprint';
 import { derivedId } from '../lib/ids';
+import { firstCharacters } from '../lib/text/characters';
 
 interface Copy<T extends TableName> {
   originalId: string;
@@ -31,7 +32,7 @@ interface Copier<T extends TableName> {
 export function copyTitle(title: string): string {
   const mark = ` ${i18n.t('settings.sync.conflictCopy')}`;
   const room = limits.titleLength - countCharacters(mark);
-  return ([...title].slice(0, room).join('') + mark).trim();
+  return (firstCharacters(title, room) + mark).trim();
 }
 
 /** Saves the losing phrases as a text of their own. */

@@ -72,7 +72,7 @@ const histories = {
   texts: textHistory,
 };
 
-/** Gives those that are new. What has been earned is never taken back. */
+/** Gives those that are new. One stays when its figure falls again, unless the marking that earned it is undone. */
 export async function unlockAchievements(
   tx: Transaction,
 ): Promise<(Tier & Achievement)[]> {

@@ -6,7 +6,7 @@ import {
   lastRemaining,
   type Trail,
 } from '../../lib/editing/trail';
-import { syncedTables } from '../synced/syncedTables';
+import { readRow } from '../synced/readRow';
 import type { Transaction } from '../transaction';
 
 interface Edit {
@@ -21,11 +21,9 @@ async function followPosition(
   tx: Transaction,
   { textId, before, after, trail }: Edit,
 ): Promise<void> {
-  const [position] = (
-    await syncedTables.positions.read(tx.db, [textId])
-  ).values();
+  const position = await readRow(tx.db, 'positions', textId);
   const oldIndex = before.findIndex(({ id }) => id === position?.phraseId);
-  if (oldIndex < 0) {
+  if (!position || oldIndex < 0) {
     return;
   }
   const index =
@@ -42,9 +40,7 @@ async function followRange(
   tx: Transaction,
   { textId, before, after, trail }: Edit,
 ): Promise<void> {
-  const [settings] = (
-    await syncedTables.trainingSettings.read(tx.db, [textId])
-  ).values();
+  const settings = await readRow(tx.db, 'trainingSettings', textId);
   if (!settings) {
     return;
   }

@@ -1,7 +1,7 @@
 /** The registry of authors. Names are unique, and an author that a text uses stays. */
 import { count, eq, sql } from 'drizzle-orm';
 
-import { nameKey } from '../../lib/library/names';
+import { nameKey } from '../../lib/text/matching';
 import type { Db } from '../orm';
 import { authors, texts } from '../schema/library';
 import type { Transaction } from '../transaction';

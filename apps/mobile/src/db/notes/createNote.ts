@@ -3,6 +3,7 @@ import { limits } from '@surayomi/contract';
 
 import { cleanLine } from '../../lib/importing/cleanText';
 import { blankNote, type Filing, type Writing } from '../../lib/notes/note';
+import { firstCharacters } from '../../lib/text/characters';
 import type { Transaction } from '../transaction';
 
 /** A long title is cut to fit. The body is held to a note's formats as it is stored. */
@@ -11,9 +12,7 @@ export function createNote(
   noteId: string,
   note: Writing & Partial<Filing>,
 ): Promise<void> {
-  const title = [...cleanLine(note.title)]
-    .slice(0, limits.titleLength)
-    .join('');
+  const title = firstCharacters(cleanLine(note.title), limits.titleLength);
   return tx.save('notes', [
     { rowId: noteId, payload: { ...blankNote, ...note, title } },
   ]);

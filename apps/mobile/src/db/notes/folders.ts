@@ -5,7 +5,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import { derivedId } from '../../lib/ids';
-import { nameKey } from '../../lib/library/names';
+import { nameKey } from '../../lib/text/matching';
 import type { Db } from '../orm';
 import { folders, notes } from '../schema/notebook';
 import { markMended } from '../synced/syncQueue';

@@ -1,16 +1,16 @@
 /** Reads and lists notes. */
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import { searchKey } from '../../lib/library/listing';
 import type { Filing, Note } from '../../lib/notes/note';
+import { queryKeys } from '../../lib/text/matching';
 import { jsonValues } from '../bulk';
 import type { Db } from '../orm';
+import type { Page } from '../page';
 import { syncState } from '../schema/bookkeeping';
 import { texts } from '../schema/library';
-import { noteDigests } from '../schema/noteDigests';
 import { notes } from '../schema/notebook';
-import type { Page } from '../study/cards';
-import { notesTable } from '../synced/notesTable';
+import { noteDigests } from '../schema/noteDigests';
+import { readRow } from '../synced/readRow';
 import type { Transaction } from '../transaction';
 
 export interface NoteSummary {
@@ -36,7 +36,7 @@ export function listNotes(
   { folder, textId, query = '' }: NoteFilter,
   { offset, limit }: Page,
 ): Promise<NoteSummary[]> {
-  const words = query.split(/\s/).filter(Boolean).map(searchKey);
+  const words = queryKeys(query);
   return db
     .select({
       id: notes.id,
@@ -65,8 +65,8 @@ export function listNotes(
     .offset(offset);
 }
 
-export async function readNote(db: Db, noteId: string): Promise<Note | null> {
-  return (await notesTable.read(db, [noteId])).get(noteId) ?? null;
+export function readNote(db: Db, noteId: string): Promise<Note | null> {
+  return readRow(db, 'notes', noteId);
 }
 
 export async function moveNote(

@@ -7,6 +7,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { newCard, type Card } from '../../lib/review/card';
 import type { CardSort, ReviewScope } from '../../lib/review/scope';
 import type { Db } from '../orm';
+import type { Page } from '../page';
 import { isAnyWordOf } from '../words/wordKeys';
 
 export interface ListedCard extends Word {
@@ -18,11 +19,6 @@ export interface ListedCard extends Word {
 /** The card of a word or kanji that the learner has not met. */
 export function unlistedCard({ lemma, reading }: Word): ListedCard {
   return { lemma, reading, count: 0, card: newCard };
-}
-
-export interface Page {
-  offset: number;
-  limit: number;
 }
 
 const isListed = sql`(status != 'unknown' or seen_count > 0)`;

@@ -8,7 +8,7 @@ import type { Dictionary, KanjiEntry } from '../dictionary/dictionary';
 import type { Db } from '../orm';
 import { textKanji } from '../schema/analysis';
 import { texts } from '../schema/library';
-import { kanjiTable } from '../synced/cardTables';
+import { readRow } from '../synced/readRow';
 import type { Change } from '../synced/syncedTable';
 import type { Transaction } from '../transaction';
 import { readCards, unlistedCard, type ListedCard } from './cards';
@@ -42,7 +42,7 @@ export async function updateKanjiCard(
   update: (card: Card) => Card,
 ): Promise<Change<'kanji'>[]> {
   const rowId = derivedId('kanji', char);
-  const before = (await kanjiTable.read(tx.db, [rowId])).get(rowId) ?? null;
+  const before = await readRow(tx.db, 'kanji', rowId);
   const card = update(before ?? newCard);
   if (card === (before ?? newCard)) {
     return [];

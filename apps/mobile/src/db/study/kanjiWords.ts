@@ -5,8 +5,9 @@ import { sql } from 'drizzle-orm';
 import { wordName } from '../../lib/ids';
 import type { Dictionary } from '../dictionary/dictionary';
 import type { Db } from '../orm';
+import type { Page } from '../page';
 import { isAnyWordOf } from '../words/wordKeys';
-import { readCards, type Page } from './cards';
+import { readCards } from './cards';
 import { withEntries, type ListedWord } from './vocabulary';
 
 export interface KanjiWord extends ListedWord {

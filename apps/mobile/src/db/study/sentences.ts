@@ -4,10 +4,10 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../bulk';
 import type { Db } from '../orm';
+import type { Page } from '../page';
 import { phrases, texts } from '../schema/library';
 import { readShownPhrases, type ShownPhrase } from '../texts/shownPhrases';
 import type { PhraseRef } from '../words/vocab';
-import type { Page } from './cards';
 
 export interface Sentence extends ShownPhrase {
   textTitle: string;

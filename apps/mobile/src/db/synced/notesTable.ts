@@ -1,13 +1,14 @@
 /** Notes. Whether typed here or pulled, each is stored clean and with its digest. */
-import { searchKey } from '../../lib/library/listing';
 import { cleanNoteHtml, htmlToText } from '../../lib/notes/html';
+import { firstCharacters } from '../../lib/text/characters';
+import { searchKey } from '../../lib/text/matching';
 import { isAnyOf, upsertAll } from '../bulk';
-import { noteDigests } from '../schema/noteDigests';
 import { notes } from '../schema/notebook';
+import { noteDigests } from '../schema/noteDigests';
 import { plainTable } from './plainTable';
 import { splitChanges, type SyncedTable } from './syncedTable';
 
-const opening = /^[^]{0,200}/u;
+const LONGEST_OPENING = 200;
 const plain = plainTable('notes', notes);
 
 function digestOf({
@@ -18,7 +19,7 @@ function digestOf({
   const text = htmlToText(bodyHtml);
   return {
     id,
-    opening: text.match(opening)?.[0] ?? '',
+    opening: firstCharacters(text, LONGEST_OPENING),
     searchKey: searchKey([title, text].join()),
   };
 }

@@ -1,11 +1,10 @@
 /** The local calendar day of a moment, as it is stored. */
-import { lightFormat } from 'date-fns/lightFormat';
-
+import { isoDay } from '../dates';
 import type { StudyDay } from './streaks';
 
 export function studyDayOf(time: Date | number): StudyDay {
   return {
-    day: lightFormat(time, 'yyyy-MM-dd'),
+    day: isoDay(time),
     utcOffset: 0 - new Date(time).getTimezoneOffset(),
   };
 }

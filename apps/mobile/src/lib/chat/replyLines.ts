@@ -1,17 +1,12 @@
 /** Sorts the lines of a reply into Japanese, to be set like the reader's, and English prose. */
-import { isKana, isKanji } from '@surayomi/japanese';
-
 import { fillGaps, tokenEnd, type ShownToken } from '../reading/shownToken';
+import { hasJapanese } from '../text/script';
 
 export interface ReplyLine {
   text: string;
   language: 'japanese' | 'english';
   /** They tile the line. Whatever is not a Japanese word is punctuation. */
   tokens: ShownToken[];
-}
-
-function hasJapanese(text: string): boolean {
-  return [...text].some(char => isKana(char) || isKanji(char));
 }
 
 /** One word in Latin letters, as in Tシャツ or iPhoneです, does not make a line English. */

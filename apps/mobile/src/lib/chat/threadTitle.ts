@@ -1,9 +1,10 @@
 /** Names a conversation after its first message. */
+import { firstCharacters } from '../text/characters';
+
 const LONGEST_TITLE = 40;
 
 export function threadTitle(message: string): string {
-  const characters = [...message.trim().replace(/\s+/g, ' ')];
-  return characters.length > LONGEST_TITLE
-    ? `${characters.slice(0, LONGEST_TITLE).join('').trimEnd()}…`
-    : characters.join('');
+  const line = message.trim().replace(/\s+/g, ' ');
+  const start = firstCharacters(line, LONGEST_TITLE);
+  return start === line ? line : `${start.trimEnd()}…`;
 }

@@ -1,5 +1,6 @@
 /** The notation of Aozora Bunko, whose ruby web novels share. */
-import { annotate, KANA, KANJI } from './ruby';
+import { KANA, KANJI } from '../text/script';
+import { annotate } from './ruby';
 
 export interface Heading {
   title?: string;

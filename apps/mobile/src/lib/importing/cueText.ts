@@ -1,8 +1,9 @@
 /** Turns a cue's styled lines into plain wording with ruby. */
 import { decodeHTMLStrict } from 'entities/decode';
 
+import { KANA, KANJI } from '../text/script';
 import { cleanText } from './cleanText';
-import { annotate, KANA, KANJI, liftRuby, type Wording } from './ruby';
+import { annotate, liftRuby, type Wording } from './ruby';
 
 const lineBreak = /<br\s*\/?>|\\N/gi;
 /** Tags are named, since subtitles also set narration in angle brackets. */

@@ -5,12 +5,9 @@
  */
 import type { Phrase } from '@surayomi/contract';
 
-export type Wording = Pick<Phrase, 'content' | 'ruby'>;
+import { KANJI } from '../text/script';
 
-/** For use inside a character class. 〓 stands for a kanji that the file could not encode. */
-export const KANJI =
-  '\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{3ffff}々〆〇ヶ〓';
-export const KANA = 'ぁ-ゖゝゞァ-ヺーヽヾ';
+export type Wording = Pick<Phrase, 'content' | 'ruby'>;
 
 const scripts = [
   KANJI,

@@ -1,8 +1,6 @@
 /** How the library's texts are searched, ordered and picked up again. */
-import { toHiragana } from 'wanakana';
-
 import type { Preferences } from '../preferences';
-import { nameKey } from './names';
+import { queryKeys, searchKey } from '../text/matching';
 
 export interface ListedText {
   title: string;
@@ -56,11 +54,6 @@ export function textToContinue<T extends ListedText>(
   return sortTexts(started, 'recent')[0];
 }
 
-/** Makes case, width, spacing and the choice of kana count for nothing. */
-export function searchKey(text: string): string {
-  return nameKey(text).replace(/[ァ-ヶ]+/g, katakana => toHiragana(katakana));
-}
-
 /** Finds the texts whose title, author or tags hold every word of a query, in either kana. */
 export function createSearch<T extends ListedText>(
   texts: readonly T[],
@@ -69,7 +62,7 @@ export function createSearch<T extends ListedText>(
   const keyOf = ({ title, authorName, tags }: T, index: number): string =>
     (keys[index] ??= searchKey([title, authorName, ...tags].join()));
   return query => {
-    const words = query.split(/\s/).filter(Boolean).map(searchKey);
+    const words = queryKeys(query);
     return texts.filter((text, index) =>
       words.every(word => keyOf(text, index).includes(word)),
     );

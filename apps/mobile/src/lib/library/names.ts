@@ -1,10 +1,6 @@
-/** Compares the names of authors and tags as a person would. */
+/** Reads the tags that a learner types. */
 import { cleanLine } from '../importing/cleanText';
-
-/** Case, width and spacing make no difference: 夏目 漱石 is 夏目漱石. */
-export function nameKey(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replace(/\s/g, '');
-}
+import { nameKey } from '../text/matching';
 
 /** The tags in a typed list. One that the library already has takes its spelling from there. */
 export function parseTags(typed: string, known: readonly string[]): string[] {

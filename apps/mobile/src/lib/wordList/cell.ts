@@ -2,7 +2,7 @@
 import { isKana, toHiragana } from '@surayomi/japanese';
 import { decodeHTML } from 'entities/decode';
 
-import { KANA, KANJI } from '../importing/ruby';
+import { hasJapanese, KANA, KANJI } from '../text/script';
 
 /** A word as a list gives it. */
 export interface Item {
@@ -16,7 +16,6 @@ export interface Item {
 const LETTER = KANJI + KANA;
 const pattern = (source: string): RegExp => new RegExp(source, 'gu');
 
-const japanese = new RegExp(`[${LETTER}]`, 'u');
 /** Capitals too, for CD and JR. */
 const bareWord = new RegExp(`^[${LETTER}A-ZＡ-Ｚ]+$`, 'u');
 /** 勉強(する), きれい[な]. In square brackets after a lone kanji it is a reading: 名[な]. */
@@ -43,10 +42,6 @@ const sentence = /[、 ].*[。!?]$/;
 
 /** Far more than a word with its markup takes. */
 const LONGEST_CELL = 2000;
-
-export function hasJapanese(text: string): boolean {
-  return japanese.test(text) || /[ｦ-ﾝ]/.test(text);
-}
 
 /** Without HTML, sound tags and cloze marks. Ruby is kept in square brackets. */
 export function plainCell(cell: string): string {

@@ -1,7 +1,8 @@
 /** Decides which dictionary entry an item of a word list means, or that only the learner can tell. */
 import { isKana, toHiragana } from '@surayomi/japanese';
 
-import { hasJapanese, type Item } from './cell';
+import { hasJapanese } from '../text/script';
+import type { Item } from './cell';
 
 interface Entry {
   /** Ids run from the commonest entry. */

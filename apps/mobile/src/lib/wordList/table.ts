@@ -2,7 +2,7 @@
 import Papa from 'papaparse';
 
 import { groupBy } from '../groupBy';
-import { hasJapanese } from './cell';
+import { hasJapanese } from '../text/script';
 
 export type Cells = readonly string[];
 

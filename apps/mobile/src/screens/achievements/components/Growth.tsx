@@ -1,5 +1,4 @@
 /** How the number of known words has grown over a chosen period. */
-import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 
 import { Loaded, Segments, Text } from '../../../components';
 import { useGrowth } from '../../../hooks/achievements';
+import { formatDay } from '../../../lib/dates';
 import { GrowthChart } from './GrowthChart';
 
 const periods = [
@@ -48,7 +48,7 @@ function Period({
   const ends = {
     first: totals[0],
     last: totals[span],
-    date: format(subDays(today, span), 'd MMM yyyy'),
+    date: formatDay(subDays(today, span)),
   };
   return (
     <View className="gap-1">

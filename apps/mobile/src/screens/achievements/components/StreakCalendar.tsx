@@ -13,6 +13,7 @@ import { IconButton, Text } from '../../../components';
 import { layOutMonth, WEEK } from '../../../lib/achievements/calendar';
 import type { StudyDay } from '../../../lib/achievements/streaks';
 import { studyDayOf } from '../../../lib/achievements/studyDay';
+import { formatMonth } from '../../../lib/dates';
 import { MonthGrid } from './MonthGrid';
 
 export function StreakCalendar({
@@ -25,7 +26,7 @@ export function StreakCalendar({
   const { t } = useTranslation();
   const [monthsAgo, setMonthsAgo] = useState(0);
   const shown = subMonths(today, monthsAgo);
-  const month = format(shown, 'MMMM yyyy');
+  const month = formatMonth(shown);
   const cells = layOutMonth(shown, new Set(days.map(({ day }) => day)));
   const count = cells.filter(cell => cell.studied).length;
 

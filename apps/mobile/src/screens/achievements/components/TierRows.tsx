@@ -1,5 +1,4 @@
 /** A tier as a row: earned, or still ahead with the progress towards it. */
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { Meter, Text } from '../../../components';
 import { useText } from '../../../hooks/reading';
 import type { Achievement, Tier } from '../../../lib/achievements/tiers';
+import { formatDay } from '../../../lib/dates';
 import { Medal } from './Medal';
 
 export function NextTier({
@@ -51,7 +51,7 @@ export function EarnedTier({ tier }: { tier: Tier & Achievement }): ReactNode {
   const { kind, goal, textIds, unlockedAt } = tier;
   const { data: onlyText } = useText(textIds.length === 1 ? textIds[0] : '');
   const details = [
-    t('achievements.earned', { date: format(unlockedAt, 'd MMM yyyy') }),
+    t('achievements.earned', { date: formatDay(unlockedAt) }),
     textIds.length > 1
       ? t('achievements.texts', { count: textIds.length })
       : onlyText?.title,

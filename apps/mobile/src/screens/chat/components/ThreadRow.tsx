@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import { IconButton, Text, useSheets } from '../../../components';
 import type { ThreadSummary } from '../../../hooks/chat';
-import { shortTime } from '../../../lib/shortTime';
+import { shortTime } from '../../../lib/dates';
 import { useServices } from '../../../store/services';
 import { ThreadMenu } from './ThreadMenu';
 

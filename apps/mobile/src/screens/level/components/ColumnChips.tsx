@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipStrip, MenuSheet, useSheets } from '../../../components';
+import { firstCharacters } from '../../../lib/text/characters';
 import { describeColumns, type Columns } from '../../../lib/wordList/columns';
 import type { Table } from '../../../lib/wordList/table';
 
@@ -24,7 +25,7 @@ export function ColumnChips({ table, columns, onChange }: Props): ReactNode {
   const choices = described.map(({ column, name, examples }) => ({
     column,
     title: name || t('level.list.columns.numbered', { number: column + 1 }),
-    subtitle: [...examples.join(' · ')].slice(0, LONGEST_EXAMPLES).join(''),
+    subtitle: firstCharacters(examples.join(' · '), LONGEST_EXAMPLES),
   }));
 
   function ask(role: keyof Columns): void {

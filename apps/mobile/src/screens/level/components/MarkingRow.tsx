@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row, useConfirm } from '../../../components';
 import type { Marking } from '../../../hooks/markings';
 import { useToday } from '../../../hooks/today';
-import { shortTime } from '../../../lib/shortTime';
+import { shortTime } from '../../../lib/dates';
 import { useTakeBack } from '../useTakeBack';
 
 export function MarkingRow({ marking }: { marking: Marking }): ReactNode {

@@ -10,8 +10,8 @@ import { Pressable, View } from 'react-native';
 
 import { Glyph, IconButton, Text, useSheets } from '../../../components';
 import type { NoteFilter, NoteSummary } from '../../../hooks/notes';
+import { shortTime } from '../../../lib/dates';
 import { headline } from '../../../lib/notes/note';
-import { shortTime } from '../../../lib/shortTime';
 import { useServices } from '../../../store/services';
 import { NoteMenu } from './NoteMenu';
 

@@ -1,16 +1,16 @@
 /** Who is signed in. */
 import type { User } from '@surayomi/contract';
-import { format } from 'date-fns/format';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph, Text } from '../../../components';
+import { formatMonth } from '../../../lib/dates';
 
 export function Profile({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const month = format(user.createdAt, 'MMMM yyyy');
+  const month = formatMonth(user.createdAt);
   return (
     <View className="flex-row items-center gap-3 px-4 pt-2">
       <View className="size-12 items-center justify-center rounded-full bg-fill">

@@ -1,4 +1,4 @@
-/** A row as it stands, or as it stood if it has just been deleted. */
+/** Reads the payload of one synced row. */
 import type { Payload, TableName } from '@surayomi/contract';
 import { eq } from 'drizzle-orm';
 
@@ -7,14 +7,22 @@ import { remains } from '../schema/bookkeeping';
 import { readRemains } from './remains';
 import { syncedTables } from './syncedTables';
 
+export async function readRow<T extends TableName>(
+  db: Db,
+  table: T,
+  rowId: string,
+): Promise<Payload<T> | null> {
+  return (await syncedTables[table].read(db, [rowId])).get(rowId) ?? null;
+}
+
+/** The row as it stands, or as it stood if it has just been deleted. */
 export async function readLastKnown<T extends TableName>(
   db: Db,
   table: T,
   rowId: string,
 ): Promise<Payload<T> | undefined> {
-  const live = await syncedTables[table].read(db, [rowId]);
   return (
-    live.get(rowId) ??
+    (await readRow(db, table, rowId)) ??
     (await readRemains(db, table, eq(remains.rowId, rowId))).at(0)?.payload
   );
 }
