@@ -6,6 +6,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { Text } from './Text';
+
 interface Props {
   label: string;
   /** From 0 to 1. */
@@ -30,6 +32,18 @@ export function Meter({ label, share }: Props): ReactNode {
       <Animated.View style={filled}>
         <View className="h-2 rounded-full bg-accent" />
       </Animated.View>
+    </View>
+  );
+}
+
+/** A meter under its label, as tall as the button whose place it takes. */
+export function LabelledMeter({ label, share }: Props): ReactNode {
+  return (
+    <View className="min-h-[52px] justify-center gap-2">
+      <Text variant="footnote" tone="ink-soft" aria-live="polite">
+        {label}
+      </Text>
+      <Meter label={label} share={share} />
     </View>
   );
 }

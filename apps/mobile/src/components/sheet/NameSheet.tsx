@@ -3,6 +3,7 @@ import { countCharacters } from '@surayomi/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { cleanLine } from '../../lib/importing/cleanText';
 import type { InputHandle } from '../Input';
 import { TextField } from '../TextField';
 import { SheetBody } from './SheetBody';
@@ -49,7 +50,7 @@ export function NameSheet({
 
   async function submit(): Promise<void> {
     setBusy(true);
-    const refusal = await trySaving(typed.trim());
+    const refusal = await trySaving(cleanLine(typed));
     if (refusal) {
       setError(refusal);
       setBusy(false);

@@ -1,5 +1,6 @@
 /** Asks before something that must not happen by accident. */
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Text } from '../Text';
 import { SheetBody } from './SheetBody';
@@ -38,4 +39,18 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
     },
     [sheets],
   );
+}
+
+export function useConfirmDeletion(): (
+  question: Pick<Question, 'title' | 'message'>,
+) => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return ({ title, message }) =>
+    confirm({
+      title,
+      message,
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
 }

@@ -2,9 +2,8 @@
 import { loginRequest } from '@surayomi/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Notice, Text } from '../../components';
+import { Button, Divider, Notice, Text } from '../../components';
 import { useSignIn } from '../../hooks/account';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/services';
@@ -43,11 +42,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           }
         />
       </SubmitButton>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 border-t-hairline border-line" />
+      <Divider>
         <Text tone="ink-faint">{t('account.or')}</Text>
-        <View className="flex-1 border-t-hairline border-line" />
-      </View>
+      </Divider>
       {appleSignIn && <AppleOption apple={appleSignIn} />}
       <Button
         look="outlined"

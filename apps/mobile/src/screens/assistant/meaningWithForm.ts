@@ -1,13 +1,12 @@
 /** A word's meaning, followed by the form that it takes in the sentence. */
 import type { TFunction } from 'i18next';
 
+import { describeForms } from '../../i18n/describeForms';
 import type { SentenceWord } from '../../lib/assistant/breakdown';
 
-export function meaningWithForm(word: SentenceWord, t: TFunction): string {
+export function meaningWithForm(t: TFunction, word: SentenceWord): string {
   const meaning = word.meaning || t('ai.explain.noEntry');
-  const forms = word.forms
-    .map(form => t(`dictionary.forms.${form}`))
-    .join(', ');
+  const forms = describeForms(t, word.forms);
   return forms
     ? t('ai.explain.conjugated', { meaning, forms, headword: word.headword })
     : meaning;

@@ -1,9 +1,8 @@
 /** The Dynamic Text editor: finds the text to edit. */
-import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Loaded, Screen } from '../../components';
+import { Loaded, Screen, TextGone } from '../../components';
 import { useOpenedText } from '../../hooks/editing';
 import type { ScreenProps } from '../../navigation/routes';
 import { Editor } from './components/Editor';
@@ -21,14 +20,7 @@ export function TextEditorScreen({
   }
   return (
     <Screen title={t('editor.title')}>
-      <Loaded query={opened}>
-        {() => (
-          <EmptyState
-            icon={FileX}
-            {...t('reader.gone', { returnObjects: true })}
-          />
-        )}
-      </Loaded>
+      <Loaded query={opened}>{() => <TextGone />}</Loaded>
     </Screen>
   );
 }

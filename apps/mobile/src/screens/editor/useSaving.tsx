@@ -5,7 +5,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useLeaveGuard, useSheets, useShowToast } from '../../components';
+import {
+  MessageSheet,
+  useLeaveGuard,
+  useSheets,
+  useShowToast,
+} from '../../components';
 import {
   useSaveDraft,
   type OpenedText,
@@ -14,7 +19,6 @@ import {
 import type { Draft } from '../../lib/editing/draft';
 import { draftProblem } from '../../lib/editing/problems';
 import { samePhrases } from '../../lib/reading/diffPhrases';
-import { OutcomeSheet } from './components/OutcomeSheet';
 
 interface Options {
   opened: OpenedText;
@@ -48,7 +52,12 @@ export function useSaving({
       sheets.close();
       showToast(t('editor.saved'));
     } else {
-      sheets.show(<OutcomeSheet outcome={outcome} />);
+      sheets.show(
+        <MessageSheet
+          {...t(`editor.${outcome}`, { returnObjects: true })}
+          closeLabel={t('common.done')}
+        />,
+      );
     }
   }
 

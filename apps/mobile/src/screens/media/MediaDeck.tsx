@@ -13,7 +13,7 @@ interface Props {
   className?: string;
 }
 
-export const MediaDeck = memo(function FramedDeck({
+export const MediaDeck = memo(function MediaDeck({
   file,
   player,
   className,

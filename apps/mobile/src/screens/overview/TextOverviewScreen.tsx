@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { EmptyState, Loaded, Screen } from '../../components';
+import { EmptyState, Loaded, Screen, TextGone } from '../../components';
 import { useOverview, type Overview } from '../../hooks/overview';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanList } from './components/PlanList';
@@ -17,7 +17,6 @@ const FIRST_ROWS = 40;
 export function TextOverviewScreen({
   route,
 }: ScreenProps<'TextOverview'>): ReactNode {
-  const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
   const overview = useOverview(route.params.textId, rowCount);
   return (
@@ -32,11 +31,7 @@ export function TextOverviewScreen({
               }
             />
           ) : (
-            <EmptyState
-              icon={FileX}
-              title={t('reader.gone.title')}
-              message={t('reader.gone.message')}
-            />
+            <TextGone />
           )
         }
       </Loaded>

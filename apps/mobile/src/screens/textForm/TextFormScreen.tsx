@@ -1,9 +1,8 @@
 /** Add/Edit Text. */
-import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Loaded, Screen } from '../../components';
+import { Loaded, Screen, TextGone } from '../../components';
 import { useText } from '../../hooks/reading';
 import type { ScreenProps } from '../../navigation/routes';
 import { AddForm } from './components/AddForm';
@@ -20,20 +19,9 @@ export function TextFormScreen({ route }: ScreenProps<'TextForm'>): ReactNode {
 }
 
 function ExistingText({ textId }: { textId: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Loaded query={useText(textId)}>
-      {text =>
-        text ? (
-          <EditForm key={text.id} text={text} />
-        ) : (
-          <EmptyState
-            icon={FileX}
-            title={t('reader.gone.title')}
-            message={t('reader.gone.message')}
-          />
-        )
-      }
+      {text => (text ? <EditForm key={text.id} text={text} /> : <TextGone />)}
     </Loaded>
   );
 }

@@ -1,10 +1,9 @@
 /** Training Mode: finds the text's timings and media, and says what is lacking. */
-import FileX from 'lucide-react-native/icons/file-x';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Loaded, Screen } from '../../components';
+import { EmptyState, Loaded, Screen, TextGone } from '../../components';
 import { useTextMedia } from '../../hooks/media';
 import { useText } from '../../hooks/reading';
 import { useCues, useTrainingSettings } from '../../hooks/training';
@@ -36,13 +35,7 @@ export function TrainingScreen({
   if (unsettled) {
     lacking = <Loaded<unknown> query={unsettled}>{() => null}</Loaded>;
   } else if (!text) {
-    lacking = (
-      <EmptyState
-        icon={FileX}
-        title={t('reader.gone.title')}
-        message={t('reader.gone.message')}
-      />
-    );
+    lacking = <TextGone />;
   } else if (cues.length === 0) {
     lacking = (
       <EmptyState

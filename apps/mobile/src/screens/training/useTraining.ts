@@ -1,5 +1,6 @@
 /** A sitting of training: its settings, the current phrase, and the player that follows them. */
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePlayer } from '../../hooks/player';
 import type { TextSummary } from '../../hooks/reading';
@@ -82,10 +83,7 @@ export function useTraining(source: TrainingSource): Training {
     () => ({ ...settings, cues: cuesInRange(source.cues, settings) }),
     [source.cues, settings],
   );
-  const latestPlan = useRef(plan);
-  useEffect(() => {
-    latestPlan.current = plan;
-  }, [plan]);
+  const latestPlan = useLatestCallback(() => plan);
   useEffect(() => player.setSpeed(settings.speed), [player, settings.speed]);
 
   const first = plan.cues.at(0);
@@ -94,7 +92,7 @@ export function useTraining(source: TrainingSource): Training {
   async function play(from = place.ended ? first : current): Promise<void> {
     if (from) {
       recordTraining();
-      if (await player.play(from, () => latestPlan.current)) {
+      if (await player.play(from, latestPlan)) {
         setPlace(({ index }) => ({ index, ended: true }));
       }
     }

@@ -35,7 +35,7 @@ function isOwnPage({ url }: { url: string }): boolean {
 }
 
 /** The system may end a web view to free memory. Its successor starts from the latest edit. */
-export const TentapEditor = memo(function Restarting({
+export const TentapEditor = memo(function TentapEditor({
   initialHtml,
   onChange,
   ...rest

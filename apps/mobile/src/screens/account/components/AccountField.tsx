@@ -35,7 +35,6 @@ export function AccountField<Values extends FieldValues>({
 }: Props<Values>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
-  const [initial] = useState<string>(field.value);
   const [revealed, setRevealed] = useState(false);
   const { error } = fieldState;
   const isSecret = kind === 'password' || kind === 'newPassword';
@@ -55,7 +54,7 @@ export function AccountField<Values extends FieldValues>({
           ? error.message
           : error && t(`account.invalid.${kind}`, accountLimits)
       }
-      defaultValue={initial}
+      defaultValue={field.value}
       autoCapitalize="none"
       autoCorrect={false}
       secureTextEntry={isSecret && !revealed}

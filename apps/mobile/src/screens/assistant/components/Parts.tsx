@@ -44,7 +44,7 @@ export function Parts({ words, answer }: Props): ReactNode {
               <Term
                 term={word.surface}
                 beside={readingWorthShowing(word.surface, word.reading)}
-                meaning={meaningWithForm(word, t)}
+                meaning={meaningWithForm(t, word)}
               />
             </Item>
           ))}
@@ -62,7 +62,7 @@ function WordsOfPart({ words }: Pick<Props, 'words'>): ReactNode {
           <Text key={word.offset}>
             <Text>{`${word.surface}  `}</Text>
             {reading !== '' && <Text tone="ink-faint">{`${reading}  `}</Text>}
-            <Text tone="ink-faint">{meaningWithForm(word, t)}</Text>
+            <Text tone="ink-faint">{meaningWithForm(t, word)}</Text>
           </Text>
         );
       })}

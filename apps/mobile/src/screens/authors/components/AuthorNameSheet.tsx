@@ -5,17 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '../../../components';
 import { useNameAuthor, type Author } from '../../../hooks/authors';
-import { cleanLine } from '../../../lib/importing/cleanText';
 
 export function AuthorNameSheet({ author }: { author?: Author }): ReactNode {
   const { t } = useTranslation();
   const nameAuthor = useNameAuthor(author);
 
-  async function save(typed: string): Promise<string | undefined> {
-    const name = cleanLine(typed);
-    if (name === '') {
-      return t('common.nameMissing');
-    }
+  async function save(name: string): Promise<string | undefined> {
     const saved = await nameAuthor.mutateAsync(name);
     return saved ? undefined : t('library.authors.taken');
   }

@@ -5,30 +5,39 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Row, useConfirm, useSheets } from '../../../components';
+import {
+  IconButton,
+  MessageSheet,
+  Row,
+  useConfirmDeletion,
+  useSheets,
+} from '../../../components';
 import { useDeleteAuthor, type ListedAuthor } from '../../../hooks/authors';
-import { AuthorInUseSheet } from './AuthorInUseSheet';
 import { AuthorNameSheet } from './AuthorNameSheet';
 
 export function AuthorRow({ author }: { author: ListedAuthor }): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const deleteAuthor = useDeleteAuthor();
   const { id, name, textCount } = author;
 
   function explainIfUsed(uses: number): void {
     if (uses > 0) {
-      sheets.show(<AuthorInUseSheet name={name} textCount={uses} />);
+      sheets.show(
+        <MessageSheet
+          title={t('library.authors.inUse.title', { name })}
+          message={t('library.authors.inUse.message', { count: uses })}
+          closeLabel={t('library.authors.inUse.dismiss')}
+        />,
+      );
     }
   }
 
   async function askToDelete(): Promise<void> {
-    const confirmed = await confirm({
+    const confirmed = await confirmDeletion({
       title: t('library.authors.confirmDelete.title', { name }),
       message: t('library.authors.confirmDelete.message'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (confirmed) {
       // A text of theirs may have synced while the question was open.

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import {
   MenuSheet,
   NameSheet,
-  useConfirm,
+  useConfirmDeletion,
   useSheets,
 } from '../../../components';
 import { useDeleteThread, useRenameThread } from '../../../hooks/chat';
@@ -21,7 +21,7 @@ interface Props {
 export function ThreadMenu({ thread, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const renaming = useRenameThread(thread.id);
   const deleting = useDeleteThread(thread.id);
 
@@ -37,11 +37,9 @@ export function ThreadMenu({ thread, onDelete }: Props): ReactNode {
   }
 
   async function remove(): Promise<void> {
-    const confirmed = await confirm({
+    const confirmed = await confirmDeletion({
       title: t('ai.chat.deleteTitle'),
       message: t('ai.chat.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (confirmed) {
       deleting.mutate();

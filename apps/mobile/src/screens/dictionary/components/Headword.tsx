@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { Badge, IconButton, Text } from '../../../components';
 import { useBookmark } from '../../../hooks/bookmarks';
 import type { DictEntry, MetWord } from '../../../hooks/words';
+import { describeForms } from '../../../i18n/describeForms';
 import { vocabId } from '../../../lib/ids';
 import { frequencyBand } from '../../../lib/reading/commonness';
 import { useServices } from '../../../store/services';
@@ -25,9 +26,7 @@ export function Headword({ word, entry, token }: Props): ReactNode {
   const headword = entry?.headword ?? word.lemma;
   const reading = word.reading || token?.reading;
   const band = frequencyBand(entry?.rank ?? null);
-  const forms = token?.forms
-    .map(form => t(`dictionary.forms.${form}`))
-    .join(', ');
+  const forms = token && describeForms(t, token.forms);
   const { bookmarked, toggle } = useBookmark({
     kind: 'word',
     targetId: vocabId(word),

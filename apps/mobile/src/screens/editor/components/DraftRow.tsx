@@ -27,7 +27,8 @@ interface Props extends RowTools {
   revision: number;
 }
 
-function Row({
+/** Typing in one row draws no other. */
+export const DraftRow = memo(function DraftRow({
   selected,
   revision,
   cursor,
@@ -71,7 +72,4 @@ function Row({
       </View>
     </View>
   );
-}
-
-/** Typing in one row draws no other. */
-export const DraftRow = memo(Row);
+});

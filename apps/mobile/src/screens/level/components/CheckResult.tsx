@@ -9,7 +9,7 @@ import { useOffer, type Answer, type Offer } from '../../../hooks/levelCheck';
 import type { StartingPoint } from '../../../lib/level/check';
 import { useTicks, type Ticks } from '../useTicks';
 import { Marked, type MarkedProps } from './Marked';
-import { MarkFooter } from './Progress';
+import { MarkFooter } from './MarkFooter';
 import { TickList } from './TickList';
 
 interface Props extends MarkedProps {

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Loaded, Segments } from '../../../components';
+import { Button, LabelledMeter, Loaded, Segments } from '../../../components';
 import type { Marking } from '../../../hooks/markings';
 import {
   useMatches,
@@ -16,8 +16,8 @@ import { useTicks, type Ticks } from '../useTicks';
 import type { Settled } from './AmbiguousList';
 import { ColumnChips } from './ColumnChips';
 import { Marked, type MarkedProps } from './Marked';
+import { MarkFooter } from './MarkFooter';
 import { MatchTabs } from './MatchTabs';
-import { MarkFooter, Progress } from './Progress';
 
 const statuses = ['known', 'learning'] as const;
 
@@ -58,7 +58,7 @@ export function ListPreview({
       <ColumnChips table={table} columns={columns} onChange={setColumns} />
       {matches.isPending ? (
         <View className="flex-1 justify-center px-8">
-          <Progress label={t('level.list.matching')} share={share} />
+          <LabelledMeter label={t('level.list.matching')} share={share} />
         </View>
       ) : (
         <Loaded query={matches}>

@@ -39,7 +39,6 @@ interface Props {
 export function ListSource({ pasted, onPaste, onList }: Props): ReactNode {
   const { t } = useTranslation();
   const picker = usePickWordList();
-  const [initial] = useState(pasted);
   const [error, setError] = useState<string>();
 
   function paste(text: string): void {
@@ -87,7 +86,7 @@ export function ListSource({ pasted, onPaste, onList }: Props): ReactNode {
         placeholder={t('level.list.placeholder')}
         hint={t('level.list.hint')}
         error={error}
-        defaultValue={initial}
+        defaultValue={pasted}
         spellCheck={false}
         onChangeText={paste}
         className="h-48"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  LabelledMeter,
   Loaded,
   SheetBody,
   SheetButtons,
@@ -17,7 +18,6 @@ import {
   type RestOfText,
 } from '../../../hooks/markings';
 import { useTakeBack } from '../useTakeBack';
-import { Progress } from './Progress';
 
 interface Props {
   textId: string;
@@ -66,7 +66,10 @@ export function MarkRestSheet({ textId, lastIndex }: Props): ReactNode {
       title={t(`level.rest.${reach}`)}
       footer={
         started ? (
-          <Progress label={t('level.markings.progress')} share={marker.share} />
+          <LabelledMeter
+            label={t('level.markings.progress')}
+            share={marker.share}
+          />
         ) : (
           !rest.isPending && buttons
         )

@@ -40,7 +40,11 @@ interface RowProps {
   onToggle: Ticks['toggle'];
 }
 
-function PlainTickRow({ entry, ticked, onToggle }: RowProps): ReactNode {
+const TickRow = memo(function TickRow({
+  entry,
+  ticked,
+  onToggle,
+}: RowProps): ReactNode {
   return (
     <WordRow
       {...describeWord(entry, entry)}
@@ -48,6 +52,4 @@ function PlainTickRow({ entry, ticked, onToggle }: RowProps): ReactNode {
       onPress={() => onToggle(entry)}
     />
   );
-}
-
-const TickRow = memo(PlainTickRow);
+});

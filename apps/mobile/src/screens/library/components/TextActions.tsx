@@ -6,23 +6,21 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet, useConfirm } from '../../../components';
+import { MenuSheet, useConfirmDeletion } from '../../../components';
 import { useDeleteText } from '../../../hooks/library';
 import type { TextSummary } from '../../../hooks/reading';
 
 export function TextActions({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const deleteText = useDeleteText();
   const { id: textId, title } = text;
 
   async function askToDelete(): Promise<void> {
-    const confirmed = await confirm({
+    const confirmed = await confirmDeletion({
       title: t('library.deleteText.title', { title }),
       message: t('library.deleteText.message'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     });
     if (confirmed) {
       deleteText.mutate(textId);

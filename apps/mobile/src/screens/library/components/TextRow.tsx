@@ -22,9 +22,10 @@ interface Props {
   recommended: boolean;
 }
 
-export const TextRow = memo(PlainTextRow);
-
-function PlainTextRow({ text, recommended }: Props): ReactNode {
+export const TextRow = memo(function TextRow({
+  text,
+  recommended,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheets = useSheets();
@@ -62,7 +63,7 @@ function PlainTextRow({ text, recommended }: Props): ReactNode {
       />
     </View>
   );
-}
+});
 
 function Counts({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();

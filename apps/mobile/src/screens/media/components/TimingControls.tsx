@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconButton, Notice, Text } from '../../../components';
+import { Button, Footer, IconButton, Notice, Text } from '../../../components';
 import { useTicking } from '../../../hooks/player';
 import { formatTime } from '../../../lib/media/time';
 import { PlayButton } from '../PlayButton';
@@ -22,7 +22,7 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
   const { t } = useTranslation();
   const { playing, failure } = tapping;
   return (
-    <View className="gap-2 border-t-hairline border-line px-4 py-3">
+    <Footer>
       {failure && (
         <Notice
           message={t(
@@ -76,7 +76,7 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
         disabled={!tapping.canMarkEnd}
         onPress={tapping.markEnd}
       />
-    </View>
+    </Footer>
   );
 }
 

@@ -6,13 +6,16 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, useLeaveGuard } from '../../../components';
+import {
+  IconButton,
+  useConfirmDeletion,
+  useLeaveGuard,
+} from '../../../components';
 import {
   useDeleteDraft,
   type Draft,
   type DraftState,
 } from '../../../hooks/notes';
-import { useConfirmDeletion } from '../useConfirmDeletion';
 import type { EditorControls } from './FormatBar';
 
 interface Props extends EditorControls {
@@ -34,7 +37,7 @@ export function EditorActions({ draft, state, editor, run }: Props): ReactNode {
 
   async function remove(): Promise<void> {
     run('blur');
-    if (await confirmDeletion()) {
+    if (await confirmDeletion(t('notes.delete', { returnObjects: true }))) {
       deleting.mutate(undefined, { onSuccess: leave });
     }
   }

@@ -11,7 +11,7 @@ import {
   ChipStrip,
   IconButton,
   Text,
-  useConfirm,
+  useConfirmDeletion,
   useSheets,
 } from '../../../components';
 import { useDeleteFolder, type Folder } from '../../../hooks/notes';
@@ -75,17 +75,15 @@ function FolderActions({
 }: ActionsProps): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const deleting = useDeleteFolder(name);
 
   async function remove(): Promise<void> {
     const question = {
       title: t('notes.folders.deleteTitle', { name }),
       message: t('notes.folders.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
     };
-    if (noteCount === 0 || (await confirm(question))) {
+    if (noteCount === 0 || (await confirmDeletion(question))) {
       deleting.mutate();
     }
   }

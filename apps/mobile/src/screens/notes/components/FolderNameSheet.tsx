@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '../../../components';
 import { useNameFolder } from '../../../hooks/notes';
-import { cleanLine } from '../../../lib/importing/cleanText';
 
 interface Props {
   oldName?: string;
@@ -16,11 +15,7 @@ export function FolderNameSheet({ oldName, onNamed }: Props): ReactNode {
   const { t } = useTranslation();
   const naming = useNameFolder(oldName);
 
-  async function save(typed: string): Promise<string | void> {
-    const name = cleanLine(typed);
-    if (name === '') {
-      return t('common.nameMissing');
-    }
+  async function save(name: string): Promise<string | void> {
     if (!(await naming.mutateAsync(name))) {
       return t('notes.folders.taken');
     }

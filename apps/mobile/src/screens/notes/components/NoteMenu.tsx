@@ -4,13 +4,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet, useSheets } from '../../../components';
+import { MenuSheet, useConfirmDeletion, useSheets } from '../../../components';
 import {
   useDeleteNote,
   useMoveNote,
   type NoteSummary,
 } from '../../../hooks/notes';
-import { useConfirmDeletion } from '../useConfirmDeletion';
 import { FolderPickerSheet } from './FolderPickerSheet';
 
 export function NoteMenu({
@@ -45,7 +44,10 @@ export function NoteMenu({
           icon: Trash,
           title: t('notes.delete.action'),
           destructive: true,
-          onPress: async () => (await confirmDeletion()) && deleting.mutate(),
+          onPress: async () =>
+            (await confirmDeletion(
+              t('notes.delete', { returnObjects: true }),
+            )) && deleting.mutate(),
         },
       ]}
     />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Text } from '../../../components';
+import { Button, Footer, Text } from '../../../components';
 import type { ShownPlan } from '../../../hooks/overview';
 import { wordName } from '../../../lib/ids';
 import { formatComprehension } from '../../../lib/reading/comprehension';
@@ -61,9 +61,9 @@ export function PlanList({
         renderItem={({ item }) => <PlanWord {...item} textId={textId} />}
         onEndReached={onEndReached}
       />
-      <View className="border-t-hairline border-line px-4 py-3">
+      <Footer>
         <Button label={t('level.overview.study', { count })} onPress={study} />
-      </View>
+      </Footer>
     </>
   );
 }

@@ -23,9 +23,7 @@ interface Props {
   place: ReadingPlace;
 }
 
-export const PhraseList = memo(PlainPhraseList);
-
-function PlainPhraseList({
+export const PhraseList = memo(function PhraseList({
   textId,
   phraseCount,
   finished,
@@ -84,4 +82,4 @@ function PlainPhraseList({
       ListFooterComponent={<TextEnd textId={textId} finished={finished} />}
     />
   );
-}
+});

@@ -11,7 +11,7 @@ import { MenuSheet, Text, useSheets, useShowToast } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import { useServices } from '../../../store/services';
 import { ExplainSheet } from '../../assistant/ExplainSheet';
-import { useMarkRestItem } from '../../level/menuItems';
+import { useMarkRestItem } from '../../level/useMarkRestItem';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
 import { useBookmarkItem } from './useBookmarkItem';
 

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Text } from '../../../components';
+import { Button, Divider, Text } from '../../../components';
 import { useSetFinished } from '../../../hooks/reading';
 
 interface Props {
@@ -20,13 +20,11 @@ export const TextEnd = memo(function TextEnd({
   const { mutate: setFinished } = useSetFinished(textId);
   return (
     <View className="items-center gap-4 px-4 py-10">
-      <View className="flex-row items-center gap-3 self-stretch">
-        <View className="flex-1 border-t-hairline border-line" />
+      <Divider>
         <Text variant="footnote" tone="ink-faint">
           {t(finished ? 'reader.end.finished' : 'reader.end.reached')}
         </Text>
-        <View className="flex-1 border-t-hairline border-line" />
-      </View>
+      </Divider>
       <Button
         look={finished ? 'outlined' : 'tinted'}
         size="small"

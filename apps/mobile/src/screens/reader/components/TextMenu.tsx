@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../../components';
 import { useSetFinished, type TextSummary } from '../../../hooks/reading';
-import { useMarkRestItem, useSrtExportItem } from '../../level/menuItems';
+import { useSrtExportItem } from '../../exporting/exportItems';
+import { useMarkRestItem } from '../../level/useMarkRestItem';
 import { useBookmarkItem } from './useBookmarkItem';
 
 export function TextMenu({ text }: { text: TextSummary }): ReactNode {

@@ -9,7 +9,11 @@ import type { KanjiInList } from '../../../hooks/kanji';
 import { describeKanji } from '../../../lib/words/describeWord';
 import { Standing } from './Standing';
 
-function PlainKanjiRow({ listed }: { listed: KanjiInList }): ReactNode {
+export const KanjiRow = memo(function KanjiRow({
+  listed,
+}: {
+  listed: KanjiInList;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const {
@@ -42,6 +46,4 @@ function PlainKanjiRow({ listed }: { listed: KanjiInList }): ReactNode {
       />
     </Pressable>
   );
-}
-
-export const KanjiRow = memo(PlainKanjiRow);
+});

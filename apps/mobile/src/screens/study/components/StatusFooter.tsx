@@ -2,9 +2,8 @@
 import type { Status } from '@surayomi/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { StatusPicker, Text } from '../../../components';
+import { Footer, StatusPicker, Text } from '../../../components';
 import { useToday } from '../../../hooks/today';
 import type { Card } from '../../../lib/review/card';
 import { daysUntil } from '../../../lib/review/schedule';
@@ -18,13 +17,13 @@ export function StatusFooter({ card, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   return (
-    <View className="gap-2 border-t-hairline border-line px-4 py-3">
+    <Footer>
       {card.dueAt !== null && (
         <Text tone="ink-soft" className="text-center">
           {t('study.dueIn', { count: daysUntil(card.dueAt, today) })}
         </Text>
       )}
       <StatusPicker status={card.status} onChange={onChange} />
-    </View>
+    </Footer>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../../components';
 import type { VocabularyFilter } from '../../../lib/review/scope';
-import { useAnkiExportItem } from '../../level/menuItems';
+import { useAnkiExportItem } from '../../exporting/exportItems';
 
 interface Props {
   filter: VocabularyFilter;

@@ -18,7 +18,11 @@ interface Props {
   onToggle: (word: Word) => void;
 }
 
-function PlainVocabularyRow({ word, ticked, onToggle }: Props): ReactNode {
+export const VocabularyRow = memo(function VocabularyRow({
+  word,
+  ticked,
+  onToggle,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const { lemma, reading, entry, card, count } = word;
   const inBrief = describeWord(word, entry);
@@ -39,9 +43,7 @@ function PlainVocabularyRow({ word, ticked, onToggle }: Props): ReactNode {
       onLongPress={() => onToggle(word)}
     />
   );
-}
-
-export const VocabularyRow = memo(PlainVocabularyRow);
+});
 
 function AddButton({
   word,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Meter, Text } from '../../../components';
+import { Button, LabelledMeter } from '../../../components';
 
 interface Props {
   share: number;
@@ -14,11 +14,8 @@ export function SaveProgress({ share, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-4">
-      <View className="flex-1 gap-2">
-        <Text variant="footnote" tone="ink-soft" aria-live="polite">
-          {t('library.form.analysing')}
-        </Text>
-        <Meter label={t('library.form.analysing')} share={share} />
+      <View className="flex-1">
+        <LabelledMeter label={t('library.form.analysing')} share={share} />
       </View>
       <Button look="quiet" label={t('common.cancel')} onPress={onCancel} />
     </View>

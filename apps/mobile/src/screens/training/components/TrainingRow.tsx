@@ -20,9 +20,7 @@ interface Props {
   onMenu: (index: number) => void;
 }
 
-export const TrainingRow = memo(function NumberedPhrase(
-  props: Props,
-): ReactNode {
+export const TrainingRow = memo(function TrainingRow(props: Props): ReactNode {
   const { t } = useTranslation();
   const { phrase, current, inRange, onMenu } = props;
   return (

@@ -1,6 +1,5 @@
-/** What the menus of Text View and Vocabulary offer for marking and exporting in bulk. */
+/** The menu items that save a text as subtitles, and the vocabulary for Anki. */
 import Captions from 'lucide-react-native/icons/captions';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 
@@ -13,21 +12,6 @@ import {
 import type { TextSummary } from '../../hooks/reading';
 import { useCues } from '../../hooks/training';
 import type { VocabularyFilter } from '../../lib/review/scope';
-import { MarkRestSheet } from './components/MarkRestSheet';
-
-/** For the whole text, or up to and including the phrase at `lastIndex`. */
-export function useMarkRestItem(textId: string, lastIndex?: number): MenuItem {
-  const { t } = useTranslation();
-  const sheets = useSheets();
-  return {
-    icon: CheckCheck,
-    title: t(
-      lastIndex === undefined ? 'level.rest.whole' : 'level.rest.upToHere',
-    ),
-    onPress: () =>
-      sheets.show(<MarkRestSheet textId={textId} lastIndex={lastIndex} />),
-  };
-}
 
 function useExporting(
   save: () => Promise<Exported | null>,

@@ -1,0 +1,27 @@
+/** The controls that start a marking, which give way to its progress. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footer, LabelledMeter } from '../../../components';
+import type { Marker } from '../../../hooks/markings';
+
+interface Props {
+  marker: Marker;
+  children: ReactNode;
+}
+
+export function MarkFooter({ marker, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Footer>
+      {marker.isPending ? (
+        <LabelledMeter
+          label={t('level.markings.progress')}
+          share={marker.share}
+        />
+      ) : (
+        children
+      )}
+    </Footer>
+  );
+}
