@@ -1,13 +1,15 @@
 /** Creating an account, signing in and out, and passwords. */
 import { expect, expectAccessible, launch, test } from '../support/fixtures';
+import { signIn, submitForm } from '../support/steps/account';
 import {
+  button,
+  buttonWith,
   expectAlert,
-  settingsRow,
-  signIn,
-  submitForm,
-} from '../support/steps/account';
-import { formField } from '../support/steps/library';
-import { button, goBack, openTab, sheet } from '../support/steps/reader';
+  formField,
+  goBack,
+  openTab,
+  sheet,
+} from '../support/steps/common';
 
 test('a new learner signs up, verifies the address, changes the password and signs in with it', async ({
   openDevice,
@@ -34,14 +36,14 @@ test('a new learner signs up, verifies the address, changes the password and sig
   await openTab(page, 'Settings');
   await expect(page.getByText(email)).toBeVisible();
   await expectAccessible(page);
-  await settingsRow(page, 'Verify e-mail').click();
+  await buttonWith(page, 'Verify e-mail').click();
   await server.codeFor(email);
   await button(page, 'Send a new code').click();
   await submitForm(page, { Code: await server.codeFor(email) }, 'Verify');
   await expect(page.getByText('E-mail verified')).toBeVisible();
-  await expect(settingsRow(page, 'Verify e-mail')).toBeHidden();
+  await expect(buttonWith(page, 'Verify e-mail')).toBeHidden();
 
-  await settingsRow(page, 'Change password').click();
+  await buttonWith(page, 'Change password').click();
   await submitForm(
     page,
     { 'Current password': 'a guess', 'New password': 'second password' },
@@ -55,13 +57,13 @@ test('a new learner signs up, verifies the address, changes the password and sig
   );
   await expect(page.getByText('Password changed')).toBeVisible();
 
-  await settingsRow(page, 'About').click();
+  await buttonWith(page, 'About').click();
   await expect(
     page.getByText('Electronic Dictionary Research and Development Group'),
   ).toBeVisible();
   await goBack(page);
 
-  await settingsRow(page, 'Sign out').click();
+  await buttonWith(page, 'Sign out').click();
   await button(sheet(page), 'Sign out').click();
   await signIn(page, { email, password: 'first password' });
   await expect(

@@ -8,8 +8,9 @@ import {
   seedText,
   test,
 } from '../support/fixtures';
+import { button, goBack } from '../support/steps/common';
 import { openText } from '../support/steps/library';
-import { button, goBack, markWord, word } from '../support/steps/reader';
+import { markWord, word } from '../support/steps/reader';
 
 test('check 10: a single-text achievement is hidden in that text, and shown from Library and other texts', async ({
   account,

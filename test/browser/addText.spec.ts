@@ -1,16 +1,13 @@
-import type { Payload } from '@surayomi/contract';
-import Encoding from 'encoding-japanese';
-
 import { expect, expectAccessible, test } from '../support/fixtures';
+import { toShiftJis } from '../support/shiftJis';
+import { button, formField, goBack, saveButton } from '../support/steps/common';
 import {
   chooseFile,
-  formField,
   openAddText,
-  saveButton,
   saveNewText,
+  syncedPhrases,
   textRows,
 } from '../support/steps/library';
-import { button, goBack } from '../support/steps/reader';
 
 test('check 4: an SRT with one malformed cue in ten gives nine timed phrases and a warning', async ({
   page,
@@ -43,12 +40,7 @@ test('check 4: an SRT with one malformed cue in ten gives nine timed phrases and
   await expect(page.getByText('1 cues skipped')).toBeVisible();
   await expect(page.getByTestId(/^phrase-\d+$/)).toHaveCount(9);
 
-  const savedPhrases = async () => {
-    const rows = await account.pull();
-    const saved = rows.find(({ table }) => table === 'phrases');
-    return (saved?.payload as Payload<'phrases'> | undefined)?.phrases ?? [];
-  };
-  await expect.poll(savedPhrases).toMatchObject(good);
+  await expect.poll(() => syncedPhrases(account)).toMatchObject(good);
 });
 
 test('the form says what is wrong, and keeps the draft through refusals and a cancelled save', async ({
@@ -99,9 +91,7 @@ test('an Aozora book in Shift_JIS brings its title, author and readings', async 
 }) => {
   const rule = '-'.repeat(55);
   const book = `朝の話\r\n名無し\r\n\r\n${rule}\r\n【テキスト中に現れる記号について】\r\n${rule}\r\n\r\n　私《わたくし》は起きた［＃「起きた」に傍点］。\r\n\r\n底本：なし\r\n`;
-  const content = Uint8Array.from(
-    Encoding.convert(Encoding.stringToCode(book), 'SJIS', 'UNICODE'),
-  );
+  const content = toShiftJis(book);
 
   await openAddText(page);
   await formField(page, 'Tags').fill('小説、short');

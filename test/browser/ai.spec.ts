@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import {
-  test as base,
   expect,
   expectAccessible,
   goOffline,
   goOnline,
   launch,
   seedText,
+  test as base,
 } from '../support/fixtures';
 import {
   answers,
@@ -18,12 +18,13 @@ import {
 } from '../support/scriptedModel';
 import {
   button,
+  buttonWith,
   goBack,
-  longPressPhrase,
-  markWord,
   openTab,
   sheet,
-} from '../support/steps/reader';
+} from '../support/steps/common';
+import { openText } from '../support/steps/library';
+import { longPressPhrase, markWord } from '../support/steps/reader';
 
 const test = base.extend<{ model: ScriptedModel }>({
   model: async ({}, provide) => {
@@ -142,7 +143,7 @@ test('mistakes are marked inline, replies can be tapped, and a conversation sync
 
   const tablet = await openDevice(account);
   await openTab(tablet, 'Chat');
-  const listed = tablet.getByRole('button', { name: /^School/ });
+  const listed = buttonWith(tablet, /^School/);
   await listed.waitFor();
   await goOffline(tablet);
   await listed.click();
@@ -164,10 +165,7 @@ test('a sentence is explained, saved to Notes and asked about', async ({
   const text = seedText('泥棒猫', sentence);
   await account.push(text.rows);
   const page = await openDevice(account);
-  await page
-    .getByRole('button', { name: /^泥棒猫/ })
-    .first()
-    .click();
+  await openText(page, '泥棒猫');
 
   async function explain() {
     await longPressPhrase(page, 0);

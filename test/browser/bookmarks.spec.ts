@@ -6,16 +6,16 @@ import {
   seedText,
   test,
 } from '../support/fixtures';
-import { openText } from '../support/steps/library';
 import {
   button,
+  buttonWith,
   closeSheet,
   goBack,
-  longPressPhrase,
   openTab,
   sheet,
-  word,
-} from '../support/steps/reader';
+} from '../support/steps/common';
+import { openText } from '../support/steps/library';
+import { longPressPhrase, word } from '../support/steps/reader';
 
 const rows = page => page.getByTestId('bookmark-row');
 const openKind = (page, name) => page.getByRole('tab', { name }).click();
@@ -51,9 +51,7 @@ test('a word, a sentence and a text are bookmarked, opened at their source, and 
   await openTab(page, 'Library');
   await openText(page, '猫の話');
   await word(page, '食べます').click();
-  await sheet(page)
-    .getByRole('button', { name: /^Bookmark/ })
-    .click();
+  await buttonWith(sheet(page), /^Bookmark/).click();
   await closeSheet(page);
   for (const index of [1, 0]) {
     await longPressPhrase(page, index);

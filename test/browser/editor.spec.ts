@@ -10,6 +10,15 @@ import {
 } from '../support/fixtures';
 import { sampleMedia } from '../support/media/samples';
 import {
+  button,
+  buttonWith,
+  closeSheet,
+  formField,
+  goBack,
+  saveButton,
+  sheet,
+} from '../support/steps/common';
+import {
   chooseFromTimings,
   expectTiming,
   phraseField,
@@ -17,22 +26,9 @@ import {
   splitPhrase,
   timeField,
 } from '../support/steps/editor';
-import {
-  addText,
-  formField,
-  openText,
-  saveButton,
-} from '../support/steps/library';
+import { addText, openText, syncedPhrases } from '../support/steps/library';
 import { expectSpans, takePlays, watchPlayback } from '../support/steps/media';
-import {
-  button,
-  closeSheet,
-  expectComprehension,
-  goBack,
-  markWord,
-  sheet,
-  word,
-} from '../support/steps/reader';
+import { expectComprehension, markWord, word } from '../support/steps/reader';
 
 test('check 11: an edited phrase updates tokens and comprehension, and no change is dropped unasked', async ({
   page,
@@ -135,55 +131,74 @@ test('5,000 subtitles open where the learner is, shift, and flag a bad timing wh
   await expect(flag).toBeHidden();
   await saveEdits(page);
 
-  const pushed = async () =>
-    (await account.pull()).find(({ table }) => table === 'phrases').payload
-      .phrases;
-  await expect.poll(async () => (await pushed()).length).toBe(5001);
-  const phrases = await pushed();
+  await expect
+    .poll(async () => (await syncedPhrases(account)).length)
+    .toBe(5001);
+  const phrases = await syncedPhrases(account);
   expect(phrases[1201]).toMatchObject({ startMs: 3_600_500, endMs: 3_603_000 });
   expect(phrases.at(-1).startMs).toBe(cues.at(-1).startMs - 2500);
 });
 
-test('an untimed text is timed by tapping, undone in one step, and checked by ear', async ({
+test('an untimed text is timed by tapping, undone in one step, checked by ear and trained', async ({
   page,
+  account,
 }) => {
-  await addText(page, '朗読', '猫がいます。魚を食べます。');
+  const position = () =>
+    page.locator('audio').evaluate(audio => 1000 * audio.currentTime);
+  const tapAfter = async (ms, name) => {
+    await expect.poll(position, { intervals: [50] }).toBeGreaterThan(ms);
+    await button(page, name).click();
+  };
+  await addText(page, '朗読', '猫がいます。魚を食べます。夜は寝ます。');
   await button(page, 'Training Mode').click();
   await button(page, 'Open Edit').click();
   await button(page, 'Add timings').click();
-  await sheet(page).getByRole('button', { name: 'Tap to time' }).click();
+  await buttonWith(sheet(page), 'Tap to time').click();
   await pickFile(
     button(page, 'Attach audio or video'),
     sampleMedia('tone.mp3'),
   );
 
   await button(page, 'Play').click();
-  const timer = page.getByRole('timer');
-  const seconds = async () => Number((await timer.textContent()).slice(-2));
+  await tapAfter(500, 'Starts here');
   for (const phrase of [1, 2]) {
-    await expect(page.getByText(`Phrase ${phrase} of 2`)).toBeVisible();
-    await expect
-      .poll(seconds, { intervals: [100] })
-      .toBeGreaterThan((await seconds()) + 1);
-    await button(page, 'Phrase ends here').click();
+    await expect(page.getByText(`Phrase ${phrase} of 3`)).toBeVisible();
+    await tapAfter((await position()) + 1500, 'Phrase ends here');
   }
+  // The last phrase runs to the end of the media.
+  await button(page, 'Forward 5 seconds').click();
+  await expect(button(page, 'Play')).toBeVisible();
+  await button(page, 'Phrase ends here').click();
   await expect(page.getByText('That was the last phrase')).toBeVisible();
   await button(page, 'Done').click();
 
   await button(page, 'Undo').click();
   await expectTiming(page, 1, '', '');
   await button(page, 'Redo').click();
-  await expect(timeField(page, 'Start', 1)).toHaveValue('0:00.000');
-  const endOf = async phrase =>
-    1000 * Number((await timeField(page, 'End', phrase).inputValue()).slice(2));
-  const [first, second] = [await endOf(1), await endOf(2)];
-  expect(first).toBeGreaterThanOrEqual(2000);
-  expect(second).toBeGreaterThan(first + 900);
+  const shownMs = async (edge, phrase) =>
+    1000 * Number((await timeField(page, edge, phrase).inputValue()).slice(2));
+  await expect.poll(() => shownMs('End', 1)).toBeGreaterThanOrEqual(2000);
+  const shown = {
+    startMs: await shownMs('Start', 2),
+    endMs: await shownMs('End', 2),
+  };
+  expect(shown.endMs).toBeGreaterThan(shown.startMs + 900);
 
   await watchPlayback(page);
+  await phraseField(page, 2).click();
   await chooseFromTimings(page, 'Play phrase');
-  expectSpans(await takePlays(page, 1), [{ startMs: first, endMs: second }]);
+  expectSpans(await takePlays(page, 1), [shown]);
   await closeSheet(page);
   await saveEdits(page);
-  await expect(button(page, 'Phrases 1–2')).toBeVisible();
+  await expect
+    .poll(async () => (await syncedPhrases(account))[2]?.endMs ?? 0)
+    .toBeGreaterThan(11_500);
+  const [first, second] = await syncedPhrases(account);
+  expect(first.startMs).toBeGreaterThan(500);
+  expect(first.endMs).toBeGreaterThan(first.startMs + 1000);
+  expect(second.startMs).toBe(first.endMs);
+
+  await expect(button(page, 'Phrases 1–3')).toBeVisible();
+  await button(page, 'Play').click();
+  expectSpans(await takePlays(page, 1), [first]);
 });

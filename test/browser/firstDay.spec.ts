@@ -1,5 +1,4 @@
-import Encoding from 'encoding-japanese';
-
+import { commonestWords } from '../support/commonestWords';
 import {
   expect,
   expectAccessible,
@@ -8,36 +7,36 @@ import {
   seedText,
   test,
 } from '../support/fixtures';
-import { openText, textRows } from '../support/steps/library';
+import { toShiftJis } from '../support/shiftJis';
 import {
   button,
-  expectComprehension,
+  buttonWith,
+  changeChoice,
   goBack,
-  longPressPhrase,
-  markWord,
   openTab,
   sheet,
+} from '../support/steps/common';
+import { openText, textRows } from '../support/steps/library';
+import {
+  expectComprehension,
+  longPressPhrase,
+  markWord,
   word,
 } from '../support/steps/reader';
 import {
   answerCard,
   cardHeadword,
-  changeChip,
   statusChip,
   wordRows,
 } from '../support/steps/study';
-import { commonestWords } from '../support/commonestWords';
 
-const option = (page, name) => page.getByRole('button', { name });
 const heading = (page, name) => page.getByRole('heading', { name });
 
 /** As Excel saves it on a Japanese Windows that is set to semicolons. */
 function asSpreadsheet(rows) {
   const lines = [['単語帳', ''], ['', ''], ['単語', '読み'], ...rows, ['', '']];
   const text = lines.map(cells => cells.join(';')).join('\r\n');
-  return Uint8Array.from(
-    Encoding.convert(Encoding.stringToCode(text), 'SJIS', 'UNICODE'),
-  );
+  return toShiftJis(text);
 }
 
 test('first day: 3,000 imported words change comprehension and Recommended, and are undone', async ({
@@ -60,12 +59,12 @@ test('first day: 3,000 imported words change comprehension and Recommended, and 
   await expect(textRows(page, '毎日')).toContainText(/A stretch.*0\.0%/);
 
   await test.step('preview the list and settle a word', async () => {
-    await option(page, 'Already know some Japanese?').click();
-    await option(page, 'Import a word list').click();
+    await buttonWith(page, 'Already know some Japanese?').click();
+    await buttonWith(page, 'Import a word list').click();
     await page.getByRole('textbox').fill('neko, cat');
     await button(page, 'Preview').click();
     await expect(page.getByRole('alert')).toContainText('No Japanese');
-    await pickFile(option(page, 'Choose a file'), {
+    await pickFile(buttonWith(page, 'Choose a file'), {
       name: 'core.csv',
       content: asSpreadsheet([...common, ['あめ', ''], ['ヌポポゾン', '']]),
     });
@@ -73,11 +72,11 @@ test('first day: 3,000 imported words change comprehension and Recommended, and 
       page.getByRole('tab', { name: /^Matched (2,9\d\d|3,000)/ }),
     ).toBeVisible({ timeout: 60_000 });
     await expectAccessible(page);
-    await changeChip(page, 'Readings: 読み', 'None');
+    await changeChoice(page, 'Readings: 読み', 'None');
     await expect(page.getByRole('tab', { name: /^Unclear \d\d/ })).toBeVisible({
       timeout: 60_000,
     });
-    await changeChip(page, 'Readings: None', '読み');
+    await changeChoice(page, 'Readings: None', '読み');
     await page.getByRole('tab', { name: 'No match' }).click();
     await expect(page.getByText('ヌポポゾン')).toBeVisible();
     await page.getByRole('tab', { name: 'Unclear' }).click();
@@ -88,7 +87,7 @@ test('first day: 3,000 imported words change comprehension and Recommended, and 
   });
 
   await test.step('import it', async () => {
-    await option(page, /^Import [\d,]+ words/).click();
+    await buttonWith(page, /^Import [\d,]+ words/).click();
     await expect(heading(page, 'words marked as known')).toBeVisible({
       timeout: 60_000,
     });
@@ -100,7 +99,7 @@ test('first day: 3,000 imported words change comprehension and Recommended, and 
   await test.step('undo it later', async () => {
     await openTab(page, 'Study');
     await button(page, 'More').click();
-    await option(sheet(page), 'Already know some Japanese?').click();
+    await buttonWith(sheet(page), 'Already know some Japanese?').click();
     await expect(page.getByText('core.csv')).toBeVisible();
     await button(page, 'Undo').click();
     await button(sheet(page), 'Undo').click();
@@ -118,9 +117,9 @@ test('first day: the level check marks only the words left ticked', async ({
   const vocabulary = new Set(
     (await commonestWords(2000)).map(({ headword }) => headword),
   );
-  await option(page, 'Already know some Japanese?').click();
-  await option(page, 'Take the level check').click();
-  await option(page, 'Beginner').click();
+  await buttonWith(page, 'Already know some Japanese?').click();
+  await buttonWith(page, 'Take the level check').click();
+  await buttonWith(page, 'Beginner').click();
 
   for (let position = 1; position <= 40; position++) {
     await expect(page.getByText(`${position} of 40`)).toBeVisible();
@@ -132,7 +131,7 @@ test('first day: the level check marks only the words left ticked', async ({
   await expect(heading(page, /^(1,[6-9]|2,[0-4])00 words$/)).toBeVisible();
   await expectAccessible(page);
 
-  const mark = option(page, /^Mark [\d,]+ words as known/);
+  const mark = buttonWith(page, /^Mark [\d,]+ words as known/);
   const offered = Number((await mark.innerText()).replace(/\D/g, ''));
   await mark.click();
   await button(page, 'Undo').click();
@@ -154,7 +153,7 @@ test("first day: a text's word list leads to the figure that it promises", async
   );
   const page = await openDevice(account);
   await openText(page, '猫の話');
-  await option(page, /^Comprehension/).click();
+  await buttonWith(page, /^Comprehension/).click();
   await expect(
     heading(page, 'Learn these 3 words to reach 92.9%'),
   ).toBeVisible();
@@ -176,7 +175,7 @@ test("first day: a text's word list leads to the figure that it promises", async
 
   await goBack(page);
   await openTab(page, 'Recommended');
-  await option(page, 'Best words to learn next').click();
+  await buttonWith(page, 'Best words to learn next').click();
   await expect(wordRows(page)).toHaveText([/犬/]);
 });
 
@@ -216,7 +215,9 @@ test('first day: the rest of a text is marked, and its words and timings are exp
   await openTab(page, 'Study');
   await statusChip(page, 'Learning').click();
   await button(page, 'More').click();
-  const { content } = await savedFile(option(sheet(page), 'Export for Anki'));
+  const { content } = await savedFile(
+    buttonWith(sheet(page), 'Export for Anki'),
+  );
   expect(content).toMatch(
     /#tags column:5\n猫\tねこ\tcat.*\t猫が走る。\tsurayomi learning 動物\n$/,
   );

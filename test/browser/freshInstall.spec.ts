@@ -1,8 +1,8 @@
 /** What a new learner sees first. */
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { submitForm } from '../support/steps/account';
+import { button } from '../support/steps/common';
 import { textRows } from '../support/steps/library';
-import { button } from '../support/steps/reader';
 
 test('check 1: a new account on a fresh install shows "Add your first text" and no items anywhere', async ({
   openDevice,

@@ -8,25 +8,25 @@ import {
   seedText,
   test,
 } from '../support/fixtures';
-import { formField, saveButton, textRows } from '../support/steps/library';
-import { button, openTab, sheet } from '../support/steps/reader';
+import {
+  button,
+  buttonWith,
+  formField,
+  openTab,
+  readFromTop,
+  saveButton,
+  sheet,
+} from '../support/steps/common';
+import { textRows } from '../support/steps/library';
 
 const day = (number: number) => `2025-01-0${number}T00:00:00.000Z`;
 
-const press = (page: Page, name: string) => button(page, name).click();
-
 const expectTitles = (page: Page, titles: string[]) =>
-  expect(textRows(page))
-    .toHaveCount(titles.length)
-    .then(() => expect.poll(() => titlesFromTop(page)).toEqual(titles));
-
-/** The list recycles its rows, so their order in the page is not the order on screen. */
-const titlesFromTop = (page: Page) =>
-  textRows(page).evaluateAll((rows: HTMLElement[]) =>
-    rows
-      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-      .map(({ innerText }) => innerText.split('\n')[0]),
-  );
+  expect
+    .poll(async () =>
+      (await readFromTop(textRows(page))).map(text => text.split('\n')[0]),
+    )
+    .toEqual(titles);
 
 /** A text of ten words, of which the learner knows the `known` that are 猫. */
 const textKnowing = (title: string, known: number, details = {}) =>
@@ -73,12 +73,10 @@ test('Library sorts, recommends, filters, searches, deletes and continues', asyn
   );
   await expect(textRows(page, '読了')).toContainText('Finished');
   await expect(page.getByText('You know 1 word')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: '1 word to review' }),
-  ).toBeVisible();
+  await expect(buttonWith(page, '1 word to review')).toBeVisible();
   await expectAccessible(page);
 
-  await press(page, 'Sort by: Recent');
+  await button(page, 'Sort by: Recent').click();
   await page.getByRole('radio', { name: 'Comprehension' }).click();
   await expectTitles(page, ['カンタン', 'ちょうど', '読了', '難しい']);
 
@@ -95,18 +93,18 @@ test('Library sorts, recommends, filters, searches, deletes and continues', asyn
   await expectTitles(page, ['ちょうど', '難しい']);
   await page.getByRole('checkbox', { name: 'All' }).click();
 
-  await press(page, 'Search');
+  await button(page, 'Search').click();
   await page.getByRole('searchbox').fill('かんたん');
   await expectTitles(page, ['カンタン']);
-  await press(page, 'Actions for カンタン');
-  await press(page, 'Delete text');
-  await press(page, 'Delete');
+  await button(page, 'Actions for カンタン').click();
+  await button(page, 'Delete text').click();
+  await button(page, 'Delete').click();
   await expect(page.getByText('No texts match')).toBeVisible();
   await expect(sheet(page)).toBeHidden();
-  await press(page, 'Cancel');
+  await button(page, 'Cancel').click();
   await expectTitles(page, ['ちょうど', '読了', '難しい']);
 
-  await page.getByRole('button', { name: /Continue reading/ }).click();
+  await buttonWith(page, /Continue reading/).click();
   await expect(page.getByRole('heading', { name: '難しい' })).toBeVisible();
 });
 
@@ -120,36 +118,36 @@ test('check 8: an author that a text uses cannot be deleted', async ({
   const page = await openDevice(account);
 
   await expect(textRows(page, '狐')).toContainText('新美南吉');
-  await press(page, 'Authors');
-  await press(page, 'Delete 新美南吉');
+  await button(page, 'Authors').click();
+  await button(page, 'Delete 新美南吉').click();
   await expect(page.getByRole('alert')).toHaveText(/^1 text uses this author/);
-  await press(page, 'OK');
+  await button(page, 'OK').click();
 
   await test.step('names are unique, and can be changed', async () => {
-    await press(page, 'New author');
+    await button(page, 'New author').click();
     await formField(page, 'Name').fill('新美 南吉');
     await saveButton(page).click();
     await expect(page.getByRole('alert')).toHaveText(/already have an author/);
     await formField(page, 'Name').fill('宮沢');
     await saveButton(page).click();
-    await press(page, 'Rename 宮沢');
+    await button(page, 'Rename 宮沢').click();
     await formField(page, 'Name').fill('宮沢賢治');
     await saveButton(page).click();
-    await press(page, 'Back');
+    await button(page, 'Back').click();
   });
 
   await test.step('once the text has another author, the first can go', async () => {
-    await press(page, 'Actions for 狐');
-    await press(page, 'Edit details');
+    await button(page, 'Actions for 狐').click();
+    await button(page, 'Edit details').click();
     await formField(page, 'Title').fill('雪の狐');
     await page.getByLabel('Author: 新美南吉', { exact: true }).click();
     await page.getByLabel('宮沢賢治', { exact: true }).click();
     await saveButton(page).click();
     await expect(textRows(page, '雪の狐')).toContainText('宮沢賢治');
 
-    await press(page, 'Authors');
-    await press(page, 'Delete 新美南吉');
-    await press(page, 'Delete');
-    await expect(page.getByRole('button', { name: /^Rename/ })).toHaveCount(1);
+    await button(page, 'Authors').click();
+    await button(page, 'Delete 新美南吉').click();
+    await button(page, 'Delete').click();
+    await expect(buttonWith(page, /^Rename/)).toHaveCount(1);
   });
 });

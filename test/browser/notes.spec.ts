@@ -9,8 +9,14 @@ import {
   seedText,
   test,
 } from '../support/fixtures';
-import { formField, openText } from '../support/steps/library';
-import { button, goBack, openTab, sheet } from '../support/steps/reader';
+import {
+  button,
+  formField,
+  goBack,
+  openTab,
+  sheet,
+} from '../support/steps/common';
+import { openText } from '../support/steps/library';
 
 const rows = page =>
   page.getByTestId('note-row').filter({ has: page.getByRole('button') });

@@ -7,15 +7,18 @@ import {
   seedText,
   test,
 } from '../support/fixtures';
-import { addText, openText, textRows } from '../support/steps/library';
 import {
   button,
+  buttonWith,
   closeSheet,
-  expectComprehension,
   goBack,
+  sheet,
+} from '../support/steps/common';
+import { addText, openText, textRows } from '../support/steps/library';
+import {
+  expectComprehension,
   longPressPhrase,
   markWord,
-  sheet,
   word,
 } from '../support/steps/reader';
 
@@ -116,7 +119,7 @@ test('"Not this word?" changes a word throughout the text, and on another device
   await word(page, '市場').click();
   await button(page, 'Not this word?').click();
   await page.getByRole('radio', { name: 'Throughout the text' }).click();
-  await sheet(page).getByRole('button', { name: other }).first().click();
+  await buttonWith(sheet(page), other).first().click();
   await expect(button(page, 'Add to vocabulary')).toBeVisible();
   await closeSheet(page);
   await expect(page.getByTestId('phrase-1')).toContainText(other);

@@ -7,7 +7,7 @@ import {
   setClock,
   test,
 } from '../support/fixtures';
-import { button, goBack, openTab } from '../support/steps/reader';
+import { button, buttonWith, goBack, openTab } from '../support/steps/common';
 import {
   answerCard,
   cardHeadword,
@@ -132,6 +132,6 @@ test('kanji are listed, reviewed and opened, and leaving midway loses no answer'
   await page.getByRole('radio', { name: 'Known', exact: true }).click();
   await expect(page.getByText('Next review tomorrow')).toBeHidden();
   await openTab(page, 'Texts');
-  await page.getByRole('button', { name: '昼ご飯 Once' }).click();
+  await buttonWith(page, '昼ご飯 Once').click();
   await expect(button(page.getByTestId('phrases'), '食堂')).toBeVisible();
 });

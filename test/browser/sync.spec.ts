@@ -6,16 +6,16 @@ import {
   seedText,
   test,
 } from '../support/fixtures';
-import { settingsRow, signIn, syncNow } from '../support/steps/account';
-import { addText, openText, textRows } from '../support/steps/library';
+import { signIn, syncNow } from '../support/steps/account';
 import {
   button,
+  buttonWith,
   goBack,
-  markWord,
   openTab,
   sheet,
-  word,
-} from '../support/steps/reader';
+} from '../support/steps/common';
+import { addText, openText, textRows } from '../support/steps/library';
+import { markWord, word } from '../support/steps/reader';
 
 test('edits made offline on two devices meet, even across a sign-out', async ({
   account,
@@ -40,7 +40,7 @@ test('edits made offline on two devices meet, even across a sign-out', async ({
   await addText(tablet, '散歩', '犬と鳥。');
   await goBack(tablet);
   await openTab(tablet, 'Settings');
-  await settingsRow(tablet, 'Sign out').click();
+  await buttonWith(tablet, 'Sign out').click();
   await expect(sheet(tablet)).toContainText("changes haven't been synced");
   await button(sheet(tablet), 'Sign out').click();
   await expect(button(tablet, 'Sign in')).toBeVisible();

@@ -1,15 +1,22 @@
 /** Training Mode on audio and video that really play, and recording with Chromium's fake microphone. */
 import {
+  denyMicrophone,
   expect,
   expectAccessible,
   goOffline,
-  denyMicrophone,
   launch,
   pickFile,
   seedText,
   test,
 } from '../support/fixtures';
 import { sampleMedia } from '../support/media/samples';
+import {
+  button,
+  changeChoice,
+  closeSheet,
+  goBack,
+  sheet,
+} from '../support/steps/common';
 import { openText } from '../support/steps/library';
 import {
   expectSpans,
@@ -19,7 +26,6 @@ import {
   typeRange,
   watchPlayback,
 } from '../support/steps/media';
-import { button, closeSheet, goBack, sheet } from '../support/steps/reader';
 
 async function openTraining(account, openDevice, sample) {
   await account.push(
@@ -32,12 +38,6 @@ async function openTraining(account, openDevice, sample) {
   await expect(button(page.getByTestId('current-phrase'), '猫')).toBeVisible();
   await watchPlayback(page);
   return page;
-}
-
-async function choose(page, setting, value) {
-  await page.getByRole('button', { name: setting }).click();
-  await sheet(page).getByRole('radio', { name: value, exact: true }).click();
-  await expect(sheet(page)).toBeHidden();
 }
 
 for (const [kind, sample] of [
@@ -93,8 +93,8 @@ test('repeat, speed and hidden text apply and are remembered, and a bad range sa
 
   await button(page, 'Phrase 2').click();
   await button(sheet(page), 'End the range here').click();
-  await choose(page, 'Repeat 1×', '2 times');
-  await choose(page, 'Speed 1×', '0.75×');
+  await changeChoice(page, 'Repeat 1×', '2 times');
+  await changeChoice(page, 'Speed 1×', '0.75×');
   await button(page, 'Play').click();
   const plays = await takePlays(page, 4);
   expectSpans(

@@ -1,11 +1,12 @@
 import { expect, expectAccessible, seedText, test } from '../support/fixtures';
-import { button, openTab, sheet } from '../support/steps/reader';
 import {
-  changeChip,
-  expectTopRow,
-  statusChip,
-  wordRows,
-} from '../support/steps/study';
+  button,
+  buttonWith,
+  changeChoice,
+  openTab,
+  sheet,
+} from '../support/steps/common';
+import { expectTopRow, statusChip, wordRows } from '../support/steps/study';
 
 test('vocabulary is filtered, searched, marked together and undone', async ({
   account,
@@ -23,7 +24,7 @@ test('vocabulary is filtered, searched, marked together and undone', async ({
   await expectAccessible(page);
 
   await test.step('filter by text, and mark all of it', async () => {
-    await changeChip(page, 'All texts', '犬の話');
+    await changeChoice(page, 'All texts', '犬の話');
     await expect(wordRows(page)).toHaveCount(3);
     await expectTopRow(page, '犬');
     await button(page, 'More').click();
@@ -33,7 +34,7 @@ test('vocabulary is filtered, searched, marked together and undone', async ({
     await wordRows(page, 'ヌポポゾン').click();
     await button(page, 'Known').click();
     await expect(statusChip(page, 'Known')).toHaveText('Known 2');
-    await changeChip(page, '犬の話', 'All texts');
+    await changeChoice(page, '犬の話', 'All texts');
   });
 
   await test.step('undo gives each word its own status back', async () => {
@@ -74,7 +75,7 @@ test('vocabulary is filtered, searched, marked together and undone', async ({
     await expect(page.getByTestId('review-prompt')).toContainText(
       '1 due today',
     );
-    await changeChip(page, 'Most frequent', 'Most recent');
+    await changeChoice(page, 'Most frequent', 'Most recent');
     await expectTopRow(page, '傘');
   });
 
@@ -88,9 +89,7 @@ test('vocabulary is filtered, searched, marked together and undone', async ({
     ).toBeVisible();
 
     await button(page, 'More').click();
-    await sheet(page)
-      .getByRole('button', { name: /^Words/ })
-      .click();
+    await buttonWith(sheet(page), /^Words/).click();
     await expect(statusChip(page, 'All')).toHaveText('All 4');
   });
 });

@@ -10,9 +10,15 @@ import {
   savedFile,
   test,
 } from '../support/fixtures';
-import { expectAlert, settingsRow } from '../support/steps/account';
+import {
+  button,
+  buttonWith,
+  expectAlert,
+  goBack,
+  openTab,
+  sheet,
+} from '../support/steps/common';
 import { addText, textRows } from '../support/steps/library';
-import { button, goBack, openTab, sheet } from '../support/steps/reader';
 
 /** Whether the name or the bytes of anything that the preview stores hold `trace`. */
 function stores(page: Page, trace: string): Promise<boolean> {
@@ -52,7 +58,7 @@ test('a learner exports everything, then deletes the account from the server and
   await openTab(page, 'Settings');
   await page.unrouteAll();
 
-  const file = await savedFile(settingsRow(page, 'Export data'));
+  const file = await savedFile(buttonWith(page, 'Export data'));
   expect(file.name).toMatch(/^surayomi-[\d-]+\.json$/);
   const { user, rows } = accountExport.parse(JSON.parse(file.content));
   expect(user.email).toBe(account.email);
@@ -65,7 +71,7 @@ test('a learner exports everything, then deletes the account from the server and
   expect(await stores(other, title)).toBe(true);
 
   await goOffline(page);
-  await settingsRow(page, 'Delete account').click();
+  await buttonWith(page, 'Delete account').click();
   await button(sheet(page), 'Delete everything').click();
   await expectAlert(page, 'Needs connection');
   expect(await stores(page, title)).toBe(true);

@@ -1,9 +1,8 @@
 /** Steps through the account's forms and Settings. */
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Credentials } from '@surayomi/contract';
 
-import { formField } from './library';
-import { button, openTab } from './reader';
+import { button, formField, openTab } from './common';
 
 /** Fills fields by their labels, then presses `action`. */
 export async function submitForm(
@@ -22,17 +21,6 @@ export function signIn(
   { email, password }: Credentials,
 ): Promise<void> {
   return submitForm(page, { 'E-mail': email, Password: password }, 'Sign in');
-}
-
-export function expectAlert(page: Page, text: string): Promise<void> {
-  return expect(
-    page.getByRole('alert').filter({ hasText: text }),
-  ).toBeVisible();
-}
-
-/** A row of Settings, by the start of its name. */
-export function settingsRow(page: Page, name: string): Locator {
-  return page.getByRole('button', { name });
 }
 
 /** Ends in Settings. */

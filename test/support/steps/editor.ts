@@ -1,8 +1,7 @@
 /** Steps through the Dynamic Text editor. Phrases are numbered from 1, as on screen. */
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { formField, saveButton } from './library';
-import { button, sheet } from './reader';
+import { button, buttonWith, formField, saveButton, sheet } from './common';
 
 export function phraseField(page: Page, phrase: number): Locator {
   return formField(page, `Phrase ${phrase}`);
@@ -43,7 +42,7 @@ export async function chooseFromTimings(
   name: string,
 ): Promise<void> {
   await button(page, 'Timings').click();
-  await sheet(page).getByRole('button', { name }).click();
+  await buttonWith(sheet(page), name).click();
 }
 
 /** Saves, and waits for the editor to close. */

@@ -1,8 +1,10 @@
 /** Steps through Library and Add Text. Each starts with Library in front. */
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { Phrase } from '@surayomi/contract';
 
+import type { Account } from '../../../dev/seed/account';
 import { pickFile } from '../browser/system';
-import { button } from './reader';
+import { button, buttonWith, formField, saveButton } from './common';
 
 type File = Parameters<typeof pickFile>[1];
 
@@ -23,21 +25,10 @@ export async function openAddText(page: Page): Promise<void> {
   await button(page, 'Add').first().click();
 }
 
-export function formField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export function saveButton(page: Page): Locator {
-  return button(page, 'Save');
-}
-
 /** In the open form. */
 export async function chooseFile(page: Page, file: File): Promise<void> {
   await page.getByRole('radio', { name: 'File' }).click();
-  await pickFile(
-    page.getByRole('button', { name: /^Choose a \.txt|^Change$/ }),
-    file,
-  );
+  await pickFile(buttonWith(page, /^Choose a \.txt|^Change$/), file);
 }
 
 /** Saves the open form, and waits for Text View. */
@@ -58,9 +49,8 @@ export async function addText(
   await saveNewText(page);
 }
 
-/** Imports a .txt or .srt file under the title that it suggests, and ends in its Text View. */
-export async function importFile(page: Page, file: File): Promise<void> {
-  await openAddText(page);
-  await chooseFile(page, file);
-  await saveNewText(page);
+/** The phrases of the account's one text, as the server has them. */
+export async function syncedPhrases(account: Account): Promise<Phrase[]> {
+  const rows = await account.pull();
+  return rows.find(row => row.table === 'phrases')?.payload?.phrases ?? [];
 }

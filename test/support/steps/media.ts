@@ -2,7 +2,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Span } from '../../../apps/mobile/src/lib/media/time';
-import { button, sheet } from './reader';
+import { button, buttonWith, sheet } from './common';
 
 /** They fit the 12 s samples. The fourth is shorter than the shortest pause. */
 export const timedPhrases = [
@@ -88,7 +88,7 @@ export async function setRange(
   start: number,
   end: number,
 ): Promise<void> {
-  await page.getByRole('button', { name: /^Phrases \d/ }).click();
+  await buttonWith(page, /^Phrases \d/).click();
   await typeRange(page, start, end);
   await button(sheet(page), 'Set range').click();
   await expect(sheet(page)).toBeHidden();

@@ -1,7 +1,7 @@
 /** Steps through Vocabulary, the Kanji List and Review. */
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { button, sheet } from './reader';
+import { button, readFromTop } from './common';
 
 type Reply = 'Again' | 'Good' | 'Known';
 
@@ -14,17 +14,9 @@ export function wordRows(page: Page, text?: string | RegExp): Locator {
     .filter({ hasText: text });
 }
 
-/** The list recycles its rows, so their order in the page is not their order on screen. */
 export function expectTopRow(page: Page, headword: string): Promise<void> {
   return expect
-    .poll(() =>
-      wordRows(page).evaluateAll(
-        rows =>
-          rows.sort(
-            (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
-          )[0]?.textContent,
-      ),
-    )
+    .poll(async () => (await readFromTop(wordRows(page)))[0])
     .toContain(headword);
 }
 
@@ -33,17 +25,6 @@ export function statusChip(
   status: 'All' | 'Unknown' | 'Learning' | 'Known',
 ): Locator {
   return page.getByRole('checkbox', { name: new RegExp(`^${status} \\d`) });
-}
-
-/** Opens the chip that shows `current`, and picks `choice` from its sheet. */
-export async function changeChip(
-  page: Page,
-  current: string,
-  choice: string,
-): Promise<void> {
-  await button(page, current).click();
-  await sheet(page).getByRole('radio', { name: choice }).click();
-  await expect(sheet(page)).toBeHidden();
 }
 
 /** The word or kanji on the face of the card that is up. */
