@@ -5,6 +5,8 @@ import type { ApiClient } from '../../apps/mobile/src/api/apiClient';
 import { hasErrorCode } from '../../apps/mobile/src/api/apiError';
 import { createHttpClient } from '../../apps/mobile/src/api/httpClient';
 import { createSessionStore } from '../../apps/mobile/src/api/sessionStore';
+import { chunks } from '../../apps/mobile/src/lib/async/chunks';
+import { memoryKeyStore } from '../device/memoryKeyStore';
 
 export interface Account extends Credentials {
   user: User;
@@ -18,8 +20,8 @@ export interface Account extends Credentials {
 const rowsPerPush = 1_000;
 
 async function pushAll(api: ApiClient, rows: SyncRow[]): Promise<void> {
-  for (let from = 0; from < rows.length; from += rowsPerPush) {
-    const { results } = await api.push(rows.slice(from, from + rowsPerPush));
+  for (const batch of chunks(rows, rowsPerPush)) {
+    const { results } = await api.push(batch);
     const failure = results.find(({ outcome }) => outcome !== 'stored');
     if (failure) {
       throw new Error(`A row was not stored: ${JSON.stringify(failure)}`);
@@ -37,11 +39,7 @@ export async function openAccount(
   serverUrl: string,
   credentials: Credentials,
 ): Promise<Account> {
-  const sessions = createSessionStore({
-    read: async () => null,
-    write: async () => {},
-    clear: async () => {},
-  });
+  const sessions = createSessionStore(memoryKeyStore());
   const api = createHttpClient({ baseUrl: serverUrl, sessions });
   const session = await api.register(credentials).catch(error => {
     if (hasErrorCode(error, 'email_taken')) {

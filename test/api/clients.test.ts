@@ -9,12 +9,13 @@ import {
   createSessionStore,
   type SessionStore,
 } from '../../apps/mobile/src/api/sessionStore';
+import { memoryKeyStore } from '../../dev/device/memoryKeyStore';
 import { seedText } from '../../dev/seed/rows';
 import { author, crash } from '../support/sampleRows';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { FakeBackend } from './fake/fakeBackend';
 import { createFakeClient } from './fake/fakeClient';
-import { failure, memoryKeyStore } from './support';
+import { failure } from './support';
 
 let server: TestServer;
 beforeAll(async () => {

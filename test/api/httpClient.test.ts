@@ -6,9 +6,10 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createHttpClient } from '../../apps/mobile/src/api/httpClient';
 import { createSessionStore } from '../../apps/mobile/src/api/sessionStore';
 import { createTransport } from '../../apps/mobile/src/api/transport';
+import { memoryKeyStore } from '../../dev/device/memoryKeyStore';
 import { serve } from '../../dev/listen';
 import { author, crash, sampleSession } from '../support/sampleRows';
-import { failure, memoryKeyStore } from './support';
+import { failure } from './support';
 
 type Answer = [status: number, body: unknown] | 'drop';
 type Script = (

@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 
 import { createSessionStore } from '../../apps/mobile/src/api/sessionStore';
+import { memoryKeyStore } from '../../dev/device/memoryKeyStore';
 import { sampleSession } from '../support/sampleRows';
-import { memoryKeyStore } from './support';
 
 const session = sampleSession('first');
 

@@ -7,11 +7,9 @@ import type {
   DatabaseFiles,
   SqlConnection,
 } from '../../apps/mobile/src/device/sql';
-import type {
-  KeyStore,
-  SettingsStore,
-} from '../../apps/mobile/src/device/storage';
+import type { SettingsStore } from '../../apps/mobile/src/device/storage';
 import { lazy } from '../../apps/mobile/src/lib/async/lazy';
+import { memoryKeyStore } from '../../dev/device/memoryKeyStore';
 import { dictionaryPaths } from '../../tools/dictionary/ensureDictionary';
 import { openSqlite } from '../../tools/sqlite';
 
@@ -38,19 +36,6 @@ function databaseFiles(): DatabaseFiles {
   };
 }
 
-function keyStore(): KeyStore {
-  let stored: string | null = null;
-  return {
-    read: async () => stored,
-    async write(secret) {
-      stored = secret;
-    },
-    async clear() {
-      stored = null;
-    },
-  };
-}
-
 function settings(): SettingsStore {
   const values = new Map<string, string>();
   return {
@@ -66,7 +51,7 @@ export function createTestDevice(overrides: Partial<Device> = {}): Device {
   return {
     databases: databaseFiles(),
     dictionary,
-    keyStore: keyStore(),
+    keyStore: memoryKeyStore(),
     settings: settings(),
     network: { isOnline: () => false, subscribe: () => () => {} },
     now: Date.now,

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { memoryKeyStore } from '../../../../dev/device/memoryKeyStore';
 import { createTestDevice } from '../../../../test/support/testDevice';
 import type { KeyStore } from '../../src/device/storage';
 import { tieToInstallation } from '../../src/device/tieToInstallation';
@@ -9,7 +10,7 @@ function install(keychain: KeyStore) {
 }
 
 test('a secret is kept until it is cleared', async () => {
-  const keychain = createTestDevice().keyStore;
+  const keychain = memoryKeyStore();
   const store = install(keychain);
   await store.write('session');
   expect(await store.read()).toBe('session');
@@ -19,14 +20,14 @@ test('a secret is kept until it is cleared', async () => {
 });
 
 test('a reinstalled app starts signed out', async () => {
-  const keychain = createTestDevice().keyStore;
+  const keychain = memoryKeyStore();
   await install(keychain).write('session');
   expect(await install(keychain).read()).toBeNull();
 });
 
 test('a secret that cannot be decrypted reads as absent', async () => {
   const store = install({
-    ...createTestDevice().keyStore,
+    ...memoryKeyStore(),
     read: () => Promise.reject(new Error('Key lost')),
   });
   await store.write('session');
