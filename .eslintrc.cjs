@@ -32,11 +32,9 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx'],
       rules: {
-        // Allows `const Row = memo(function Row() {})`.
-        '@typescript-eslint/no-shadow': [
-          'error',
-          { ignoreOnInitialization: true },
-        ],
+        // Unlike its TypeScript twin, ESLint's own allows `const Row = memo(function Row() {})`.
+        '@typescript-eslint/no-shadow': 'off',
+        'no-shadow': ['error', { ignoreOnInitialization: true }],
         '@typescript-eslint/no-unused-vars': [
           'error',
           { argsIgnorePattern: '^_', ignoreRestSiblings: true },

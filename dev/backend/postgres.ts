@@ -5,12 +5,12 @@ import pg from 'pg';
 
 import { SetupError } from '../setupError';
 
-export const postgresUrl =
+const postgresUrl =
   process.env.DATABASE_URL ||
   `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/postgres`;
 
 /** The address of another database on the same server. */
-export function databaseUrl(name: string): string {
+function databaseUrl(name: string): string {
   const url = URL.parse(postgresUrl);
   if (!url?.protocol.startsWith('postgres')) {
     throw new SetupError(

@@ -1,7 +1,6 @@
 /** Every route, with its parameters. */
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Status } from '@surayomi/contract';
 import type { Word } from '@surayomi/japanese';
 
 import type { ReviewScope } from '../lib/review/scope';

@@ -17,10 +17,8 @@ const slate = {
 };
 const pine = {
   50: '#EFF9F4',
-  300: '#5CC48F',
   400: '#3FB077',
   600: '#167C4D',
-  700: '#0F633D',
   900: '#10301F',
   950: '#07170E',
 };
@@ -51,7 +49,6 @@ const light = {
   'ink-soft': slate[600],
   'ink-faint': slate[500],
   accent: pine[600],
-  'accent-pressed': pine[700],
   'accent-tint': pine[50],
   'on-accent': slate[0],
   danger: coral[600],
@@ -79,7 +76,6 @@ const dark: Palette = {
   'ink-soft': slate[300],
   'ink-faint': slate[400],
   accent: pine[400],
-  'accent-pressed': pine[300],
   'accent-tint': pine[900],
   'on-accent': pine[950],
   danger: coral[300],

@@ -20,7 +20,7 @@ export type Pattern = readonly [name: string, explanation: string, ...Shape[]];
 export type Test = (token: PlacedToken) => boolean;
 
 /** One of the spellings between bars. An empty one makes the step optional. */
-export function spelled(spellings: string): Step {
+function spelled(spellings: string): Step {
   const options = spellings.split('|');
   return {
     claims: 'all',

@@ -9,7 +9,6 @@ export const common = {
   copied: 'Copied',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   more: 'More',
   rename: 'Rename',
