@@ -3,10 +3,10 @@ import { setTimeout } from 'node:timers/promises';
 
 import { SetupError } from './setupError';
 
-const patienceMs = 180_000;
+const PATIENCE_MS = 180_000;
 
 export async function waitUntilUp(url: string): Promise<Response> {
-  const signal = AbortSignal.timeout(patienceMs);
+  const signal = AbortSignal.timeout(PATIENCE_MS);
   while (!signal.aborted) {
     const response = await fetch(url, { signal }).catch(() => null);
     if (response?.ok) {

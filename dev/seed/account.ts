@@ -17,10 +17,10 @@ export interface Account extends Credentials {
   pull(): Promise<SyncRow[]>;
 }
 
-const rowsPerPush = 1_000;
+const ROWS_PER_PUSH = 1_000;
 
 async function pushAll(api: ApiClient, rows: SyncRow[]): Promise<void> {
-  for (const batch of chunks(rows, rowsPerPush)) {
+  for (const batch of chunks(rows, ROWS_PER_PUSH)) {
     const { results } = await api.push(batch);
     const failure = results.find(({ outcome }) => outcome !== 'stored');
     if (failure) {

@@ -18,8 +18,8 @@ export interface RunningServer {
 /** Dependencies that a caller supplies in place of those the settings describe. */
 export type Overrides = Partial<Omit<Dependencies, 'settings' | 'db'>>;
 
-const sweepIntervalMs = 60 * 60_000;
-const shutdownGraceMs = 30_000;
+const SWEEP_INTERVAL_MS = 60 * 60_000;
+const SHUTDOWN_GRACE_MS = 30_000;
 
 export async function startServer(
   settings: Settings,
@@ -36,13 +36,13 @@ export async function startServer(
   });
   const sweep = (): Promise<void> =>
     sweepExpired(db).catch(err => app.log.error({ err }, 'sweep failed'));
-  const sweeper = setInterval(sweep, sweepIntervalMs);
+  const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS);
 
   async function close(): Promise<void> {
     clearInterval(sweeper);
     const grace = setTimeout(
       () => app.server.closeAllConnections(),
-      shutdownGraceMs,
+      SHUTDOWN_GRACE_MS,
     );
     await app.close();
     clearTimeout(grace);

@@ -6,7 +6,7 @@ import { attempts } from './attempts/tables';
 import type { Database } from './db/database';
 import { crashReports } from './diagnostics/tables';
 
-const crashReportDays = 90;
+const CRASH_REPORT_DAYS = 90;
 
 export async function sweepExpired(db: Database): Promise<void> {
   for (const table of [sessions, codes, appleNonces, attempts]) {
@@ -15,6 +15,9 @@ export async function sweepExpired(db: Database): Promise<void> {
   await db
     .delete(crashReports)
     .where(
-      lt(crashReports.receivedOn, sql`current_date - ${crashReportDays}::int`),
+      lt(
+        crashReports.receivedOn,
+        sql`current_date - ${CRASH_REPORT_DAYS}::int`,
+      ),
     );
 }

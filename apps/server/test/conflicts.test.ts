@@ -9,7 +9,7 @@ import { author } from '../../../test/support/sampleRows';
 import { serverForFile, signUp, times } from './support';
 
 const server = serverForFile();
-const century = 100 * 365 * 24 * 3600;
+const CENTURY = 100 * 365 * 24 * 3600;
 
 test('the stored row wins a tie, a retry and an older push, and the reply carries it', async () => {
   const { push, pull } = await signUp(server.url);
@@ -68,7 +68,7 @@ test('stamps are compared as instants, and ids in any case', async () => {
 
 test('a future stamp is clamped, so neither it nor its retry beats a later edit', async () => {
   const { push } = await signUp(server.url);
-  const fromFastClock = author('未来', century);
+  const fromFastClock = author('未来', CENTURY);
   const [{ updatedAt }] = await push(fromFastClock);
   expect(Date.parse(updatedAt)).toBeLessThanOrEqual(Date.now());
 
@@ -84,8 +84,8 @@ test('a future stamp is clamped, so neither it nor its retry beats a later edit'
 
 test('two edits from a fast clock keep their order when clamped in one millisecond', async () => {
   const { push, pull } = await signUp(server.url);
-  const first = author('一', century);
-  await push(first, author('二', century + 1, first.rowId));
+  const first = author('一', CENTURY);
+  await push(first, author('二', CENTURY + 1, first.rowId));
   expect((await pull()).rows).toMatchObject([{ payload: { name: '二' } }]);
 });
 

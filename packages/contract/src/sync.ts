@@ -5,16 +5,16 @@ import { user } from './accounts';
 import { id, instant } from './fields';
 import { payloadSchemas, type Payload, type TableName } from './payloads';
 
-const mebibyte = 1024 * 1024;
+const MEBIBYTE = 1024 * 1024;
 
 export const syncLimits = {
   /** The longest text, cut into phrases of one character, is about 22 MiB. */
-  payloadBytes: 32 * mebibyte,
-  pushBytes: 40 * mebibyte,
+  payloadBytes: 32 * MEBIBYTE,
+  pushBytes: 40 * MEBIBYTE,
   pushRows: 10_000,
   pageRows: 1_000,
   /** A page ends with the row that takes it past this size. */
-  pageBytes: 2 * mebibyte,
+  pageBytes: 2 * MEBIBYTE,
 } as const;
 
 /** Every reply carries the server's clock under this header, in ISO 8601. */

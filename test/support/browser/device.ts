@@ -4,7 +4,7 @@ import type { BrowserContext, Page } from '@playwright/test';
 import { storageKeys } from '../../../dev/device/storageKeys';
 import type { Account } from '../../../dev/seed/account';
 
-const launchTimeoutMs = 150_000;
+const LAUNCH_TIMEOUT_MS = 150_000;
 
 /** With an account, the phone has already signed in to it. */
 export async function install(
@@ -44,7 +44,7 @@ function failureToLaunch(page: Page): Promise<never> {
 
 /** Starts the app, or closes and starts it again, and waits for its launch screen to go. */
 export async function launch(page: Page): Promise<void> {
-  const options = { timeout: launchTimeoutMs };
+  const options = { timeout: LAUNCH_TIMEOUT_MS };
   await Promise.race([
     failureToLaunch(page),
     page

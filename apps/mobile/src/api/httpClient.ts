@@ -23,10 +23,10 @@ interface HttpClientOptions {
   sessions: SessionStore;
 }
 
-const aiTimeoutMs = 30_000;
+const AI_TIMEOUT_MS = 30_000;
 /** A novel's phrases are megabytes in one row, and must get through a slow connection. */
-const transferTimeoutMs = 120_000;
-const exportTimeoutMs = 600_000;
+const TRANSFER_TIMEOUT_MS = 120_000;
+const EXPORT_TIMEOUT_MS = 600_000;
 
 const done = doneReply.transform(() => undefined);
 /** A row that this version cannot read must not keep the learner from their data. */
@@ -60,7 +60,7 @@ export function createHttpClient({
   async function exportData(): Promise<string> {
     const file = await sendAuthorised({
       url: '/export',
-      timeout: exportTimeoutMs,
+      timeout: EXPORT_TIMEOUT_MS,
     });
     readReply(wholeExport, file);
     return file;
@@ -104,7 +104,7 @@ export function createHttpClient({
 
     push: (rows, signal) =>
       authorised(
-        post('/sync/push', { rows }, { signal, timeout: transferTimeoutMs }),
+        post('/sync/push', { rows }, { signal, timeout: TRANSFER_TIMEOUT_MS }),
         pushReply.refine(({ results }) => results.length === rows.length),
       ),
     pull: (since, signal) =>
@@ -113,7 +113,7 @@ export function createHttpClient({
           url: '/sync/pull',
           params: { since },
           signal,
-          timeout: transferTimeoutMs,
+          timeout: TRANSFER_TIMEOUT_MS,
         },
         pullReply,
       ),
@@ -121,12 +121,12 @@ export function createHttpClient({
 
     explain: (request, signal) =>
       authorised(
-        post('/ai/explain', request, { signal, timeout: aiTimeoutMs }),
+        post('/ai/explain', request, { signal, timeout: AI_TIMEOUT_MS }),
         explainReply,
       ),
     chat: (request, signal) =>
       authorised(
-        post('/ai/chat', request, { signal, timeout: aiTimeoutMs }),
+        post('/ai/chat', request, { signal, timeout: AI_TIMEOUT_MS }),
         chatReply,
       ),
 

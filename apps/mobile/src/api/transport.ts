@@ -17,7 +17,7 @@ export interface Transport {
   serverClockOffset(): number | null;
 }
 
-const defaultTimeoutMs = 12_000;
+const DEFAULT_TIMEOUT_MS = 12_000;
 
 /** What a status means when it comes from a proxy, without our error body. */
 const bareStatusCodes: Record<number, ApiError['code'] | undefined> = {
@@ -61,7 +61,7 @@ function throwUnanswered(error: unknown, deadline: number): never {
 export function createTransport(baseUrl: string): Transport {
   const http = axios.create({
     baseURL: baseUrl,
-    timeout: defaultTimeoutMs,
+    timeout: DEFAULT_TIMEOUT_MS,
     responseType: 'text',
     transitional: { clarifyTimeoutError: true },
     validateStatus: () => true,
@@ -84,7 +84,7 @@ export function createTransport(baseUrl: string): Transport {
         ? { Authorization: `Bearer ${accessToken}` }
         : {};
       const sentAt = Date.now();
-      const deadline = sentAt + (call.timeout ?? defaultTimeoutMs);
+      const deadline = sentAt + (call.timeout ?? DEFAULT_TIMEOUT_MS);
       const response = await http
         .request<string>({ ...call, headers })
         .catch(error => throwUnanswered(error, deadline));

@@ -13,7 +13,7 @@ import { codes } from './tables';
 export type CodePurpose = (typeof codes.purpose.enumValues)[number];
 
 const { codeLength, codeMinutes } = accountLimits;
-const triesPerCode = 5;
+const TRIES_PER_CODE = 5;
 /** Each new code brings new tries, so these also bound guessing. */
 const requestLimits: Limit[] = [
   { name: 'codes in an hour', attempts: 5, minutes: 60 },
@@ -64,13 +64,13 @@ export async function redeemCode(
   const [tried] = await db
     .update(codes)
     .set({
-      tries: sql`case when ${isRight} then ${triesPerCode} else ${codes.tries} + 1 end`,
+      tries: sql`case when ${isRight} then ${TRIES_PER_CODE} else ${codes.tries} + 1 end`,
     })
     .where(
       and(
         eq(codes.userId, userId),
         eq(codes.purpose, purpose),
-        lt(codes.tries, triesPerCode),
+        lt(codes.tries, TRIES_PER_CODE),
         unexpired(codes),
       ),
     )

@@ -19,7 +19,7 @@ import {
 } from './tokens';
 import { accountDeleted, publicUser, wasDeleted } from './users';
 
-const idleMinutes = 180 * 24 * 60;
+const IDLE_MINUTES = 180 * 24 * 60;
 const asCaller = { userId: sessions.userId, sessionId: sessions.id };
 
 /** A token holds until its successor is used, in case the reply that carried it was lost. */
@@ -45,7 +45,7 @@ export async function openSession(
     .values({
       userId: user.id,
       tokenHash: sha256(refreshToken),
-      expiresAt: minutesFromNow(idleMinutes),
+      expiresAt: minutesFromNow(IDLE_MINUTES),
     })
     .returning(asCaller);
   return {
@@ -80,7 +80,7 @@ export async function refreshSession(
     .set({
       tokenHash: sha256(successor),
       previousTokenHash: sha256(refreshToken),
-      expiresAt: minutesFromNow(idleMinutes),
+      expiresAt: minutesFromNow(IDLE_MINUTES),
     })
     .where(and(heldBy(refreshToken), unexpired(sessions)))
     .returning(asCaller);

@@ -11,7 +11,7 @@ export interface Question<Answer, Result> extends Omit<Prompt, 'schema'> {
   accept(answer: Answer): Result | null;
 }
 
-const retryDelaysMs = [200, 1_000, 4_000];
+const RETRY_DELAYS_MS = [200, 1_000, 4_000];
 
 /** U+FFFD is what a model leaves when it stops halfway through a kanji. */
 export function isLegible(text: string): boolean {
@@ -46,7 +46,7 @@ export async function ask<Answer, Result>(
   question: Question<Answer, Result>,
   signal: AbortSignal,
 ): Promise<Result> {
-  for (const delayMs of retryDelaysMs) {
+  for (const delayMs of RETRY_DELAYS_MS) {
     try {
       return await askOnce(model, question, signal);
     } catch (error) {

@@ -8,8 +8,8 @@ export interface QuotedCorrection extends Omit<ChatCorrection, 'offset'> {
   before: string;
 }
 
-const mostCorrections = 20;
-const quotedBefore = 4;
+const MOST_CORRECTIONS = 20;
+const QUOTED_BEFORE = 4;
 
 function isUseful({ original, corrected, reason }: QuotedCorrection): boolean {
   const bare = (text: string): string =>
@@ -50,7 +50,7 @@ export function locateCorrections(
   quoted: readonly QuotedCorrection[],
 ): ChatCorrection[] {
   const located: ChatCorrection[] = [];
-  for (const quote of quoted.filter(isUseful).slice(0, mostCorrections)) {
+  for (const quote of quoted.filter(isUseful).slice(0, MOST_CORRECTIONS)) {
     const { original, corrected, reason } = quote;
     const correction = placesOf(message, quote)
       .map(offset => ({ offset, original, corrected, reason }))
@@ -67,6 +67,6 @@ export function quoteCorrection(
   message: string,
   { offset, ...correction }: ChatCorrection,
 ): QuotedCorrection {
-  const before = [...message.slice(0, offset)].slice(-quotedBefore).join('');
+  const before = [...message.slice(0, offset)].slice(-QUOTED_BEFORE).join('');
   return { before, ...correction };
 }

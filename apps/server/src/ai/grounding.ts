@@ -16,8 +16,8 @@ export interface Analysis {
 export const analysisLegend = `"words" and "patterns" come from a dictionary-based analyser. Each word is [as written, reading, dictionary form, conjugations]. Trust its readings unless the context clearly shows otherwise.`;
 
 /** Some model servers keep only 4,000 tokens, and silently drop the start of a longer prompt. */
-const mostWords = 40;
-const mostPatterns = 12;
+const MOST_WORDS = 40;
+const MOST_PATTERNS = 12;
 
 function isWorthListing({ kind, reading }: Token): boolean {
   return kind !== 'particle' && reading !== '';
@@ -41,7 +41,7 @@ export function analysisOf(analyser: Analyser, text: string): Analysis {
   return {
     words: tokens
       .filter(isWorthListing)
-      .slice(0, mostWords)
+      .slice(0, MOST_WORDS)
       .map(token => [
         token.surface,
         token.reading,
@@ -49,7 +49,7 @@ export function analysisOf(analyser: Analyser, text: string): Analysis {
         token.forms.join(' '),
       ]),
     patterns: findPatterns(tokens)
-      .slice(0, mostPatterns)
+      .slice(0, MOST_PATTERNS)
       .map(pattern => pattern.name),
   };
 }

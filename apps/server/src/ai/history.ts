@@ -7,13 +7,13 @@ import type { Turn } from './languageModel';
 
 type Message = Payload<'chatMessages'>;
 
-const mostExchanges = 8;
-const mostCharacters = 3_000;
-const longestMessage = 700;
-const longestCorrections = 600;
+const MOST_EXCHANGES = 8;
+const MOST_CHARACTERS = 3_000;
+const LONGEST_MESSAGE = 700;
+const LONGEST_CORRECTIONS = 600;
 
 function clip(text: string): string {
-  return [...text].slice(0, longestMessage).join('');
+  return [...text].slice(0, LONGEST_MESSAGE).join('');
 }
 
 /** Earlier corrections are shown too, or the model would follow its own example and give none. */
@@ -21,7 +21,7 @@ function exchange(asked: Message, answered: Message): Turn[] {
   const corrections = (asked.corrections ?? []).map(correction =>
     quoteCorrection(asked.content, correction),
   );
-  const fit = JSON.stringify(corrections).length <= longestCorrections;
+  const fit = JSON.stringify(corrections).length <= LONGEST_CORRECTIONS;
   return [
     dataTurn('user', { message: clip(asked.content) }),
     dataTurn('assistant', {
@@ -37,7 +37,7 @@ export function historyTurns(messages: readonly Message[]): Turn[] {
     (one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt),
   );
   const turns = thread
-    .slice(-2 * mostExchanges)
+    .slice(-2 * MOST_EXCHANGES)
     .flatMap((message, at, recent) =>
       message.role === 'user' && recent[at + 1]?.role === 'assistant'
         ? exchange(message, recent[at + 1])
@@ -45,7 +45,7 @@ export function historyTurns(messages: readonly Message[]): Turn[] {
     );
   const size = (): number =>
     turns.reduce((sum, turn) => sum + turn.content.length, 0);
-  while (turns.length > 2 && size() > mostCharacters) {
+  while (turns.length > 2 && size() > MOST_CHARACTERS) {
     turns.splice(0, 2);
   }
   return turns;

@@ -7,7 +7,7 @@ import type { Api } from './api';
 import { rootCause } from './logging';
 import { Refusal } from './refusal';
 
-const longestMessage = 300;
+const LONGEST_MESSAGE = 300;
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
@@ -22,7 +22,7 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(
       'invalid_request',
-      error.message.slice(0, longestMessage),
+      error.message.slice(0, LONGEST_MESSAGE),
     );
   }
   request.log.error({ err: error }, 'request failed');

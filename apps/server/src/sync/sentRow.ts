@@ -16,7 +16,7 @@ export interface Unfit {
 const rowSchema = z.compile(syncRow);
 
 /** Earlier than this, a stamp could not be written back as the contract spells it. */
-const earliestStamp = Date.parse('0000-01-01T00:00:00Z');
+const EARLIEST_STAMP = Date.parse('0000-01-01T00:00:00Z');
 
 /** Looks only at the start of long lists: describing millions of faults would fill the memory. */
 function firstFault(sent: unknown): string {
@@ -35,7 +35,7 @@ export function readSentRow(sent: unknown): SentRow | Unfit {
   }
   const row = rowSchema.parse(sent);
   const stamp = Date.parse(row.updatedAt);
-  if (stamp < earliestStamp) {
+  if (stamp < EARLIEST_STAMP) {
     return { reason: 'updatedAt: Too early' };
   }
   const payload = row.payload && JSON.stringify(row.payload);

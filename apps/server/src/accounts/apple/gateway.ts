@@ -19,7 +19,7 @@ export interface AppleGateway {
   revoke(refreshToken: string): Promise<void>;
 }
 
-const timeoutMs = 5_000;
+const TIMEOUT_MS = 5_000;
 const grant = z.object({ refresh_token: z.string() });
 
 /** Null when the settings leave Sign in with Apple out. */
@@ -40,7 +40,7 @@ export function appleGatewayFrom(
     APPLE_PRIVATE_KEY.replaceAll('\\n', '\n'),
   );
   const appleKeys = createRemoteJWKSet(new URL('/auth/keys', origin), {
-    timeoutDuration: timeoutMs,
+    timeoutDuration: TIMEOUT_MS,
   });
 
   const post = async (
@@ -63,7 +63,7 @@ export function appleGatewayFrom(
         client_secret: clientSecret,
         ...fields,
       }),
-      signal: AbortSignal.timeout(timeoutMs),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
     });
     const body = await response.text();
     if (!response.ok) {

@@ -13,7 +13,7 @@ import { updateUser } from '../users';
 import type { AppleGateway } from './gateway';
 import type { AppleIdentity } from './identityToken';
 
-const nonceMinutes = 10;
+const NONCE_MINUTES = 10;
 
 function requireApple({ apple }: Context): AppleGateway {
   if (!apple) {
@@ -30,7 +30,7 @@ export async function issueNonce(context: Context): Promise<string> {
   const nonce = randomToken();
   await context.db
     .insert(appleNonces)
-    .values({ nonce, expiresAt: minutesFromNow(nonceMinutes) });
+    .values({ nonce, expiresAt: minutesFromNow(NONCE_MINUTES) });
   return nonce;
 }
 
