@@ -1,7 +1,7 @@
-import Encoding from 'encoding-japanese';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { toShiftJis } from '../../../../test/support/shiftJis';
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { readText } from '../../src/lib/importing/readText';
 import { findColumns } from '../../src/lib/wordList/columns';
@@ -111,10 +111,6 @@ describe('a file', () => {
   const lines = (delimiter, shape = row => row) =>
     rows.map((row, at) => shape(row, at).join(delimiter)).join('\n');
   const utf8 = text => Buffer.from(text);
-  const shiftJis = text =>
-    Uint8Array.from(
-      Encoding.convert(Encoding.stringToCode(text), 'SJIS', 'UNICODE'),
-    );
   const untidy =
     `単語帳;;\n;;\n単語;読み;意味\n${lines(';')}\n;;\n\n`.replaceAll(
       '\n',
@@ -128,7 +124,7 @@ describe('a file', () => {
       'semicolons, a title and empty rows, with a byte-order mark',
       utf8(`\ufeff${untidy}`),
     ],
-    ['the same in Shift_JIS', shiftJis(untidy)],
+    ['the same in Shift_JIS', toShiftJis(untidy)],
     ['the same in UTF-16', Buffer.from(`\ufeff${untidy}`, 'utf16le')],
     [
       'a line that tells Excel the delimiter',
