@@ -1,6 +1,6 @@
 /** A player that lasts as long as its screen is in front. */
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useReducer, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { steadyClock } from '../lib/async/clock';
@@ -38,17 +38,4 @@ export function usePlayer(): [Player, PlayerState] {
   const [player] = useState(() => createPlayer(session, steadyClock));
   useStopWhenAway(player.stop);
   return [player, useSyncExternalStore(player.subscribe, player.state)];
-}
-
-const TICK_MS = 100;
-
-/** Draws the caller again and again while `running`, so keep it to a small component. */
-export function useTicking(running: boolean): void {
-  const [, tick] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => {
-    if (running) {
-      const timer = setInterval(tick, TICK_MS);
-      return () => clearInterval(timer);
-    }
-  }, [running]);
 }

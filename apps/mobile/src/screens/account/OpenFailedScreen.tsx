@@ -3,6 +3,7 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NewerDatabaseError } from '../../db/migrate';
 import { Stopped } from './components/Stopped';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 
 export function OpenFailedScreen({ error, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
-  const newer = error instanceof Error && error.name === 'NewerDatabaseError';
+  const newer = error instanceof NewerDatabaseError;
   return (
     <Stopped
       icon={DatabaseZap}

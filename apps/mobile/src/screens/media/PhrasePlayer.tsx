@@ -8,7 +8,7 @@ import { Pressable, View } from 'react-native';
 
 import { Glyph, Notice, Ring, Text } from '../../components';
 import { useLinkMedia, useTextMedia, type Attachment } from '../../hooks/media';
-import { usePlayer, useTicking } from '../../hooks/player';
+import { usePlayer } from '../../hooks/player';
 import {
   formatTime,
   isTimed,
@@ -16,6 +16,7 @@ import {
   type Timings,
 } from '../../lib/media/time';
 import type { Player } from '../../lib/training/player';
+import { useTicking } from '../../react/useTicking';
 import { CopyProgress } from './components/CopyProgress';
 import { MediaDeck } from './MediaDeck';
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Footer, IconButton, Notice, Text } from '../../../components';
-import { useTicking } from '../../../hooks/player';
 import { formatTime } from '../../../lib/media/time';
+import { useTicking } from '../../../react/useTicking';
 import { PlayButton } from '../PlayButton';
 import type { Tapping } from '../useTapToTime';
 

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, Text, useSheets, useShowToast } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
+import { isTimed } from '../../../lib/media/time';
 import { useServices } from '../../../store/services';
 import { ExplainSheet } from '../../assistant/ExplainSheet';
 import { useMarkRestItem } from '../../level/useMarkRestItem';
@@ -47,7 +48,7 @@ export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
         },
         bookmark,
         { icon: Copy, title: t('reader.sentence.copy'), onPress: copy },
-        phrase.startMs !== null && {
+        isTimed(phrase) && {
           icon: Headphones,
           title: t('reader.sentence.train'),
           onPress: () =>

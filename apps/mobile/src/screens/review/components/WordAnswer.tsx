@@ -1,13 +1,12 @@
 /** The back of a word's card: its glosses, its source sentence, and an easy sentence. */
 import type { Word } from '@surayomi/japanese';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PhraseText, Text } from '../../../components';
 import { useCardSentences, type SourcedWord } from '../../../hooks/review';
 import type { Sentence } from '../../../hooks/vocabulary';
-import type { ShownToken } from '../../../lib/reading/shownToken';
 import { isTokenOf } from '../../../lib/words/isTokenOf';
 import { usePreferences } from '../../../store/preferences';
 import { Senses } from '../../dictionary/components/Senses';
@@ -41,10 +40,7 @@ function Example({ kind, word, sentence }: ExampleProps): ReactNode {
   const { t } = useTranslation();
   const [{ textSize, furigana }] = usePreferences();
   const lookUp = useLookUp();
-  const openWord = useCallback(
-    (token: ShownToken) => lookUp(token, sentence),
-    [lookUp, sentence],
-  );
+
   return (
     <View
       testID={`${kind}-sentence`}
@@ -58,7 +54,7 @@ function Example({ kind, word, sentence }: ExampleProps): ReactNode {
         size={textSize}
         furigana={furigana}
         emphasise={token => isTokenOf(word, token)}
-        onPressToken={openWord}
+        onPressToken={token => lookUp(token, sentence)}
       />
     </View>
   );

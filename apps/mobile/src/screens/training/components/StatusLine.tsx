@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice, Ring, Text } from '../../../components';
-import { useTicking } from '../../../hooks/player';
 import type { Player } from '../../../lib/training/player';
 import { pauseLength } from '../../../lib/training/sequence';
+import { useTicking } from '../../../react/useTicking';
 import type { Training } from '../useTraining';
 
 export function StatusLine({ training }: { training: Training }): ReactNode {

@@ -1,6 +1,6 @@
 /** One numbered phrase. Outside the range it is only a faint line. */
 import clsx from 'clsx';
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -73,13 +73,11 @@ function Wording({ phrase, inRange, hidden, onLookUp }: Props): ReactNode {
   if (!hidden && revealedId) {
     setRevealedId(undefined);
   }
-  const openWord = useCallback(
-    (token: ShownToken) => {
-      onLookUp();
-      lookUp(token, phrase);
-    },
-    [lookUp, onLookUp, phrase],
-  );
+
+  function openWord(token: ShownToken): void {
+    onLookUp();
+    lookUp(token, phrase);
+  }
 
   if (hidden && revealedId !== phrase.id) {
     return (
