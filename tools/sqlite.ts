@@ -5,8 +5,6 @@ import type { SqlConnection, SqlValue } from '../apps/mobile/src/device/sql';
 export interface NodeSqlite extends SqlConnection {
   /** Runs a script of several statements. */
   exec(sql: string): void;
-  /** Runs one statement once for each row of parameters. */
-  runForEach(sql: string, rows: Iterable<SqlValue[]>): void;
   /** The database as the bytes of its file. */
   serialize(): Uint8Array;
 }
@@ -38,18 +36,6 @@ export async function openSqlite(bytes?: Uint8Array): Promise<NodeSqlite> {
     close: async () => db.close(),
     exec(sql) {
       db.exec(sql);
-    },
-    runForEach(sql, rows) {
-      const statement = db.prepare(sql);
-      try {
-        db.transaction(() => {
-          for (const row of rows) {
-            statement.bind(row).stepReset();
-          }
-        });
-      } finally {
-        statement.finalize();
-      }
     },
     serialize: () => capi.sqlite3_js_db_export(db),
   };

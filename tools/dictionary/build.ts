@@ -1,10 +1,11 @@
-/** Builds lexicon.bin, entries.db and manifest.json from the sources in dictionary/. */
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+/** Builds one of the dictionary's files from the sources in dictionary/. Takes the file's name, the path to write and the version. */
+import { writeFileSync } from 'node:fs';
 import { buildDatabase } from './database';
 import { collectEntries } from './entries';
 import { buildLexicon } from './lexicon/buildLexicon';
+import { KanjiReadings } from './lexicon/kanjiReadings';
 import { keysOf } from './lexicon/keys';
-import { dictionaryPaths } from './paths';
+import { withLeanings } from './lexicon/leanings';
 import { step } from './progress';
 import {
   applyCounts,
@@ -13,34 +14,30 @@ import {
   readWeights,
 } from './sources/figures';
 import { readKanjidic } from './sources/kanjidic';
-import { currentVersion } from './version';
 
-/** Puts the files in place only once all are written, so that a running app never reads half of one. */
-function replaceFiles(
-  files: [path: string, content: Uint8Array | string][],
-): void {
-  const draft = (path: string): string => `${path}.${process.pid}.tmp`;
-  mkdirSync(dictionaryPaths.folder, { recursive: true });
-  files.forEach(([path, content]) => writeFileSync(draft(path), content));
-  files.forEach(([path]) => renameSync(draft(path), path));
+const [name, path, version] = process.argv.slice(2);
+
+const { kanji, entries } = await step(`${name}: read the sources`, () => {
+  const counts = readCounts();
+  return {
+    kanji: readKanjidic(),
+    entries: applyCounts(collectEntries(headwordCounts(counts)), counts),
+  };
+});
+
+function lexicon(): Uint8Array {
+  const readings = new KanjiReadings(kanji, entries);
+  return buildLexicon(
+    keysOf(entries, readings),
+    readings,
+    withLeanings(readWeights()),
+    version,
+  ).bytes;
 }
 
-const version = currentVersion();
-console.error('Building the dictionary');
-const kanji = await step('1/4 Kanji', readKanjidic);
-const entries = await step('2/4 Words and names', () => {
-  const counts = readCounts();
-  return applyCounts(collectEntries(headwordCounts(counts)), counts);
-});
-const lexicon = await step(
-  '3/4 Lexicon',
-  () => buildLexicon(keysOf(entries, kanji), readWeights(), version).bytes,
+writeFileSync(
+  path,
+  await step(`${name}: packed ${entries.length} words`, () =>
+    name === 'lexicon' ? lexicon() : buildDatabase(entries, kanji, version),
+  ),
 );
-const database = await step('4/4 Entries and search', () =>
-  buildDatabase(entries, kanji, version),
-);
-replaceFiles([
-  [dictionaryPaths.lexicon, lexicon],
-  [dictionaryPaths.entries, database],
-  [dictionaryPaths.manifest, `${JSON.stringify({ version })}\n`],
-]);

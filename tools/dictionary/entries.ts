@@ -2,6 +2,7 @@
 import { normalise } from '@surayomi/japanese/internals';
 import { distinct, groupBy } from './collections';
 import { wordId, type Entry, type Spelling } from './entry';
+import { sourcePaths } from './paths';
 import {
   firstSenseOf,
   parseSenses,
@@ -9,7 +10,6 @@ import {
   type Line,
 } from './sources/edict';
 import { readTsv } from './sources/tsv';
-import { sourcePaths } from './paths';
 
 /** `headwords` says how often a corpus names a word by each spelling and reading. */
 export function collectEntries(headwords: Map<string, number>): Entry[] {
@@ -27,10 +27,13 @@ export function entriesFrom(
   const uses = (line: Line): number =>
     headwords.get(wordId(line.written, line.reading)) ?? 0;
   for (const group of groups) {
+    const hasCommonReading = ({ reading }: Line): boolean =>
+      group.some(line => line.common && line.reading === reading);
     group.sort(
       (a, b) =>
         Number(a.written === a.kana) - Number(b.written === b.kana) ||
         Number(b.common) - Number(a.common) ||
+        Number(hasCommonReading(b)) - Number(hasCommonReading(a)) ||
         a.oddness - b.oddness ||
         uses(b) - uses(a) ||
         standardness(b) - standardness(a),
@@ -50,9 +53,7 @@ function splitUnrelated(lines: Line[]): Line[][] {
   let groups: Line[][] = [];
   for (const line of lines) {
     const linked = groups.filter(group =>
-      group.some(
-        other => other.written === line.written || sound(other) === sound(line),
-      ),
+      group.some(other => areLinked(other, line)),
     );
     groups = [
       ...groups.filter(group => !linked.includes(group)),
@@ -60,6 +61,15 @@ function splitUnrelated(lines: Line[]): Line[][] {
     ];
   }
   return groups;
+}
+
+/** 如何 read どう has one sense and read いかが two, so they are two words though they open alike. */
+function areLinked(a: Line, b: Line): boolean {
+  const hasSeveral = (line: Line): boolean => line.senses.includes('(2)');
+  return (
+    sound(a) === sound(b) ||
+    (a.written === b.written && hasSeveral(a) === hasSeveral(b))
+  );
 }
 
 /** コンピューター and コンピュータ are one word, and so are ねえ and ねぇ. */

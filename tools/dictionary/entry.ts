@@ -22,12 +22,15 @@ export interface Entry {
 export interface Spelling {
   written: string;
   reading: string;
-  /** Listed as such, the reading of a word in kanji, or a katakana word put in hiragana. */
-  source: 'listed' | 'reading' | 'hiragana';
+  /** Listed as such, the reading of a word in kanji, a katakana word put in hiragana, or a compound partly in kana. */
+  source: 'listed' | 'reading' | 'hiragana' | 'partly';
   common: boolean;
   oddness: number;
   count: number;
 }
+
+/** For a spelling that EDICT does not list. */
+export const unmarked = { common: false, oddness: 0, count: 0 };
 
 export function wordId(written: string, reading: string): string {
   return `${written} ${reading}`;

@@ -5,10 +5,9 @@ export async function step<Result>(
   work: () => Result | Promise<Result>,
 ): Promise<Result> {
   const began = performance.now();
-  process.stderr.write(`  ${name}… `);
   const result = await work();
-  process.stderr.write(
-    `${((performance.now() - began) / 1000).toFixed(1)} s\n`,
+  console.error(
+    `  ${name} (${((performance.now() - began) / 1000).toFixed(1)} s)`,
   );
   return result;
 }

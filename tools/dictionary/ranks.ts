@@ -1,6 +1,6 @@
 /** Orders the entries by how common they are, and ranks the words among them. */
 import { isUsuallyKana, type Entry } from './entry';
-import { kindOf } from './lexicon/keys';
+import { kindOf } from './kinds';
 
 /** EDICT's mark for a common word comes from newspapers, which the corpora lack. It is worth this many uses. */
 const COMMON_MARK = 3;

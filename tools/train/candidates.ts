@@ -4,11 +4,13 @@ import {
   createLookUp,
   createMatcher,
   matchStray,
+  tokenOf,
   unpackLexicon,
   type Ending,
   type Match,
 } from '@surayomi/japanese/internals';
 import { buildLexicon } from '../dictionary/lexicon/buildLexicon';
+import type { KanjiReadings } from '../dictionary/lexicon/kanjiReadings';
 import type { Key } from '../dictionary/lexicon/keys';
 
 export interface Candidate extends Match {
@@ -20,14 +22,15 @@ export interface Candidate extends Match {
 export interface Proposer {
   /** By their number in the lexicon. */
   keys: (Key | undefined)[];
+  readingOf(text: string, match: Match): string;
   /** Every match that a path can reach, in order of start. */
   reachable(text: string): Candidate[];
   /** The matches at any start, dormant ones included. */
   anywhere(text: string): (start: number) => Candidate[];
 }
 
-export function createProposer(allKeys: Key[]): Proposer {
-  const { bytes, keys } = buildLexicon(allKeys, new Map(), 'untrained');
+export function createProposer(allKeys: Key[], kanji: KanjiReadings): Proposer {
+  const { bytes, keys } = buildLexicon(allKeys, kanji, new Map(), 'untrained');
   const lexicon = createLexicon(unpackLexicon(bytes));
 
   function matcher(
@@ -58,6 +61,9 @@ export function createProposer(allKeys: Key[]): Proposer {
 
   return {
     keys,
+    readingOf: (text, match) =>
+      tokenOf(lexicon, { text, written: text, origins: undefined }, match)
+        .reading,
     anywhere: text => matcher(text, true),
     reachable(text) {
       const at = matcher(text, false);

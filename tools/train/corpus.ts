@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { toHiragana } from '@surayomi/japanese';
 import { normalise } from '@surayomi/japanese/internals';
-import { wordId, type Entry } from '../dictionary/entry';
+import { isUsuallyKana, wordId, type Entry } from '../dictionary/entry';
 import { inOurTerms } from './conventions';
 
 /** A word as a corpus file has it: with the lemma's reading in the corpus of words, and with its own in that of readings. */
@@ -62,6 +62,18 @@ export function wordSentences(
     ),
   );
   entries.forEach(entry => byLine.set(entry.id, entry));
+  // The corpus names some words in kana that have a rare spelling in kanji: の, ドル.
+  for (const entry of entries
+    .filter(one => one.lines[0].oddness > 0 || isUsuallyKana(one))
+    .sort(
+      (a, b) =>
+        Number(b.common) - Number(a.common) ||
+        b.senses.length - a.senses.length,
+    )) {
+    for (const id of entry.lines.map(line => wordId(line.kana, line.reading))) {
+      byLine.set(id, byLine.get(id) ?? entry);
+    }
+  }
   return corpus.map(sentence => ({
     text: sentence.text,
     teaches: 'words',
@@ -71,7 +83,7 @@ export function wordSentences(
         end: offset + surface.length,
         lemma,
         lemmaReading,
-        entry: byLine.get(wordId(lemma, lemmaReading ?? '')),
+        entry: byLine.get(wordId(lemma, lemmaReading ?? toHiragana(lemma))),
       }),
     ),
   }));

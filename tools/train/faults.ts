@@ -3,8 +3,10 @@
  * training takes every path with the least fault as right. A negative fault is a merit: a longer
  * match that agrees with the annotated pieces.
  */
-import { toHiragana } from '@surayomi/japanese';
-import type { Candidate } from './candidates';
+import { kanjiIn } from '@surayomi/japanese';
+import { runs, withoutVoicing } from '@surayomi/japanese/internals';
+import type { Key } from '../dictionary/lexicon/keys';
+import type { Candidate, Proposer } from './candidates';
 import { endingLemmas, NAME } from './conventions';
 import type { GoldWord, Sentence } from './corpus';
 
@@ -14,8 +16,6 @@ const ASKEW = 1;
 const JOINED = -2;
 
 const hasKanji = (text: string): boolean => /[㐀-鿿々]/.test(text);
-const withoutVoicing = (kana: string): string =>
-  kana.normalize('NFD').replace(/[\u3099\u309a]/g, '');
 
 function wordsUnder(
   { words }: Sentence,
@@ -41,6 +41,29 @@ function isCompound(
   );
 }
 
+/** Whether the match is a common exclamation that stands by itself, such as 行ってらっしゃい. The corpus takes many apart. */
+function isGreeting(
+  { text }: Sentence,
+  { word, start, end, ending }: Candidate,
+): boolean {
+  return (
+    word?.wordClass === 'interjection' &&
+    word.entry.common &&
+    !ending.kana &&
+    end - start > 3 &&
+    /^[、。「」！？]*$/.test(text.charAt(start - 1) + text.charAt(end))
+  );
+}
+
+/** The corpus has 仕方がない as one word, but 仕方がありません as three. */
+export function isPoliteSetPhrase({ state, entry, text }: Key): boolean {
+  return (
+    state === 'arimasen' &&
+    (entry.common || entry.count >= 5) &&
+    /^[^でじ].*[がもは]$/.test(text)
+  );
+}
+
 function wordFault(sentence: Sentence, match: Candidate): number {
   const words = wordsUnder(sentence, match);
   const { word: key, start, end, ending } = match;
@@ -51,6 +74,13 @@ function wordFault(sentence: Sentence, match: Candidate): number {
       withoutVoicing(words.map(word => word.lemmaReading).join(''))
   ) {
     return JOINED * (words.length - 1);
+  }
+  if (
+    words.length > 1 &&
+    words[0].start === start &&
+    (isGreeting(sentence, match) || (key && isPoliteSetPhrase(key)))
+  ) {
+    return JOINED;
   }
   let fault = 0;
   for (const word of words) {
@@ -68,7 +98,8 @@ function wordFault(sentence: Sentence, match: Candidate): number {
       word.entry &&
       key &&
       hasKanji(key.text) &&
-      key.spelling.reading !== word.lemmaReading
+      withoutVoicing(key.spelling.reading) !==
+        withoutVoicing(word.lemmaReading ?? '')
     ) {
       fault += ASKEW;
     }
@@ -84,54 +115,72 @@ function readingPattern(
 ): string {
   const before = text.slice(word.start, Math.max(start, word.start));
   const after = text.slice(Math.min(end, word.end), word.end);
-  if (hasKanji(before + after) || /\d/.test(text.slice(word.start, word.end))) {
+  if (/\d/.test(text.slice(word.start, word.end))) {
     return '.+';
   }
-  const readings = (word.readings ?? []).map(reading =>
-    reading.slice(before.length, reading.length - after.length),
+  // Kana that is cut off takes as much of the reading. Kanji takes at least that much.
+  const cuts = (cutOff: string): number[] =>
+    (hasKanji(cutOff) ? [0, 1, 2, 3, 4] : [0]).map(
+      more => cutOff.length + more,
+    );
+  const shares = (word.readings ?? []).flatMap(reading =>
+    cuts(before).flatMap(first =>
+      cuts(after).map(last =>
+        reading.slice(first, Math.max(0, reading.length - last)),
+      ),
+    ),
   );
-  return `(${readings.map(reading => reading.replace(/[^ぁ-ゖー]/g, '.?')).join('|')})`;
+  return `(${shares
+    .filter(Boolean)
+    .map(share => share.replace(/[^ぁ-ゖー]/g, '.?'))
+    .join('|')})`;
 }
 
-function readingFault(sentence: Sentence, match: Candidate): number {
+function readingFault(
+  sentence: Sentence,
+  match: Candidate,
+  proposer: Proposer,
+): number {
   const { text } = sentence;
   const words = wordsUnder(sentence, match);
   const surface = text.slice(match.start, match.end);
   const cut =
-    words[0]?.start < match.start && /^[^ぁ-ん]/.test(surface) ? CUT : 0;
-  if (
-    !hasKanji(surface) ||
-    (!match.word && /^[\d〇一二三四五六七八九十百千万]/.test(surface))
-  ) {
-    return (
-      cut +
-      (isCompound(sentence, match, words)
-        ? JOINED
-        : words.length > 1 && !match.word && /[ァ-ヴ]/.test(surface)
-          ? ASKEW
-          : 0)
-    );
+    words[0]?.start < match.start && /^[^ぁ-ん]/.test(surface) ? ASKEW : 0;
+  const isNumeral = !match.word && runs[match.key].kind === 'numeral';
+  if (hasKanji(surface) && !isNumeral) {
+    const reading = proposer
+      .readingOf(text, match)
+      .replace('にっぽん', 'にほん');
+    const pattern = `^${words.map(word => readingPattern(text, word, match)).join('')}$`;
+    const compared =
+      words.length === 1 && words[0].exact
+        ? (kana: string): string => kana
+        : withoutVoicing;
+    if (!new RegExp(compared(pattern)).test(compared(reading))) {
+      return cut + CUT * kanjiIn(surface).length;
+    }
   }
-  const reading = match.word
-    ? match.word.reading.replace('にっぽん', 'にほん') + match.ending.kana
-    : toHiragana(surface);
-  const pattern = `^${words.map(word => readingPattern(text, word, match)).join('')}$`;
-  const isLoose = words.length > 1 || !words[0]?.exact;
-  const agrees = isLoose
-    ? new RegExp(withoutVoicing(pattern)).test(withoutVoicing(reading))
-    : new RegExp(pattern).test(reading);
-  if (!agrees) {
-    return cut + ASKEW * surface.replace(/[^㐀-鿿々]/g, '').length;
+  if (isCompound(sentence, match, words)) {
+    return JOINED * (words.length - 1);
   }
   return (
-    cut + (isCompound(sentence, match, words) ? JOINED * (words.length - 1) : 0)
+    cut +
+    (words.length > 1 && !match.word && /[ァ-ヴ]/.test(surface) ? ASKEW : 0)
   );
 }
 
-export function faultOf(sentence: Sentence, match: Candidate): number {
-  return sentence.teaches === 'words'
-    ? wordFault(sentence, match)
-    : readingFault(sentence, match);
+export function faultOf(
+  sentence: Sentence,
+  match: Candidate,
+  proposer: Proposer,
+): number {
+  const isUnmatched = !match.word && runs[match.key].kind === 'unmatched';
+  const fault =
+    sentence.teaches === 'words'
+      ? wordFault(sentence, match)
+      : readingFault(sentence, match, proposer);
+  // Where the annotation allows both, an entry is better than none.
+  return fault + (isUnmatched ? ASKEW / 2 : 0);
 }
 
 /** Whether the annotation says enough about the word at this place to count a faultless match as a use. */

@@ -5,10 +5,35 @@ import type { Weights } from '../dictionary/sources/figures';
 import { Field } from './field';
 import type { Lattice, LatticeMaker } from './lattice';
 
-const PASSES = Number(process.env.PASSES ?? 3);
+const SAMPLE_EVERY = 10_000;
 const LEAST_WEIGHT = 0.04;
 /** A prime stride visits the lattices in a mixed order that is the same on every run. */
-const STRIDES = [104_729, 130_363, 86_243, 110_503, 216_091, 132_049];
+const STRIDES = [104_729, 130_363, 86_243];
+const PASSES = STRIDES.length;
+
+/** The weights jitter with the sentences seen last, so they are averaged over the last pass. */
+async function averagedWeights(
+  field: Field,
+  lattices: Lattice[],
+): Promise<Float32Array> {
+  const sums = new Float32Array(field.weights.length);
+  let samples = 0;
+  for (const [pass, stride] of STRIDES.entries()) {
+    await step(`Pass ${pass + 1} of ${PASSES}`, () => {
+      for (let i = 1; i <= lattices.length; i++) {
+        field.learn(lattices[(i * stride) % lattices.length]);
+        if (
+          pass === PASSES - 1 &&
+          (i % SAMPLE_EVERY === 0 || i === lattices.length)
+        ) {
+          field.weights.forEach((weight, index) => (sums[index] += weight));
+          samples++;
+        }
+      }
+    });
+  }
+  return sums.map(sum => sum / samples);
+}
 
 export async function fit(
   lattices: Lattice[],
@@ -19,17 +44,11 @@ export async function fit(
     headTags.items.length,
     tailTags.items.length,
   );
-  for (let pass = 0; pass < PASSES; pass++) {
-    await step(`Pass ${pass + 1} of ${PASSES}`, () =>
-      lattices.forEach((_, i) =>
-        field.learn(lattices[(i * STRIDES[pass]) % lattices.length]),
-      ),
-    );
-  }
+  const fitted = await averagedWeights(field, lattices);
   const weights: Weights = new Map();
   const keep = (index: number, name: () => string): void => {
-    if (Math.abs(field.weights[index]) >= LEAST_WEIGHT) {
-      weights.set(name(), field.weights[index]);
+    if (Math.abs(fitted[index]) >= LEAST_WEIGHT) {
+      weights.set(name(), fitted[index]);
     }
   };
   features.items.forEach((feature, index) => keep(index, () => feature));

@@ -3,7 +3,9 @@ import {
   EDGE,
   endingFeatures,
   exits,
-  isKanaPhrase,
+  registerOf,
+  registers,
+  type Register,
   noEnding,
   quirks,
   runs,
@@ -11,11 +13,12 @@ import {
 } from '@surayomi/japanese/internals';
 import { Numbering } from '../dictionary/collections';
 import {
-  kanaPhraseFeatures,
   keyFeatures,
+  registerFeatures,
   runFeatures,
   type Unseen,
 } from '../dictionary/lexicon/features';
+import type { Key } from '../dictionary/lexicon/keys';
 import { exitSide, headOf, runSide, tailOf } from '../dictionary/lexicon/tags';
 import type { Candidate, Proposer } from './candidates';
 import type { Sentence } from './corpus';
@@ -38,9 +41,13 @@ export interface Lattice {
 }
 
 /** Marks the matches that lie on a path with the least fault. */
-function markRight(sentence: Sentence, candidates: Candidate[]): number[] {
+function markRight(
+  sentence: Sentence,
+  candidates: Candidate[],
+  proposer: Proposer,
+): number[] {
   const { length } = sentence.text;
-  const faults = candidates.map(match => faultOf(sentence, match));
+  const faults = candidates.map(match => faultOf(sentence, match, proposer));
   const [upTo, onFrom] = [0, length].map(edge =>
     new Float64Array(length + 1).fill(Infinity).fill(0, edge, edge + 1),
   );
@@ -65,14 +72,20 @@ export class LatticeMaker {
 
   constructor(private readonly proposer: Proposer) {}
 
-  /** `uses` are the sentence's own share of the counts. */
-  make(sentence: Sentence, uses: Use[]): Lattice {
+  /** `uses` are the sentence's own share of the counts. `hidden` words are treated as if the dictionary lacked them. */
+  make(
+    sentence: Sentence,
+    uses: Use[],
+    hidden?: (key: Key) => boolean,
+  ): Lattice {
     const { text } = sentence;
-    const candidates = this.proposer.reachable(text);
+    const candidates = this.proposer
+      .reachable(text)
+      .filter(({ word }) => !(word && hidden?.(word)));
     const counted = new Set<unknown>(
       uses.flatMap(({ key }) => [key.entry, key.spelling]),
     );
-    const kanaPhrase = isKanaPhrase(text);
+    const register = registerOf(text);
     const edge = { key: EDGE, ending: noEnding, quirk: 0, word: undefined };
     const nodes = [
       { ...edge, start: -1, end: 0 },
@@ -81,31 +94,35 @@ export class LatticeMaker {
     ];
     return {
       profiles: nodes.map(node =>
-        this.profileOf(node, kanaPhrase, {
+        this.profileOf(node, register, {
           entry: Number(counted.has(node.word?.entry)),
           spelling: Number(counted.has(node.word?.spelling)),
         }),
       ),
       starts: new Int16Array(nodes.map(node => node.start)),
       ends: new Int16Array(nodes.map(node => node.end)),
-      right: new Uint8Array([1, ...markRight(sentence, candidates), 1]),
+      right: new Uint8Array([
+        1,
+        ...markRight(sentence, candidates, this.proposer),
+        1,
+      ]),
     };
   }
 
   private profileOf(
     match: Candidate,
-    kanaPhrase: boolean,
+    register: Register,
     unseen: Unseen,
   ): Profile {
     const known = this.profiles.get(match.ending) ?? new Map<number, Profile>();
     const id =
-      (match.key * quirks.length + match.quirk) * 8 +
-      Number(kanaPhrase) * 4 +
+      (match.key * quirks.length + match.quirk) * 16 +
+      registers.indexOf(register) * 4 +
       unseen.entry * 2 +
       unseen.spelling;
     let profile = known.get(id);
     if (!profile) {
-      profile = this.describe(match, kanaPhrase, unseen);
+      profile = this.describe(match, register, unseen);
       this.profiles.set(match.ending, known.set(id, profile));
     }
     return profile;
@@ -113,12 +130,12 @@ export class LatticeMaker {
 
   private describe(
     { word, key, ending, quirk }: Candidate,
-    kanaPhrase: boolean,
+    register: Register,
     unseen: Unseen,
   ): Profile {
     const features = [
       ...(word ? keyFeatures(word, unseen) : runFeatures(runs[key])),
-      ...(word && kanaPhrase ? kanaPhraseFeatures(word, unseen) : []),
+      ...(word ? registerFeatures(register, word, unseen) : []),
       ...(word?.state ? endingFeatures(word.state, ending.forms) : []),
       ...(quirk ? [`quirk ${quirks[quirk]}`] : []),
     ];

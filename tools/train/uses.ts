@@ -1,10 +1,11 @@
-/** Finds the spelling that each annotated word uses, to count them and to rewrite sentences in kana. */
-import { wordId } from '../dictionary/entry';
+/** Finds the spelling that each annotated word uses, and counts them. */
+import { isKana } from '@surayomi/japanese';
 import { groupBy } from '../dictionary/collections';
+import { isUsuallyKana, wordId, type Entry } from '../dictionary/entry';
 import type { Key } from '../dictionary/lexicon/keys';
 import type { Count } from '../dictionary/sources/figures';
 import type { Candidate, Proposer } from './candidates';
-import type { Sentence } from './corpus';
+import type { GoldWord, Sentence } from './corpus';
 import { faultOf, isTelling } from './faults';
 
 export interface Use {
@@ -18,32 +19,58 @@ function preference({ end, quirk, word }: Candidate): number {
   return (
     16 * end -
     8 * Number(quirk > 0) +
-    4 * Number(word?.spelling.common) +
+    4 * Number(word?.spelling.common) -
+    Number(word?.script === 'voiced') / 2 -
+    (Number(word?.surprise) || 0) / 100 +
     2 * Number(!word?.state) +
     Number(isMain)
   );
 }
 
-/** A word that no match can stand for loses its entry, so that it teaches nothing wrong. */
+/**
+ * The corpus files variants under one headword (んだ under のだ) that are entries of their own here.
+ * A word that no match can stand for has no entry, so that it teaches nothing wrong.
+ */
+function entryAsWritten(
+  { text }: Sentence,
+  word: GoldWord,
+  matches: Candidate[],
+): Entry | undefined {
+  const own = matches.filter(match => match.word?.entry === word.entry);
+  if (own.some(match => match.end >= word.end)) {
+    return word.entry;
+  }
+  const inKana = isKana(text.slice(word.start, word.end));
+  const [variant] = matches
+    .filter(
+      ({ end, word: key }) =>
+        end === word.end &&
+        key &&
+        (inKana
+          ? !key.state &&
+            (key.spelling.source === 'listed' || isUsuallyKana(key.entry))
+          : own.length === 0),
+    )
+    .sort((a, b) => preference(b) - preference(a));
+  return (variant ?? own[0])?.word?.entry;
+}
+
+/** Also settles the entry of each of the sentence's words. */
 export function findUses(sentence: Sentence, proposer: Proposer): Use[] {
   const at = proposer.anywhere(sentence.text);
   const uses: Use[] = [];
   let done = 0;
   for (const word of sentence.words) {
     const matches = isTelling(sentence, word) ? at(word.start) : [];
-    if (
-      word.entry &&
-      !matches.some(match => match.word?.entry === word.entry)
-    ) {
-      word.entry = undefined;
-    } else if (word.start >= done) {
+    word.entry &&= entryAsWritten(sentence, word, matches);
+    if (word.start >= done && isTelling(sentence, word)) {
       const [best] = matches
         .filter(match =>
           word.entry
             ? match.word?.entry === word.entry || match.end > word.end
             : match.end >= word.end,
         )
-        .map(match => ({ match, fault: faultOf(sentence, match) }))
+        .map(match => ({ match, fault: faultOf(sentence, match, proposer) }))
         .sort(
           (a, b) =>
             a.fault - b.fault || preference(b.match) - preference(a.match),
@@ -65,29 +92,4 @@ export function countUses(uses: Use[]): Count[] {
       count: alike.length,
     }),
   );
-}
-
-/** The sentence with these uses spelt out in hiragana, as beginners' and children's texts have them. */
-export function inKana(sentence: Sentence, uses: Use[]): Sentence {
-  let { text, words } = sentence;
-  for (const { start, key } of uses.toReversed()) {
-    if (!text.startsWith(key.text, start)) {
-      continue;
-    }
-    const end = start + key.text.length;
-    const moved = (offset: number): number =>
-      offset > start
-        ? Math.max(offset, end) + key.reading.length - key.text.length
-        : offset;
-    text = text.slice(0, start) + key.reading + text.slice(end);
-    words = words
-      .filter(word => word.start <= start || word.start >= end)
-      .map(word => ({
-        ...word,
-        start: moved(word.start),
-        end: moved(word.end),
-        entry: word.start === start ? key.entry : word.entry,
-      }));
-  }
-  return { ...sentence, text, words };
 }

@@ -1,16 +1,15 @@
 /** Adds the trained weights up into the whole-number costs that the analyser uses. */
-import { COST_UNIT, DORMANT } from '@surayomi/japanese/internals';
+import {
+  COST_UNIT,
+  DORMANT,
+  registers,
+  runs,
+} from '@surayomi/japanese/internals';
 import { groupBy } from '../collections';
 import type { Weights } from '../sources/figures';
-import { kanaPhraseFeatures, keyFeatures } from './features';
+import { keyFeatures, registerFeatures, runFeatures } from './features';
 import { isFarFetched, type Key } from './keys';
 import type { Side } from './tags';
-
-export interface CostedKey {
-  key: Key;
-  cost: number;
-  kanaCost: number;
-}
 
 export function costOf(features: string[], weights: Weights): number {
   return Math.round(
@@ -19,18 +18,23 @@ export function costOf(features: string[], weights: Weights): number {
   );
 }
 
-/** Costs keys that are written alike, and puts the dormant ones last. */
-export function costKeys(keys: Key[], weights: Weights): CostedKey[] {
-  const costed = keys.map(key => {
-    const cost =
-      costOf(keyFeatures(key), weights) + (isFarFetched(key) ? DORMANT : 0);
-    return {
-      key,
-      cost,
-      kanaCost: cost + costOf(kanaPhraseFeatures(key), weights),
-    };
-  });
-  return costed.sort((a, b) => a.cost + a.kanaCost - b.cost - b.kanaCost);
+/** The keys' costs for each register in turn, each time after those of the runs. */
+export function keyCosts(keys: Key[], weights: Weights): Int16Array {
+  const runCosts = runs.map(run => costOf(runFeatures(run), weights));
+  const shared = keys.map(
+    key =>
+      costOf(keyFeatures(key), weights) + (isFarFetched(key) ? DORMANT : 0),
+  );
+  return new Int16Array(
+    registers.flatMap(register =>
+      runCosts.concat(
+        keys.map(
+          (key, i) =>
+            shared[i] + costOf(registerFeatures(register, key), weights),
+        ),
+      ),
+    ),
+  );
 }
 
 export function connectionCosts(

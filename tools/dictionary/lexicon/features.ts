@@ -1,5 +1,5 @@
 /** Names the weights that add up to how likely a key is, whatever its neighbours. */
-import type { Run } from '@surayomi/japanese/internals';
+import type { Register, Run } from '@surayomi/japanese/internals';
 import { isUsuallyKana, wordId } from '../entry';
 import type { Key } from './keys';
 
@@ -31,7 +31,7 @@ export interface Unseen {
 const allSeen: Unseen = { entry: 0, spelling: 0 };
 
 export function keyFeatures(
-  { entry, spelling, script, wordClass }: Key,
+  { entry, spelling, script, wordClass, surprise }: Key,
   unseen = allSeen,
 ): string[] {
   const { written, reading, source } = spelling;
@@ -47,6 +47,7 @@ export function keyFeatures(
     `main ${source} ${written === entry.lemma} ${reading === entry.reading} ${spelt > 0}`,
     `length ${length} ${script} ${spelt > 0}`,
     `class ${wordClass} ${length} ${script} ${uses > 0}`,
+    `rare ${script} ${Math.min(length, 3)} ${spelt > 0} ${written === entry.lemma} ${entry.nameRank !== undefined}`,
     `senses ${band(entry.senses.length)} ${uses > 0}`,
   ];
   for (const tag of entry.senses[0].tags) {
@@ -60,26 +61,36 @@ export function keyFeatures(
   if (entry.nameRank !== undefined) {
     features.push(`name ${band(entry.nameRank)} ${script}`);
   }
+  if (surprise !== 'none') {
+    features.push(`surprise ${surprise} ${wordClass === 'name'} ${spelt > 0}`);
+  }
   features.push(`word ${entry.id} ${wordId(written, reading)}`);
   return features;
 }
 
-/** What is added in a phrase with hardly any kanji, where kana is no reason to doubt a word. */
-export function kanaPhraseFeatures(
-  { entry, spelling, script }: Key,
+/** What a register adds to `keyFeatures`. */
+export function registerFeatures(
+  register: Register,
+  { entry, spelling, script, wordClass }: Key,
   unseen = allSeen,
 ): string[] {
-  if (script !== 'hiragana') {
-    return [];
-  }
-  const uses = band(entry.count - unseen.entry);
+  const { written, reading, source } = spelling;
   const spelt = band(spelling.count - unseen.spelling);
-  const look = `${spelling.source} ${isUsuallyKana(entry)}`;
-  return [
-    `kana share ${uses - spelt} ${spelt > 0} ${look}`,
-    `kana length ${Math.min(spelling.written.length, 7)} ${look}`,
-    `kana main ${spelling.reading === entry.reading} ${spelling.common} ${look}`,
-  ];
+  if (register === 'formal' && script !== 'hiragana') {
+    return [
+      `formal ${wordClass} ${script} ${spelt > 0}`,
+      `formal ${wordId(written, reading)}`,
+    ];
+  }
+  if (register === 'kana' && script === 'hiragana') {
+    const look = `${source} ${isUsuallyKana(entry)}`;
+    return [
+      `kana share ${band(entry.count - unseen.entry) - spelt} ${spelt > 0} ${look}`,
+      `kana length ${Math.min(written.length, 7)} ${look}`,
+      `kana main ${reading === entry.reading} ${spelling.common} ${look}`,
+    ];
+  }
+  return [];
 }
 
 export function runFeatures({ name }: Run): string[] {

@@ -1,16 +1,12 @@
 /** Lists the lexicon's keys: every spelling of every entry, or its stems where it conjugates. */
 import { isKana, type TokenKind, type WordClass } from '@surayomi/japanese';
-import {
-  conjugates,
-  KANJI_NUMERALS,
-  particles,
-  stemsOf,
-  type State,
-} from '@surayomi/japanese/internals';
-import type { KanjiEntry } from '../../../apps/mobile/src/db/dictionary/dictionary';
+import { conjugates, stemsOf, type State } from '@surayomi/japanese/internals';
 import { distinct } from '../collections';
-import { isUsuallyKana, nameKindOf, type Entry, type Spelling } from '../entry';
-import { createScriptOf, type Script } from './scripts';
+import { isUsuallyKana, type Entry, type Spelling } from '../entry';
+import { kindOf, wordClassOf } from '../kinds';
+import type { KanjiReadings } from './kanjiReadings';
+import { scriptOf, type Script } from './scripts';
+import { unlistedSpellings } from './unlisted';
 
 export interface Key {
   text: string;
@@ -21,74 +17,8 @@ export interface Key {
   entry: Entry;
   spelling: Spelling;
   script: Script;
-}
-
-/** The first that any of a sense's parts of speech fits. */
-const firstChoices: [RegExp, WordClass][] = [
-  [/^cop$/, 'copula'],
-  [/^prt$/, 'particle'],
-  [/^pn$/, 'pronoun'],
-];
-const classesByCode: Partial<Record<string, WordClass>> = {
-  n: 'noun',
-  vs: 'noun',
-  'adj-no': 'noun',
-  'adj-f': 'noun',
-  'adj-na': 'naAdjective',
-  'adj-pn': 'adnominal',
-  'adj-t': 'adverb',
-  adv: 'adverb',
-  'adv-to': 'adverb',
-  conj: 'conjunction',
-  int: 'interjection',
-  aux: 'auxiliary',
-  'aux-v': 'auxiliary',
-  'aux-adj': 'auxiliary',
-  pref: 'prefix',
-  'n-pref': 'prefix',
-  suf: 'suffix',
-  'n-suf': 'suffix',
-  ctr: 'counter',
-  num: 'numeral',
-  exp: 'expression',
-  unc: 'other',
-};
-
-function wordClassOf(entry: Entry): WordClass {
-  const [{ pos }] = entry.senses;
-  if (nameKindOf(entry)) {
-    return 'name';
-  }
-  const first = firstChoices.find(([pattern]) =>
-    pos.some(code => pattern.test(code)),
-  );
-  return (
-    first?.[1] ??
-    classesByCode[pos[0]] ??
-    (pos[0].startsWith('v') ? 'verb' : 'iAdjective')
-  );
-}
-
-const onlyNumerals = new RegExp(`^[0-9０-９,${KANJI_NUMERALS}]+$`);
-
-export function kindOf(entry: Entry, written: string): TokenKind {
-  if (
-    onlyNumerals.test(written) &&
-    (written.length === 1 ||
-      /\d/.test(written) ||
-      entry.senses[0].pos.includes('num'))
-  ) {
-    return 'numeral';
-  }
-  const isGrammar = (code: string): boolean =>
-    code === 'prt' || (entry.lemma === written && /^(exp|conj)$/.test(code));
-  if (
-    particles.has(written) &&
-    entry.senses.some(sense => sense.pos.some(isGrammar))
-  ) {
-    return 'particle';
-  }
-  return nameKindOf(entry) ? 'name' : 'word';
+  /** How unusual its reading is for its kanji. */
+  surprise: string;
 }
 
 /** Whether any text would write the word so. Nobody spells out a long technical term in kana. */
@@ -107,11 +37,12 @@ function isPlausible(entry: Entry, { written, source }: Spelling): boolean {
   if (source === 'hiragana') {
     return isEveryday;
   }
-  return (
-    isEveryday ||
-    written.length <= 6 ||
-    entry.senses.some(({ pos, tags }) => pos[0] !== 'n' || tags.includes('uk'))
-  );
+  const longest = isUsuallyKana(entry)
+    ? Infinity
+    : entry.senses[0].pos.join() === 'n'
+      ? 5
+      : 7;
+  return isEveryday || written.length <= longest;
 }
 
 /** Short kana would match these rare words everywhere, so they are offered only as alternatives. */
@@ -128,48 +59,58 @@ export function isFarFetched({ entry, spelling, text }: Key): boolean {
     : !isKnown && !expectsKana && text.length <= 2;
 }
 
-export function keysOf(entries: Entry[], kanji: KanjiEntry[]): Key[] {
-  const scriptOf = createScriptOf(kanji);
+/** `moreSpellings` gives those to add to what an entry lists. */
+export function keysOf(
+  entries: Entry[],
+  kanji: KanjiReadings,
+  moreSpellings = unlistedSpellings,
+): Key[] {
   const keys: Key[] = [];
   for (const entry of entries) {
-    const codes = distinct(entry.senses.flatMap(sense => sense.pos));
-    const mainCode = entry.senses[0].pos.find(conjugates);
-    const wordClass = wordClassOf(entry);
-    for (const spelling of entry.spellings) {
-      const { written, reading } = spelling;
-      const kind = kindOf(entry, written);
-      if (kind === 'numeral' || !isPlausible(entry, spelling)) {
-        continue;
-      }
-      const script = scriptOf(spelling);
-      if (!mainCode || stemsOf(written, reading, mainCode).length === 0) {
-        keys.push({
-          text: written,
-          reading,
-          state: undefined,
-          wordClass: kind === 'particle' ? kind : wordClass,
-          kind,
-          entry,
-          spelling,
-          script,
-        });
-      }
-      for (const stem of distinct(
-        codes.flatMap(code => stemsOf(written, reading, code)),
-        one => one.written + one.state,
-      )) {
-        keys.push({
-          text: stem.written,
-          reading: stem.reading,
-          state: stem.state,
-          wordClass: stem.wordClass,
-          kind: 'word',
-          entry,
-          spelling,
-          script,
-        });
+    for (const spelling of entry.spellings.concat(
+      moreSpellings(entry, kanji),
+    )) {
+      if (isPlausible(entry, spelling)) {
+        keys.push(...spellingKeys(entry, spelling, kanji));
       }
     }
   }
   return keys;
+}
+
+function spellingKeys(
+  entry: Entry,
+  spelling: Spelling,
+  kanji: KanjiReadings,
+): Key[] {
+  const { written, reading } = spelling;
+  const kind = kindOf(entry, written);
+  if (kind === 'numeral') {
+    return [];
+  }
+  const whole: Key = {
+    text: written,
+    reading,
+    state: undefined,
+    wordClass: kind === 'particle' ? kind : wordClassOf(entry),
+    kind,
+    entry,
+    spelling,
+    script: scriptOf(entry, spelling, kanji),
+    surprise: kanji.surprise(written, reading, kind === 'name'),
+  };
+  const codes = distinct(entry.senses.flatMap(sense => sense.pos));
+  const stems = distinct(
+    codes.flatMap(code => stemsOf(written, reading, code)),
+    stem => stem.written + stem.state,
+  ).map(({ written: text, ...stem }): Key => ({
+    ...whole,
+    ...stem,
+    text,
+    kind: 'word',
+  }));
+  const mainCode = entry.senses[0].pos.find(conjugates);
+  return mainCode && stemsOf(written, reading, mainCode).length > 0
+    ? stems
+    : [whole, ...stems];
 }

@@ -1,35 +1,46 @@
 /** Sorts spellings by how they look, which says much about where they stand in a sentence. */
-import { isKana, toHiragana } from '@surayomi/japanese';
+import { isKana } from '@surayomi/japanese';
 import { unvoiced } from '@surayomi/japanese/internals';
-import type { KanjiEntry } from '../../../apps/mobile/src/db/dictionary/dictionary';
-import type { Spelling } from '../entry';
+import type { Entry, Spelling } from '../entry';
+import type { KanjiReadings } from './kanjiReadings';
 
 /**
- * A lone kanji takes its Chinese reading (`on`) in a compound and its Japanese one (`kun`) by itself,
- * or that one `voiced` after another noun.
+ * A lone kanji takes its usual Chinese reading (`on`) or another (`otherOn`) in a compound, and its
+ * Japanese one (`kun`) by itself. A `voiced` reading, such as がいしゃ for 会社, follows another noun.
+ * A longer word that ends in a `chinese` reading draws one from its suffix too: 貨物船, but 渡し船.
  */
 export type Script =
-  'hiragana' | 'katakana' | 'on' | 'kun' | 'voiced' | 'kanji' | 'mixed';
+  | 'hiragana'
+  | 'katakana'
+  | 'on'
+  | 'otherOn'
+  | 'kun'
+  | 'voiced'
+  | 'chinese'
+  | 'kanji'
+  | 'mixed';
 
-export function createScriptOf(
-  kanji: KanjiEntry[],
-): (spelling: Spelling) => Script {
-  const onReadings = new Map(
-    kanji.map(({ char, onReadings: readings }) => [
-      char,
-      readings.map(toHiragana),
-    ]),
-  );
-  return ({ written, reading }) => {
-    if (isKana(written)) {
-      return /[ァ-ヺ]/.test(written) ? 'katakana' : 'hiragana';
-    }
-    if (written.length > 1) {
-      return /[ぁ-ゖ]$/.test(written) ? 'mixed' : 'kanji';
-    }
-    if (onReadings.get(written)?.includes(reading)) {
-      return 'on';
-    }
-    return unvoiced(reading) === reading ? 'kun' : 'voiced';
-  };
+export function scriptOf(
+  entry: Entry,
+  { written, reading }: Spelling,
+  kanji: KanjiReadings,
+): Script {
+  const plain = unvoiced(reading);
+  if (plain !== reading && plain === entry.reading) {
+    return 'voiced';
+  }
+  if (isKana(written)) {
+    return /[ァ-ヺ]/.test(written) ? 'katakana' : 'hiragana';
+  }
+  if (written.length > 1) {
+    return /[ぁ-ゖ]$/.test(written)
+      ? 'mixed'
+      : kanji.endsInOn(written, reading)
+        ? 'chinese'
+        : 'kanji';
+  }
+  if (kanji.isOn(written, reading)) {
+    return kanji.usual(written) === reading ? 'on' : 'otherOn';
+  }
+  return plain === reading ? 'kun' : 'voiced';
 }

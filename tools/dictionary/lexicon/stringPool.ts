@@ -5,11 +5,13 @@ import type { Key } from './keys';
 export class StringPool {
   /** Place 0 holds an empty lemma and reading, for the runs. */
   private readonly units = [0, 0];
-  private readonly places = new Map<Entry | string, number>();
+  /** By the id of an entry, or by the string itself. */
+  readonly places = new Map<string, number>();
 
   lemmaOf(entry: Entry): number {
     return (
-      this.places.get(entry) ?? this.add(entry, [entry.lemma, entry.reading])
+      this.places.get(entry.id) ??
+      this.add(entry.id, [entry.lemma, entry.reading])
     );
   }
 
@@ -17,14 +19,18 @@ export class StringPool {
     if (reading === entry.reading) {
       return this.lemmaOf(entry) + 1 + entry.lemma.length;
     }
-    return this.places.get(reading) ?? this.add(reading, [reading]);
+    return this.placeOf(reading);
+  }
+
+  placeOf(text: string): number {
+    return this.places.get(text) ?? this.add(text, [text]);
   }
 
   toArray(): Uint16Array {
     return new Uint16Array(this.units);
   }
 
-  private add(owner: Entry | string, texts: string[]): number {
+  private add(owner: string, texts: string[]): number {
     const place = this.units.length;
     this.places.set(owner, place);
     for (const text of texts) {

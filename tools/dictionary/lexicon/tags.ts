@@ -2,6 +2,7 @@
  * Describes how a word looks to its neighbours: its head to the word before, its tail to the word
  * after. Each is a list of tags from broad to narrow, and every pair of tags has a weight.
  */
+import { isKanji } from '@surayomi/japanese';
 import type { Exit, Run } from '@surayomi/japanese/internals';
 import { nameKindOf } from '../entry';
 import type { Key } from './keys';
@@ -13,13 +14,12 @@ const has = ({ entry }: Key, ...codes: string[]): boolean =>
   entry.senses.some(sense => sense.pos.some(code => codes.includes(code)));
 
 /** Words met this often get a tag of their own. Lone kanji need one soonest, since context picks their reading. */
-function ownTag({ entry, spelling, script, wordClass }: Key): string {
-  const isLoneKanji =
-    script === 'on' || script === 'kun' || script === 'voiced';
+function ownTag({ entry, spelling, wordClass }: Key): string {
+  const isLoneKanji = isKanji(spelling.written);
   const isPlainNoun =
     wordClass === 'noun' || wordClass === 'name' || wordClass === 'naAdjective';
   const frequent = isLoneKanji
-    ? spelling.count >= 12
+    ? spelling.count >= 10
     : entry.count >= (isPlainNoun ? 250 : 70) &&
       (spelling.count > 2 || spelling.written === entry.reading);
   return frequent ? ` ${entry.lemma}/${spelling.reading}` : '';
@@ -53,7 +53,7 @@ const tailRoles = {
 export function headOf(key: Key): Side {
   const takesObject =
     key.wordClass === 'verb' && key.entry.senses[0].pos.includes('vt');
-  return `${key.wordClass} ${shapeOf(key, key.text[0], headRoles)}${takesObject ? '/transitive' : ''}${ownTag(key)}`;
+  return `${key.wordClass} ~${key.script} ${shapeOf(key, key.text[0], headRoles)}${takesObject ? '/transitive' : ''}${ownTag(key)}`;
 }
 
 export function tailOf(key: Key): Side {
@@ -64,7 +64,7 @@ export function tailOf(key: Key): Side {
     key.reading !== 'かず'
       ? 'numeral'
       : key.wordClass;
-  return `${broad} ${shapeOf(key, key.text.slice(-1), tailRoles)}${ownTag(key)}`;
+  return `${broad} ~${key.script} ${shapeOf(key, key.text.slice(-1), tailRoles)}${ownTag(key)}`;
 }
 
 const endsClause: Exit[] = ['PLAIN', 'CLIPPED', 'POLITE', 'PAST', 'ADJECTIVE'];
@@ -75,10 +75,13 @@ export function exitSide(exit: Exit): Side {
 
 const runTags: Partial<Record<string, Side>> = {
   space: 'punctuation comma',
-  latin: 'noun noun/katakana latin',
-  shortKatakana: 'name given/katakana katakana',
-  longKatakana: 'noun noun/katakana katakana',
-  kanji: 'name surname/kanji',
+  latin: 'noun ~katakana noun/katakana latin',
+  shortKatakana: 'name ~katakana given/katakana katakana',
+  longKatakana: 'noun ~katakana noun/katakana katakana',
+  digits: 'numeral counting digits',
+  number: 'numeral counting number',
+  loneKanji: 'noun ~on noun/on loneKanji',
+  kanjiName: 'name ~kanji surname/kanji',
   stray: 'noun stray',
 };
 

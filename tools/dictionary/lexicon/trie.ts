@@ -10,8 +10,11 @@ export interface Trie {
 /** Room for any character beyond the last node, so that a look-up never reads past the end. */
 const MARGIN = 0x10000;
 
-/** `texts` must be sorted and distinct. */
-export function buildTrie(texts: string[]): Trie {
+/** `texts` must be sorted and distinct. `store` keeps a string elsewhere, and gives its place. */
+export function buildTrie(
+  texts: string[],
+  store: (text: string) => number,
+): Trie {
   const capacity = texts.reduce((sum, text) => sum + text.length, 4 * MARGIN);
   const bases = new Int32Array(capacity);
   const labels = new Uint16Array(capacity);
@@ -25,6 +28,12 @@ export function buildTrie(texts: string[]): Trie {
     last: number,
     depth: number,
   ): void {
+    // What only one string has left is kept as text, which is a fifth of the size of nodes.
+    if (last - first === 1 && texts[first].length > depth) {
+      nodes[first] = node;
+      bases[node] = -store(texts[first].slice(depth));
+      return;
+    }
     if (texts[first].length === depth) {
       nodes[first++] = node;
     }

@@ -1,5 +1,5 @@
 /** The figures that training leaves in dictionary/: how often each spelling was met, and the analyser's weights. */
-import { wordId, type Entry } from '../entry';
+import { unmarked, wordId, type Entry } from '../entry';
 import { sourcePaths } from '../paths';
 import { readTsv, writeTsv } from './tsv';
 
@@ -56,17 +56,29 @@ export function headwordCounts(
   return totals;
 }
 
-/** Fills in the counts of the entries and their spellings. */
+/** Fills in the counts of the entries and their spellings, adding any spelling that only the corpora have. */
 export function applyCounts(entries: Entry[], counts: Count[]): Entry[] {
   const byId = new Map(entries.map(entry => [entry.id, entry]));
   for (const { word, spelling: id, count } of counts) {
+    const [written, reading] = id.split(' ');
     const entry = byId.get(word);
-    const spelling = entry?.spellings.find(
-      ({ written, reading }) => wordId(written, reading) === id,
+    if (!entry) {
+      continue;
+    }
+    entry.count += count;
+    const listed = entry.spellings.find(
+      spelling => spelling.written === written && spelling.reading === reading,
     );
-    if (entry && spelling) {
-      entry.count += count;
-      spelling.count += count;
+    if (listed) {
+      listed.count = count;
+    } else {
+      entry.spellings.push({
+        written,
+        reading,
+        source: 'listed',
+        ...unmarked,
+        count,
+      });
     }
   }
   return entries;

@@ -1,17 +1,26 @@
 /** Lists the words that one spot of a phrase could be, for the learner to choose from. */
+import { noEnding } from '../conjugation/endings';
+import { DORMANT } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/lexicon';
+import { KANJI } from '../text/script';
 import type { AnalysedToken } from '../token';
-import { awakeCost, bestPath, keyCostsFor } from './bestPath';
+import { bestPath } from './bestPath';
 import { createLookUp } from './lookUp';
 import type { Match } from './match';
 import { createMatcher } from './matcher';
 import { placeOf, type Phrase } from './phrase';
+import { LONE_KANJI, STRAY } from './runs';
 import { tokenOf } from './tokens';
 
 /** How far from the spot a match may reach, and how much text on either side judges it. */
 const REACH = 40;
 const CONTEXT = 10;
 const MOST_ALTERNATIVES = 40;
+const kanjiName = new RegExp(`^[${KANJI}々]{1,4}`, 'u');
+
+function awakeCost(keyCost: number): number {
+  return keyCost > DORMANT / 2 ? keyCost - DORMANT : keyCost;
+}
 
 /** The wanted matches that start from `first` to `last`, dormant ones included, the likeliest first. */
 export function matchesFrom(
@@ -26,7 +35,7 @@ export function matchesFrom(
     createLookUp(lexicon, lexicon.keyCosts, true),
     text.slice(from, last + REACH),
   );
-  const keyCosts = keyCostsFor(lexicon, text.slice(from, last + REACH));
+  const keyCosts = lexicon.costsFor(text.slice(from, last + REACH));
   const found: (Match & { cost: number })[] = [];
   for (let start = first; start <= last; start++) {
     matchAt(start - from, (end, key, ending, quirk) => {
@@ -56,6 +65,16 @@ export function matchesFrom(
   return found.sort((a, b) => a.cost - b.cost);
 }
 
+/** The kanji from the spot on as one unmatched word, such as a character's name, unless an entry spans just those. */
+function unknownNameAt(text: string, start: number, matches: Match[]): Match[] {
+  const end =
+    start + (kanjiName.exec(text.slice(start, start + REACH))?.[0].length ?? 0);
+  const isOffered =
+    end === start ||
+    matches.some(match => match.start === start && match.end === end);
+  return isOffered ? [] : [{ start, end, key: STRAY, ending: noEnding }];
+}
+
 export function alternativesAt(
   lexicon: Lexicon,
   phrase: Phrase,
@@ -66,20 +85,20 @@ export function alternativesAt(
   }
   const spot = placeOf(phrase, offset);
   const distinct = new Map<string, AnalysedToken>();
-  for (const match of matchesFrom(
+  const matches = matchesFrom(
     lexicon,
     phrase,
     Math.max(0, spot - REACH),
     spot,
-    ({ end }) => end > spot,
-  )) {
+    ({ end, key }) => end > spot && key !== LONE_KANJI,
+  );
+  for (const match of [
+    ...matches,
+    ...unknownNameAt(phrase.text, spot, matches),
+  ]) {
     const token = tokenOf(lexicon, phrase, match);
-    const identity = [
-      token.offset,
-      token.surface,
-      token.lemma,
-      token.lemmaReading,
-    ].join();
+    // Of 呼んでいた and 呼んでい, only the likelier is worth offering.
+    const identity = [token.offset, token.lemma, token.lemmaReading].join();
     if (token.kind !== 'punctuation' && !distinct.has(identity)) {
       distinct.set(identity, token);
     }

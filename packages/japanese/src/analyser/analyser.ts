@@ -3,12 +3,12 @@ import { unpackLexicon } from '../lexicon/format';
 import { createLexicon, type Lexicon } from '../lexicon/lexicon';
 import type { Hints, AnalysedToken } from '../token';
 import { alternativesAt } from './alternatives';
-import { bestPath, keyCostsFor, type Surroundings } from './bestPath';
+import { bestPath, type Surroundings } from './bestPath';
 import { chosenMatches } from './choices';
 import type { Match } from './match';
 import { preparePhrase, type Phrase } from './phrase';
-import { applyRuby, rubyByOffset, rubyCost } from './ruby';
-import { tokenOf, tokensOf } from './tokens';
+import { applyRuby, rubyByOffset, rubyJudge } from './ruby';
+import { tokensOf } from './tokens';
 
 export interface Analyser {
   /** Changes whenever the same phrase could give other tokens. */
@@ -37,15 +37,13 @@ function analyse(
   { ruby, choices }: Hints,
 ): AnalysedToken[] {
   const over = ruby?.length ? rubyByOffset(phrase.written, ruby) : undefined;
-  const judge =
-    over &&
-    ((match: Match): number => rubyCost(tokenOf(lexicon, phrase, match), over));
+  const judge = over && rubyJudge(lexicon, phrase, over);
   const chosen = choices?.length
     ? chosenMatches(lexicon, phrase, choices, () =>
         analyse(lexicon, phrase, { ruby }),
       )
     : [];
-  const costs = { keyCosts: keyCostsFor(lexicon, phrase.text), judge };
+  const costs = { keyCosts: lexicon.costsFor(phrase.text), judge };
   const matches = chosen.length
     ? pathAround(lexicon, phrase.text, chosen, costs)
     : bestPath(lexicon, phrase.text, costs).matches;

@@ -1,53 +1,29 @@
 /** Finds the cheapest way to cover a text with matches: a Viterbi search with a beam. */
 import { noEnding } from '../conjugation/endings';
-import { COST_UNIT, DORMANT } from '../lexicon/format';
+import { COST_UNIT } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/lexicon';
-import { isKanaPhrase } from '../text/script';
 import { createLookUp } from './lookUp';
 import type { Match, OnMatch } from './match';
 import { createMatcher } from './matcher';
-import { EDGE, matchStray, SPACE, STRAY } from './runs';
-
-/** A match with the cheapest path that leads to it. */
-interface Step extends Match {
-  tail: number;
-  total: number;
-  previous: Step | null;
-  /** The next step that ends at the same place. */
-  rival: Step | null;
-}
-
-export interface Path {
-  matches: Match[];
-  cost: number;
-}
+import { EDGE, matchStray, SPACE } from './runs';
+import { readPath, UNREACHED, within, type Path, type Step } from './steps';
 
 export interface Surroundings {
   keyCosts: Int16Array;
   /** The words on either side, where the text is not a whole phrase. */
   before?: Match;
   after?: Match;
-  /** An extra cost for each match. With it, dormant keys are tried too. */
+  /** An extra cost for each match. */
   judge?: (match: Match) => number;
 }
 
-/** A step this much dearer than the best one to the same place is given up. */
-const BEAM = 9 * COST_UNIT;
-/** Engines keep whole numbers below 2^30 off the heap, unlike Infinity. */
-const UNREACHED = 1_000_000_000;
+/** A step this much dearer than the best one to the same place is given up. Training gives up at the same point. */
+export const BEAM = 12 * COST_UNIT;
 
 function tailOf(lexicon: Lexicon, { key, ending }: Match): number {
   return ending.exit < 0
     ? lexicon.keyTails[key]
     : lexicon.exitTails[ending.exit];
-}
-
-export function awakeCost(keyCost: number): number {
-  return keyCost > DORMANT / 2 ? keyCost - DORMANT : keyCost;
-}
-
-export function keyCostsFor(lexicon: Lexicon, phrase: string): Int16Array {
-  return isKanaPhrase(phrase) ? lexicon.keyKanaCosts : lexicon.keyCosts;
 }
 
 export function bestPath(
@@ -57,10 +33,7 @@ export function bestPath(
 ): Path {
   const { keyHeads, keyTails, exitTails, connections, tailCount, quirkCosts } =
     lexicon;
-  const matchAt = createMatcher(
-    createLookUp(lexicon, keyCosts, judge !== undefined),
-    text,
-  );
+  const matchAt = createMatcher(createLookUp(lexicon, keyCosts, false), text);
   const arrivals = new Array<Step | null>(text.length + 1).fill(null);
   const cheapest = new Array<number>(text.length + 1).fill(UNREACHED);
   let start = 0;
@@ -78,10 +51,10 @@ export function bestPath(
         previous = step;
       }
     }
-    total += ending.cost + quirkCosts[quirk];
-    total += judge
-      ? awakeCost(keyCosts[key]) + judge({ start, end, key, ending })
-      : keyCosts[key];
+    total += keyCosts[key] + ending.cost + quirkCosts[quirk];
+    if (judge) {
+      total += judge({ start, end, key, ending });
+    }
     matched = true;
     const best = cheapest[end];
     if (total - BEAM < best) {
@@ -137,6 +110,7 @@ export function bestPath(
   for (; start < text.length; start++) {
     open = arrivals[start] && within(arrivals[start], cheapest[start] + BEAM);
     if (open) {
+      arrivals[start] = open;
       matched = false;
       matchAt(start, extend);
       if (!matched) {
@@ -144,51 +118,5 @@ export function bestPath(
       }
     }
   }
-  return close(lexicon, arrivals[start], after?.key ?? EDGE);
-}
-
-/** Picks the last step, given the key that follows the text. */
-function close(
-  { connections, keyHeads, tailCount }: Lexicon,
-  rivals: Step | null,
-  nextKey: number,
-): Path {
-  let last = rivals;
-  let cost = UNREACHED;
-  for (let step = rivals; step; step = step.rival) {
-    const total =
-      step.total + connections[keyHeads[nextKey] * tailCount + step.tail];
-    if (total < cost) {
-      cost = total;
-      last = step;
-    }
-  }
-  return { matches: pathTo(last), cost };
-}
-
-/** Relinks a list of rivals to hold only those up to a cost. */
-function within(rivals: Step | null, limit: number): Step | null {
-  let kept: Step | null = null;
-  for (let step = rivals; step !== null;) {
-    const next: Step | null = step.rival;
-    if (step.total <= limit) {
-      step.rival = kept;
-      kept = step;
-    }
-    step = next;
-  }
-  return kept;
-}
-
-/** The steps after the opening edge. Stray characters that stand together become one match. */
-function pathTo(last: Step | null): Match[] {
-  const path: Match[] = [];
-  for (let step = last; step?.previous; step = step.previous) {
-    if (step.key === STRAY && path[path.length - 1]?.key === STRAY) {
-      path[path.length - 1].start = step.start;
-    } else {
-      path.push(step);
-    }
-  }
-  return path.reverse();
+  return readPath(lexicon, arrivals, after?.key ?? EDGE);
 }

@@ -19,7 +19,7 @@ export function createLookUp(
   keyCosts: Int16Array,
   withDormant: boolean,
 ): LookUp {
-  const { bases, labels, firstKeys, keyStates, endingTrees } = lexicon;
+  const { bases, labels, firstKeys, strings, keyStates, endingTrees } = lexicon;
   const costLimit = withDormant ? 2 * DORMANT : DORMANT / 2;
 
   function matchEndings(
@@ -49,12 +49,20 @@ export function createLookUp(
 
   return (text, start, onMatch) => {
     const { length } = text;
-    for (let node = 0, end = start; end < length;) {
+    for (let base = bases[0], end = start; base > 0 && end < length;) {
       const code = text.charCodeAt(end++);
-      node = bases[node] + code;
+      const node = base + code;
       // Free slots are labelled 0, which a text may also hold.
       if (labels[node] !== code || code === 0) {
         return;
+      }
+      base = bases[node];
+      if (base < 0) {
+        for (let i = 1; i <= strings[-base]; i++) {
+          if (strings[i - base] !== text.charCodeAt(end++)) {
+            return;
+          }
+        }
       }
       const last = firstKeys[node + 1];
       for (

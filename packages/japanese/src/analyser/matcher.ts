@@ -17,7 +17,8 @@ const SOLID = 2;
 
 /** The joint before each character. Undefined when all are free, as in most phrases. */
 function jointsOf(text: string): Uint8Array | undefined {
-  const stretches = /([ァ-ヴ][ァ-ヴー]+)|[A-Za-z]{2,}|\d{2,}/g;
+  const stretches =
+    /([ァ-ヴ][ァ-ヴー]+)|[A-Za-z]{2,}|\d{2,}|[一二三四五六七八九十百千]{3,}/g;
   let joints: Uint8Array | undefined;
   for (let found; (found = stretches.exec(text));) {
     joints ??= new Uint8Array(text.length + 1);

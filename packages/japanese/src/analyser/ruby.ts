@@ -1,12 +1,18 @@
 /** Lets the author's ruby steer the choice of words, and then overrule their readings. */
 import { COST_UNIT } from '../lexicon/format';
+import type { Lexicon } from '../lexicon/lexicon';
 import { furigana } from '../text/furigana';
-import { toHiragana } from '../text/script';
+import { toHiragana, withoutVoicing } from '../text/script';
 import type { Ruby, AnalysedToken } from '../token';
+import type { Match } from './match';
+import type { Phrase } from './phrase';
+import { kanaReading, tokenOf } from './tokens';
 
 /** Enough to prefer a rare entry that is read the author's way, but not to make nonsense of the words around it. */
 const DISAGREEMENT = 12 * COST_UNIT;
 const CUT = 2 * COST_UNIT;
+/** 茶碗《ぢゃわん》 is still 茶碗. */
+const OTHER_VOICING = 2 * COST_UNIT;
 
 const endOf = (token: AnalysedToken): number =>
   token.offset + token.surface.length;
@@ -82,27 +88,39 @@ function disagreement(token: AnalysedToken, ruby: Ruby): number {
   }
   const covered =
     Math.min(endOf(token), rubyEnd) - Math.max(token.offset, ruby.offset);
-  const reachesEnd = endOf(token) >= rubyEnd;
-  const agrees = fits(
-    ruby.reading,
-    under,
-    token.offset <= ruby.offset,
-    reachesEnd,
-  );
+  const edges = [token.offset <= ruby.offset, endOf(token) >= rubyEnd] as const;
+  const cut = covered < ruby.length ? CUT : 0;
+  if (fits(ruby.reading, under, ...edges)) {
+    return cut;
+  }
   // Any piece that disagrees costs in full, or 本気《マジ》 would be cut up for the sake of a partial fit.
-  return (agrees ? 0 : DISAGREEMENT) + (covered < ruby.length ? CUT : 0);
+  return (
+    cut +
+    (fits(withoutVoicing(ruby.reading), withoutVoicing(under), ...edges)
+      ? OTHER_VOICING
+      : DISAGREEMENT)
+  );
 }
 
-/** The extra cost of reading a stretch as this token. */
-export function rubyCost(
-  token: AnalysedToken,
+/** Gives each match an extra cost for the ruby over it that it does not fit. */
+export function rubyJudge(
+  lexicon: Lexicon,
+  phrase: Phrase,
   over: (Ruby | undefined)[],
-): number {
-  let cost = 0;
-  for (const ruby of new Set(over.slice(token.offset, endOf(token)))) {
-    cost += ruby ? disagreement(token, ruby) : 0;
-  }
-  return cost;
+): (match: Match) => number {
+  const { origins } = phrase;
+  return match => {
+    let cost = 0;
+    let judged: Ruby | undefined;
+    for (let place = match.start; place < match.end; place++) {
+      const ruby = over[origins ? origins[place] : place];
+      if (ruby && ruby !== judged) {
+        cost += disagreement(tokenOf(lexicon, phrase, match), ruby);
+        judged = ruby;
+      }
+    }
+    return cost;
+  };
 }
 
 /** Gives the tokens under one ruby its reading. Those that it cannot be shared out among become one token. */
@@ -141,7 +159,7 @@ function overrule(tokens: AnalysedToken[], ruby: Ruby): AnalysedToken[] {
       surface,
       reading: whole,
       lemma: surface,
-      lemmaReading: whole,
+      lemmaReading: kanaReading(surface),
       kind: 'unmatched',
       wordClass: 'other',
       counted: true,

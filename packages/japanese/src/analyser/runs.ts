@@ -22,7 +22,7 @@ const CLOSING = '」』）)】〉》］\\]”〕';
 const SPACES = ' \\u3000\\t';
 const JAPANESE = `${HIRAGANA}${KATAKANA}${KANJI}々〆`;
 const NOT_SYMBOLS = `${JAPANESE}0-9〇${LATIN}${STOPS}${OPENING}${CLOSING}${SPACES}、,・`;
-const startsKatakana = `(?<![${KATAKANA}].)(?<![${KATAKANA}]ー.)`;
+const startsKatakana = `(?<![${KATAKANA}][ーヽヾ]*.)`;
 const startsKanji = `(?<![${KANJI}].)`;
 
 /** A run's place in this list is its key in the lexicon. */
@@ -31,6 +31,12 @@ export const runs: Run[] = [
   { name: 'space', kind: 'punctuation', first: SPACES, rest: `[${SPACES}]*` },
   // One character, where nothing else matches.
   { name: 'stray', kind: 'unmatched', first: '' },
+  // Part of a compound that the dictionary lacks: the 攻 of 後攻.
+  {
+    name: 'loneKanji',
+    kind: 'unmatched',
+    first: `^\\0-\\u4dff${KANJI_NUMERALS}\\ua000-\\u{10ffff}`,
+  },
   { name: 'comma', kind: 'punctuation', first: '、,' },
   { name: 'dot', kind: 'punctuation', first: '・' },
   { name: 'opening', kind: 'punctuation', first: OPENING },
@@ -68,7 +74,7 @@ export const runs: Run[] = [
     rest: `${startsKatakana}[${KATAKANA_WORD}]{5,}`,
   },
   {
-    name: 'kanji',
+    name: 'kanjiName',
     kind: 'unmatched',
     first: KANJI,
     rest: `${startsKanji}[${KANJI}々]{1,2}(?=さん|くん|ちゃん|さま|[君様氏])`,
@@ -79,6 +85,7 @@ export const runs: Run[] = [
 export const EDGE = 0;
 export const SPACE = 1;
 export const STRAY = 2;
+export const LONE_KANJI = 3;
 
 const matchers = runs.map(({ first, rest }, key) => ({
   key,

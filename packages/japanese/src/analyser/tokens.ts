@@ -6,7 +6,7 @@ import { isKana, toHiragana } from '../text/script';
 import type { AnalysedToken } from '../token';
 import type { Match } from './match';
 import type { Phrase } from './phrase';
-import { runs } from './runs';
+import { LONE_KANJI, runs } from './runs';
 
 const RUN_COUNT = runs.length;
 
@@ -36,16 +36,24 @@ export function tokenOf(
     token.lemma = surface;
     if (kind !== 'punctuation') {
       const text = phrase.text.slice(start, end);
-      token.reading =
+      token.lemmaReading =
         kind === 'numeral' ? numeralReading(text) : kanaReading(text);
-      token.lemmaReading = token.reading;
+      token.reading =
+        key === LONE_KANJI && isInCompound(phrase.text, match)
+          ? lexicon.guessReading(text)
+          : token.lemmaReading;
     }
   }
   return token;
 }
 
-function kanaReading(text: string): string {
+export function kanaReading(text: string): string {
   return isKana(text) ? toHiragana(text) : '';
+}
+
+/** Only beside another kanji is the Chinese reading a safe guess. */
+function isInCompound(text: string, { start, end }: Match): boolean {
+  return /[一-鿿]{2}/.test(text.slice(Math.max(0, start - 1), end + 1));
 }
 
 export function tokensOf(
@@ -67,7 +75,9 @@ export function tokensOf(
 }
 
 function readAsCounter(number: AnalysedToken, counter: AnalysedToken): void {
-  const counts = counter.wordClass === 'counter' || counter.surface.length <= 2;
+  const counts =
+    counter.wordClass === 'counter' ||
+    /^(.[間目生]?|世紀|種類)$/.test(counter.surface);
   if (
     counts &&
     number.reading &&

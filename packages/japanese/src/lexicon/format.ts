@@ -4,15 +4,17 @@
  */
 
 const layout = {
-  /** A double-array trie of the keys: from a node, a character leads to `bases[node] + code` if `labels` has that code there. */
+  /**
+   * A double-array trie of the keys: from a node, a character leads to `bases[node] + code` if
+   * `labels` has that code there. A negative base points into `strings`, at the rest of the node's keys.
+   */
   bases: Int32Array,
   labels: Uint16Array,
-  /** A node's keys run from `firstKeys[node]` up to the next node's, the cheapest first. */
+  /** A node's keys run from `firstKeys[node]` up to the next node's, the dormant ones last. */
   firstKeys: Uint32Array,
 
+  /** All the keys' costs for each register in turn. */
   keyCosts: Int16Array,
-  /** The costs in a phrase with hardly any kanji. */
-  keyKanaCosts: Int16Array,
   keyStates: Uint8Array,
   keyWordClasses: Uint8Array,
   keyKinds: Uint8Array,
@@ -27,6 +29,11 @@ const layout = {
   exitTails: Uint16Array,
   /** The cost of two neighbours, at `head * tailCount + tail`. */
   connections: Int8Array,
+  /** Sorted pairs of `keyLemmas` that are often near each other, and what that is worth. */
+  companionPairs: Uint32Array,
+  companionCosts: Int8Array,
+  /** The place in `strings` of each kanji's usual reading in compounds, from `FIRST_KANJI` on. */
+  kanjiReadings: Uint32Array,
   /** UTF-16 strings, each after its length. */
   strings: Uint16Array,
 };
@@ -45,10 +52,13 @@ export interface LexiconHeader {
 
 export type LexiconData = LexiconHeader & LexiconArrays;
 
-/** Added to the cost of a key that is too unlikely to try, unless the author's ruby or the learner asks for it. */
+/** Added to the cost of a key that is too unlikely to try, unless the learner asks for alternatives. */
 export const DORMANT = 10_000;
 /** A cost of this much makes a path e times less likely. */
 export const COST_UNIT = 8;
+
+export const FIRST_KANJI = '一'.charCodeAt(0);
+export const KANJI_COUNT = '鿿'.charCodeAt(0) - FIRST_KANJI + 1;
 
 const names = Object.keys(layout) as ArrayName[];
 /** The file opens with the length of each array, then that of the header. */
@@ -89,8 +99,9 @@ export function unpackLexicon(file: Uint8Array): LexiconData {
     at += padded(array.byteLength);
     return [name, array];
   });
-  const json = String.fromCharCode(
-    ...new Uint16Array(buffer, at, lengths[names.length]),
-  );
+  const json = Array.from(
+    new Uint16Array(buffer, at, lengths[names.length]),
+    code => String.fromCharCode(code),
+  ).join('');
   return { ...JSON.parse(json), ...Object.fromEntries(arrays) };
 }

@@ -3,7 +3,7 @@ import { semiVoiced, unvoiced, voiced } from '../text/script';
 
 /** A number's last sound, the counters that change it, and what it becomes. */
 const irregular: [sound: string, counters: RegExp, becomes: string][] = [
-  ['よん', /^[時年円人]/, 'よ'],
+  ['よん', /^(時間?|年[間生目代]?|円|人[前目]?)$/, 'よ'],
   ['よん', /^月$/, 'し'],
   ['なな', /^[時月]$/, 'しち'],
   ['きゅう', /^(時間?|月)$/, 'く'],

@@ -39,7 +39,10 @@ function align(texts: string[], reading: string): FuriganaPart[] | undefined {
   const pattern = texts
     .map((text, i) => `(${i % 2 ? '.+?' : soundOf(text)})`)
     .join('');
-  const shares = new RegExp(`^${pattern}$`).exec(toHiragana(reading))?.slice(1);
+  // The last っ of a cry (待てっ) may not be in the reading.
+  const shares = new RegExp(`^${pattern.replace(/っ\)$/, 'っ?)')}$`)
+    .exec(toHiragana(reading))
+    ?.slice(1);
   return shares
     ?.map((share, i) =>
       needsReading.test(texts[i])
@@ -52,7 +55,7 @@ function align(texts: string[], reading: string): FuriganaPart[] | undefined {
 /** A pattern for how kana appear in a reading, which may spell out or drop marks such as ー and ゝ. */
 function soundOf(kana: string): string {
   return toHiragana(normalise(kana)?.text ?? kana).replace(
-    /(?:[^あ-ん]|[ぃぅぇぉゐゑぢづ]|っ$)+/g,
+    /(?:[^あ-ん]|[ぃぅぇぉゐゑぢづ])+/g,
     marks =>
       /[ゝゞゐゑぢづ]/.test(marks)
         ? `.{1,${marks.length}}`

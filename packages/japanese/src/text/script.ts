@@ -24,11 +24,6 @@ export function isKana(text: string): boolean {
   return onlyKana.test(text);
 }
 
-/** Whether a phrase has so few kanji that it must be spelling out words which usually have them. */
-export function isKanaPhrase(phrase: string): boolean {
-  return phrase.replace(/[^一-鿿]+/g, '').length <= phrase.length / 10;
-}
-
 export function toHiragana(text: string): string {
   return text.replace(/[ァ-ヶ]/g, kana =>
     String.fromCharCode(kana.charCodeAt(0) - KANA_DISTANCE),
@@ -42,12 +37,17 @@ export function voiced(kana: string): string {
 
 /** Puts ゜ on the first kana, if it can take one: ほん gives ぽん. */
 export function semiVoiced(kana: string): string {
-  return withMark(kana, '\u309a');
+  return /^[はひふへほ]/.test(kana) ? withMark(kana, '\u309a') : kana;
 }
 
 /** Takes either mark off the first kana. */
 export function unvoiced(kana: string): string {
-  return withMark(kana, '');
+  return /^[が-どば-ぽガ-ドバ-ポ]/.test(kana) ? withMark(kana, '') : kana;
+}
+
+/** Takes the marks off every kana, to compare readings whatever their voicing. */
+export function withoutVoicing(kana: string): string {
+  return kana.normalize('NFD').replace(/[\u3099\u309a]/g, '');
 }
 
 function withMark(kana: string, mark: string): string {

@@ -61,7 +61,7 @@ function englishProbes(query: string): Probe[] {
       match: `"${mark}${meaning}"`,
       looseness: [1, 2, 6][i],
     })),
-    { match: words, looseness: 40 },
+    { match: words, looseness: 15 },
     { match: `${words}*`, looseness: 300 },
   ];
   return words ? probes.map(probe => ({ ...probe, index: 'english' })) : [];

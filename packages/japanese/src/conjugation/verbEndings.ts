@@ -1,0 +1,110 @@
+/** The rules for the endings that all verbs share. */
+import type { Rule } from './rules';
+import { derived, plainRu, stative } from './verbs';
+
+/** The endings that start with て or た, which are voiced after ぐ, ぬ, ぶ and む. */
+function teEndings(te: string, ta: string, to: string, chi: string): Rule[] {
+  return [
+    [te, 'TE', 'te'],
+    [ta, 'PAST', 'past'],
+    [ta + 'ら', 'IF', 'conditional'],
+    [ta + 'らば', 'IF', 'conditional'],
+    [ta + 'り', 'LIST', 'listing'],
+    [ta + 'ろう', 'LET_US', 'past', 'volitional'],
+    [te + 'い', 'ichidan', 'progressive'],
+    [te, 'teru', 'progressive'],
+    [te, 'teku', 'going'],
+    [to, 'godanKu', 'preparation'],
+    [to, 'godanRu', 'progressive', 'kansai'],
+    [te + 'は', 'godanRu', 'progressive', 'polite', 'kansai'],
+    [ta + 'げ', 'derived', 'favour'],
+    [chi + 'ゃ', 'TEWA', 'te', 'casual'],
+    [chi + 'ゃ', 'godanU', 'completion'],
+    [chi + 'ま', 'godanU', 'completion'],
+    [te + 'もう', 'te', 'completion', 'kansai'],
+  ];
+}
+
+export const verbEndings = {
+  stative,
+  derived,
+  causative: [...derived, ['られ', 'stative', 'passive']],
+  shortCausative: [
+    ['され', 'stative', 'passive'],
+    ['す', 'PLAIN', 'casual'],
+    ['し', 'te', 'casual'],
+  ],
+  te: teEndings('て', 'た', 'と', 'ち'),
+  de: teEndings('で', 'だ', 'ど', 'じ'),
+  teru: [
+    ...plainRu,
+    ['', 'te'],
+    ['', 'nai'],
+    ['ま', 'masu', 'polite'],
+    ['ろ', 'ORDER', 'imperative'],
+    ['られ', 'stative', 'potential'],
+    ['らん', 'nai', 'potential', 'casual'],
+    ['へん', 'PLAIN', 'negative', 'kansai'],
+  ],
+  teku: [
+    ['く', 'PLAIN'],
+    ['っ', 'te'],
+    ['きま', 'masu', 'polite'],
+    ['か', 'nai'],
+    ['け', 'ORDER', 'imperative'],
+    ['こう', 'LET_US', 'volitional'],
+  ],
+  continuative: [
+    ['', 'STEM', 'stem'],
+    ['ま', 'masu', 'polite'],
+    ['た', 'inflected', 'desire'],
+    ['たが', 'godanRu', 'desire', 'showing'],
+    ['たそう', 'seeming', 'desire', 'seeming'],
+    ['てえ', 'ADJECTIVE', 'desire', 'casual'],
+    ['なさい', 'ORDER', 'polite', 'imperative'],
+    ['そう', 'seeming', 'seeming'],
+    ['なはれ', 'ORDER', 'polite', 'imperative', 'kansai'],
+  ],
+  masu: [
+    ['す', 'POLITE'],
+    ['した', 'POLITE', 'past'],
+    ['して', 'TE', 'te'],
+    ['したら', 'IF', 'conditional'],
+    ['すれば', 'IF', 'conditional'],
+    ['しょう', 'LET_US', 'volitional'],
+    ['しょ', 'LET_US', 'volitional', 'casual'],
+    ['せ', 'ORDER', 'imperative'],
+    ['せん', 'masen', 'negative'],
+    ['せぬ', 'POLITE', 'negative', 'literary'],
+    ['へん', 'POLITE', 'negative', 'kansai'],
+    ['すまい', 'POLITE', 'negative', 'volitional'],
+  ],
+  masen: [
+    ['', 'POLITE'],
+    ['でした', 'POLITE', 'past'],
+  ],
+  irrealis: [
+    ['', 'nai'],
+    ['', 'oldNegative'],
+    ['は', 'godanRu', 'polite', 'kansai'],
+  ],
+  nai: [
+    ['な', 'inflected', 'negative'],
+    ['ないで', 'TE', 'negative', 'te'],
+    ['なさそう', 'seeming', 'negative', 'seeming'],
+    ['ねえ', 'ADJECTIVE', 'negative', 'casual'],
+    ['ねー', 'ADJECTIVE', 'negative', 'casual'],
+    ['ねぇ', 'ADJECTIVE', 'negative', 'casual'],
+  ],
+  oldNegative: [
+    ['ず', 'WITHOUT', 'negative'],
+    ['ぬ', 'ADJECTIVE', 'negative', 'literary'],
+    ['ざる', 'PLAIN', 'negative', 'literary'],
+    ['ねば', 'IF', 'negative', 'conditional', 'literary'],
+    ['ん', 'ADJECTIVE', 'negative', 'casual'],
+    ['んかった', 'PAST', 'negative', 'past', 'kansai'],
+    ['へん', 'ADJECTIVE', 'negative', 'kansai'],
+    ['ひん', 'ADJECTIVE', 'negative', 'kansai'],
+    ['へんかった', 'PAST', 'negative', 'past', 'kansai'],
+  ],
+} satisfies Record<string, Rule[]>;
