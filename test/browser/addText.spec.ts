@@ -1,3 +1,4 @@
+/** Adding a text by paste or from a file. */
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { toShiftJis } from '../support/shiftJis';
 import { button, formField, goBack, saveButton } from '../support/steps/common';

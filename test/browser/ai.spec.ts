@@ -1,3 +1,4 @@
+/** AI Chat and Explain, against a scripted model. */
 import type { Page } from '@playwright/test';
 
 import {

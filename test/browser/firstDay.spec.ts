@@ -1,3 +1,4 @@
+/** Telling the app what the learner knows already, and taking it elsewhere. */
 import { commonestWords } from '../support/commonestWords';
 import {
   expect,

@@ -1,3 +1,4 @@
+/** Library and Authors. */
 import type { Page } from '@playwright/test';
 
 import { vocabId } from '../../apps/mobile/src/lib/ids';

@@ -1,3 +1,4 @@
+/** Text View and the Dictionary sheet. */
 import {
   copiedText,
   expect,

@@ -1,3 +1,4 @@
+/** Reviewing words and kanji as the days pass. */
 import {
   expect,
   expectAccessible,

@@ -1,3 +1,4 @@
+/** Vocabulary, and a word's page. */
 import { expect, expectAccessible, seedText, test } from '../support/fixtures';
 import {
   button,

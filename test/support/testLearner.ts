@@ -1,6 +1,11 @@
 /** A learner with an empty library on an offline phone, for tests of queries and services. */
-import type { Phrase } from '@surayomi/contract';
+import type { Phrase, Status } from '@surayomi/contract';
 
+import {
+  setWordStatus,
+  type MetWord,
+  type VocabUndo,
+} from '../../apps/mobile/src/db/words/vocab';
 import type { Device } from '../../apps/mobile/src/device/device';
 import {
   openLearner,
@@ -14,6 +19,7 @@ export interface TestLearner extends Learner {
   clock: { now: number };
   /** Saves and analyses a text of plain prose, or of phrases when they need timings or ruby. */
   addText(title: string, body: string | Partial<Phrase>[]): Promise<SeedText>;
+  mark(words: readonly MetWord[], status: Status): Promise<VocabUndo>;
 }
 
 export async function openTestLearner(
@@ -40,5 +46,7 @@ export async function openTestLearner(
       await learner.analysis.analyseText(text.id);
       return text;
     },
+    mark: (words, status) =>
+      learner.database.write(tx => setWordStatus(tx, words, status)),
   };
 }

@@ -1,3 +1,4 @@
+/** The check that keeps stand-ins out of a release bundle. */
 import { expect, test } from 'vitest';
 
 import { findStandIns } from '../native/standIns';

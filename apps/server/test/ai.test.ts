@@ -1,3 +1,4 @@
+/** Explain and AI Chat, against a scripted model. */
 import { randomUUID } from 'node:crypto';
 
 import { beforeAll, beforeEach, expect, test } from 'vitest';

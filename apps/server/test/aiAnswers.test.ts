@@ -1,3 +1,4 @@
+/** Fitting a model's parts and corrections to the learner's text. */
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

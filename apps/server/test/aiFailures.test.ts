@@ -1,3 +1,4 @@
+/** A model that is slow, garbled or away. */
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 

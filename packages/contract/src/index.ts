@@ -1,3 +1,4 @@
+/** The schemas and limits that the app and the server agree on. */
 export * from './accounts';
 export * from './ai';
 export * from './diagnostics';

@@ -1,3 +1,4 @@
+/** Finding grammar patterns, and passing over their look-alikes. */
 import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';

@@ -1,4 +1,5 @@
-import { afterEach, expect, it, vi } from 'vitest';
+/** Streaks, the calendar, and which achievements are shown. */
+import { afterEach, expect, test, vi } from 'vitest';
 
 import { findBands, layOutMonth } from '../../src/lib/achievements/calendar';
 import {
@@ -17,7 +18,7 @@ const day = short => ({
 });
 const days = list => list.split(' ').filter(Boolean).map(day);
 
-it.each([
+test.each([
   ['nothing studied', '', '05', 0],
   ['studied today', '03 04 05', '05', 3],
   ['just past midnight', '03 04', '05', 2],
@@ -33,7 +34,7 @@ it.each([
   expect(currentStreak(days(studied), day(today))).toBe(length);
 });
 
-it('counts local days through a year of clock changes', () => {
+test('counts local days through a year of clock changes', () => {
   vi.stubEnv('TZ', 'America/Santiago');
   const year = Array.from({ length: 400 }, (_, at) =>
     studyDayOf(new Date(2027, 0, 1 + at, at % 2 ? 0 : 23, 30)),
@@ -44,7 +45,7 @@ it('counts local days through a year of clock changes', () => {
   expect(longestStreak(year)).toBe(400);
 });
 
-it('breaks a band of studied days at the end of the week', () => {
+test('breaks a band of studied days at the end of the week', () => {
   const studied = new Set(
     ['02', '03', '04', '06'].map(date => `2027-01-${date}`),
   );
@@ -55,7 +56,7 @@ it('breaks a band of studied days at the end of the week', () => {
   ]);
 });
 
-it.each([
+test.each([
   [['a'], 'a', 0],
   [['a'], 'b', 1],
   [['a'], undefined, 1],

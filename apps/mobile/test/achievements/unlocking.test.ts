@@ -1,5 +1,6 @@
+/** Unlocking achievements as the learner acts. */
 import { startOfDay } from 'date-fns/startOfDay';
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { row } from '../../../../dev/seed/rows';
 import { openFakeLearner } from '../../../../test/sync/fakeLearner';
@@ -38,7 +39,7 @@ function mark(lemmas, textId, status = 'known') {
   return learner.database.write(tx => setWordStatus(tx, words, status));
 }
 
-it('names the texts of the words that reached each goal, and announces it once', async () => {
+test('names the texts of the words that reached each goal, and announces it once', async () => {
   await learner.sync.now();
   await mark('一二三四五六七八九', textA);
   expect(await earned()).toEqual({ 'words-1': [textA] });
@@ -52,14 +53,14 @@ it('names the texts of the words that reached each goal, and announces it once',
   expect(announced).toEqual(['words-1', 'words-10']);
 });
 
-it('announces only the highest of several tiers reached at once', async () => {
+test('announces only the highest of several tiers reached at once', async () => {
   await learner.sync.now();
   await mark('一二三四五六七八九十');
   expect(await earned()).toEqual({ 'words-1': [], 'words-10': [] });
   expect(announced).toEqual(['words-10']);
 });
 
-it('unlocks a streak on its third day', async () => {
+test('unlocks a streak on its third day', async () => {
   await learner.sync.now();
   for (const expected of [{}, {}, { 'streak-3': [] }]) {
     vi.setSystemTime(Date.now() + DAY);
@@ -69,7 +70,7 @@ it('unlocks a streak on its third day', async () => {
   expect(announced).toEqual(['streak-3']);
 });
 
-it('unlocks what arrives by sync in silence', async () => {
+test('unlocks what arrives by sync in silence', async () => {
   await learner.sync.now();
   await learner.api.push([
     word('猫', 'known'),
@@ -80,7 +81,7 @@ it('unlocks what arrives by sync in silence', async () => {
   expect(announced).toEqual([]);
 });
 
-it('waits for the first sync, which may bring the achievement itself', async () => {
+test('waits for the first sync, which may bring the achievement itself', async () => {
   const theirs = {
     code: 'words-1',
     textIds: [textB],
@@ -96,7 +97,7 @@ it('waits for the first sync, which may bring the achievement itself', async () 
   expect(announced).toEqual([]);
 });
 
-it('adds up the known words of each day', async () => {
+test('adds up the known words of each day', async () => {
   for (const lemmas of ['一', '二', '三四', '', '五']) {
     vi.setSystemTime(Date.now() + DAY);
     await mark(lemmas);

@@ -1,3 +1,4 @@
+/** Sending chat messages to the real server, and what is kept when that fails. */
 import {
   afterAll,
   beforeAll,

@@ -1,3 +1,4 @@
+/** How chat messages and replies are cut up for showing. */
 import { expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';

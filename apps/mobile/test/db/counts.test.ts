@@ -1,7 +1,8 @@
+/** The counts that are kept in step, against counting afresh. */
 import { kanjiIn } from '@surayomi/japanese';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { readPhrases } from '../../src/db/texts/phrases';
@@ -49,7 +50,7 @@ function tally(items) {
   return counts;
 }
 
-it('keeps every count equal to a fresh count, whatever is edited, deleted, marked or undone', async () => {
+test('keeps every count equal to a fresh count, whatever is edited, deleted, marked or undone', async () => {
   const property = fc.asyncProperty(
     fc.array(act, { minLength: 4, maxLength: 14 }),
     async acts => {

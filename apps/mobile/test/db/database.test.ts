@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+/** Transactions, the sync queue and migrations. */
+import { describe, expect, test } from 'vitest';
 
 import { openSqlite } from '../../../../tools/sqlite';
 import { openDatabase } from '../../src/db/database';
@@ -14,7 +15,7 @@ const author = name => [
 const open = async (now = () => 1000) => openDatabase(await openSqlite(), now);
 
 describe('the database', () => {
-  it('stores a row and its place in the sync queue together, or neither', async () => {
+  test('stores a row and its place in the sync queue together, or neither', async () => {
     const database = await open();
     const failing = database.write(async tx => {
       await tx.save('authors', author('漱石'));
@@ -36,7 +37,7 @@ describe('the database', () => {
     ]);
   });
 
-  it("stamps by the server's clock, and never backwards", async () => {
+  test("stamps by the server's clock, and never backwards", async () => {
     let now = 1000;
     const database = await open(() => now);
     const stamp = () =>
@@ -51,7 +52,7 @@ describe('the database', () => {
     expect(await stamp()).toBe(1501);
   });
 
-  it('reports the tables that a job reads and writes', async () => {
+  test('reports the tables that a job reads and writes', async () => {
     const database = await open();
     const read = new Set();
     const changes = [];
@@ -74,7 +75,7 @@ describe('the database', () => {
     expect(changes).toEqual([['authors', 'sync_state']]);
   });
 
-  it('refuses a database from a newer release', async () => {
+  test('refuses a database from a newer release', async () => {
     const connection = await openSqlite();
     await connection.query('pragma user_version = 999');
     await expect(openDatabase(connection, Date.now)).rejects.toThrow(

@@ -1,3 +1,4 @@
+/** File addresses and paths. */
 import { pathToFileURL } from 'node:url';
 
 import { expect, test } from 'vitest';

@@ -1,3 +1,4 @@
+/** Reading a file that the picker has lent. */
 import { writeFile } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';

@@ -1,3 +1,4 @@
+/** The server address of a build. */
 import { expect, test } from 'vitest';
 
 import { parseServerUrl } from '../../src/device/serverUrl';

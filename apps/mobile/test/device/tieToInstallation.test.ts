@@ -1,3 +1,4 @@
+/** The key store across an uninstall or a restore. */
 import { expect, test } from 'vitest';
 
 import { memoryKeyStore } from '../../../../dev/device/memoryKeyStore';

@@ -1,3 +1,4 @@
+/** Copying the bundled dictionary onto the phone. */
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { expect, test, vi } from 'vitest';

@@ -1,6 +1,7 @@
+/** Storing only what differs between two lists of phrases. */
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { readPhrases, replacePhrases } from '../../src/db/texts/phrases';
@@ -24,7 +25,7 @@ const version = fc
       draftOf(...parts.map(([id, change]) => ({ id, ...change }))).phrases,
   );
 
-it('stores any version over any other, in order and without gaps', async () => {
+test('stores any version over any other, in order and without gaps', async () => {
   const { database, addText } = await openTestLearner();
   const other = await addText('別', '雨だ。雪だ。風だ。');
   const property = fc.asyncProperty(version, version, (...versions) =>

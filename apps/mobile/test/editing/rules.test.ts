@@ -1,5 +1,6 @@
+/** The editor's times, shifts, limits and undo. */
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   record,
@@ -23,7 +24,7 @@ import { rewordPhrase } from '../../src/lib/editing/wording';
 import { draftOf, spansOf } from './support';
 
 describe('a typed time', () => {
-  it.each([
+  test.each([
     ['0', 0],
     ['.5', 500],
     ['65.25', 65_250],
@@ -48,7 +49,7 @@ describe('a typed time', () => {
     expect(parseTime(typed)).toBe(ms);
   });
 
-  it('reads back whatever the editor shows', () => {
+  test('reads back whatever the editor shows', () => {
     fc.assert(
       fc.property(
         fc.nat(100 * 3_600_000),
@@ -58,7 +59,7 @@ describe('a typed time', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['1', '2', null],
     ['', ' ', null],
     ['1', '', 'halfTimed'],
@@ -75,7 +76,7 @@ describe('a typed time', () => {
     expect(phraseProblem(draft.phrases[0], 300)).toBe(problem);
   });
 
-  it('is kept as typed until it can be read', () => {
+  test('is kept as typed until it can be read', () => {
     const bad = typeTime(draftOf({}), 0, 'endMs', '1:7x');
     expect(shownTime(bad.phrases[0], 'endMs')).toBe('1:7x');
     expect(
@@ -91,7 +92,7 @@ describe('shifting', () => {
     { startMs: 3000, endMs: 4000 },
   );
 
-  it.each([
+  test.each([
     [0, 500, [900, 2500], [3500, 4500]],
     [1, -500, [400, 2000], [2500, 3500]],
     [0, -1000, [0, 1000], [2000, 3000]],
@@ -106,7 +107,7 @@ describe('shifting', () => {
     },
   );
 
-  it.each([
+  test.each([
     [0, -1999, -1],
     [0, -2000, 0],
     [1, -4000, 2],
@@ -116,7 +117,7 @@ describe('shifting', () => {
 });
 
 describe('limits', () => {
-  it('allows 200,000 code points and no more', () => {
+  test('allows 200,000 code points and no more', () => {
     const full = draftOf(...Array(2000).fill({ content: '𠮟'.repeat(100) }));
     expect(draftProblem(full, 300)).toBeNull();
     expect(draftProblem(rewordPhrase(full, 7, '𠮟'.repeat(101)), 300)).toEqual({
@@ -124,13 +125,13 @@ describe('limits', () => {
     });
   });
 
-  it('refuses a text with nothing left', () => {
+  test('refuses a text with nothing left', () => {
     expect(draftProblem(rewordPhrase(draftOf({}), 0, '　'), 300)).toEqual({
       reason: 'noText',
     });
   });
 
-  it('names an overlong phrase, unless the text came with one as long', () => {
+  test('names an overlong phrase, unless the text came with one as long', () => {
     const short = draftOf({}, {});
     const long = rewordPhrase(short, 1, 'あ'.repeat(301));
     expect(draftProblem(long, phraseLimit(short.phrases))).toEqual({
@@ -147,14 +148,14 @@ describe('history', () => {
     startHistory(''),
   );
 
-  it('undoes and redoes a run of typing as one step', () => {
+  test('undoes and redoes a run of typing as one step', () => {
     const history = record(typed, '猫。');
     expect(undo(history).present).toBe('猫');
     expect(undo(undo(history))).toMatchObject({ past: [], present: '' });
     expect(redo(undo(undo(history))).present).toBe('猫');
   });
 
-  it('starts a new step after an undo, and forgets what was undone', () => {
+  test('starts a new step after an undo, and forgets what was undone', () => {
     expect(record(undo(record(typed, '猫。')), '犬', 'field')).toMatchObject({
       past: ['', '猫'],
       future: [],

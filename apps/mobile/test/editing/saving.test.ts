@@ -1,6 +1,7 @@
+/** Saving a draft, and what follows its words. */
 import { payloadSchemas } from '@surayomi/contract';
 import { sql } from 'drizzle-orm';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { row } from '../../../../dev/seed/rows';
 import { openTestLearner } from '../../../../test/support/testLearner';
@@ -90,7 +91,7 @@ async function expectLibrary(bodies) {
   expect(await read(counts)).toEqual(await fresh.database.read(counts));
 }
 
-it('check 11: saving an edited phrase updates its tokens and the comprehension', async () => {
+test('check 11: saving an edited phrase updates its tokens and the comprehension', async () => {
   await write(tx =>
     setWordStatus(tx, [{ lemma: '犬', reading: 'いぬ' }], 'known'),
   );
@@ -117,7 +118,7 @@ it('check 11: saving an edited phrase updates its tokens and the comprehension',
   ).toEqual([['phrases']]);
 });
 
-it('keeps the order and the counts true through splits, merges and removals', async () => {
+test('keeps the order and the counts true through splits, merges and removals', async () => {
   await save(
     removePhrase(mergeWithNext(splitPhrase(draft, 1, 6, newId), 0), 1),
   );
@@ -160,7 +161,7 @@ describe('what points at a phrase', () => {
     }),
   );
 
-  it('follows its word into the second half of a reworded, split phrase', async () => {
+  test('follows its word into the second half of a reworded, split phrase', async () => {
     const edited = splitPhrase(
       rewordPhrase(draft, 1, `とても大きな${opened.phrases[1].content}`),
       1,
@@ -193,7 +194,7 @@ describe('what points at a phrase', () => {
     });
   });
 
-  it('follows it into the phrase that it is merged with', async () => {
+  test('follows it into the phrase that it is merged with', async () => {
     const { readAt } = await summary();
     learner.clock.now += 60_000;
     await save(mergeWithNext(draft, 0));
@@ -217,7 +218,7 @@ describe('what points at a phrase', () => {
     });
   });
 
-  it('makes one bookmark of two merged sentences', async () => {
+  test('makes one bookmark of two merged sentences', async () => {
     await write(tx => setBookmarked(tx, sentence(ids[0], '雨だ。'), true));
     await save(mergeWithNext(draft, 0));
     expect(await listed('sentence')).toMatchObject([
@@ -225,7 +226,7 @@ describe('what points at a phrase', () => {
     ]);
   });
 
-  it('keeps its snippet when the phrase is emptied, and reading goes on from the next', async () => {
+  test('keeps its snippet when the phrase is emptied, and reading goes on from the next', async () => {
     await save(rewordPhrase(draft, 1, ''));
 
     expect(await listed('sentence')).toMatchObject([
@@ -250,7 +251,7 @@ describe('what points at a phrase', () => {
 });
 
 describe('while the editor is open', () => {
-  it('a version from another device is kept as a copy', async () => {
+  test('a version from another device is kept as a copy', async () => {
     const { phrases } = rewordPhrase(removePhrase(draft, 1), 0, '雪が降る。');
     const pulled = {
       ...row('phrases', { phrases }, textId),
@@ -265,14 +266,14 @@ describe('while the editor is open', () => {
     });
   });
 
-  it('a text deleted elsewhere comes back with the edit', async () => {
+  test('a text deleted elsewhere comes back with the edit', async () => {
     await write(tx => deleteText(tx, textId));
 
     expect(await save(rewordPhrase(draft, 1, '犬が走る。'))).toBe('restored');
     await expectLibrary({ 猫: '雨だ。犬が走る。本を読む。' });
   });
 
-  it('a new title is no conflict', async () => {
+  test('a new title is no conflict', async () => {
     await write(tx =>
       tx.save('texts', [
         { rowId: textId, payload: { ...opened.details, title: '雨' } },

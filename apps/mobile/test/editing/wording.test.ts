@@ -1,5 +1,6 @@
+/** Rewording, splitting and merging phrases. */
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { startDraft } from '../../src/lib/editing/draft';
 import { tidyDraft } from '../../src/lib/editing/tidy';
@@ -32,7 +33,7 @@ const annotated = {
 const both = ['下人:げにん', '羅生門:らしょうもん'];
 
 describe('rewording', () => {
-  it.each([
+  test.each([
     ['一人の下人が羅生門にいた。', both],
     ['下人は古い羅生門にいた。', both],
     ['下人羅生門にいた。', both],
@@ -44,7 +45,7 @@ describe('rewording', () => {
     expect(readings(rewordPhrase(draftOf(annotated), 0, typed))).toEqual(kept);
   });
 
-  it('tells apart two kanji that share half a surrogate pair', () => {
+  test('tells apart two kanji that share half a surrogate pair', () => {
     const draft = draftOf({
       content: '𠮟る',
       ruby: [{ offset: 0, length: 2, reading: 'しか' }],
@@ -52,7 +53,7 @@ describe('rewording', () => {
     expect(readings(rewordPhrase(draft, 0, '𠮷を𠮟る'))).toEqual(['𠮟:しか']);
   });
 
-  it('cleans what is typed as a paste is cleaned', () => {
+  test('cleans what is typed as a paste is cleaned', () => {
     const draft = rewordPhrase(
       draftOf(annotated),
       0,
@@ -63,7 +64,7 @@ describe('rewording', () => {
 });
 
 describe('splitting', () => {
-  it('shares the span by length, and gives each half its readings', () => {
+  test('shares the span by length, and gives each half its readings', () => {
     const draft = splitPhrase(
       draftOf({ ...annotated, startMs: 1000, endMs: 3000 }),
       0,
@@ -77,7 +78,7 @@ describe('splitting', () => {
     expect(readings(draft)).toEqual(both);
   });
 
-  it.each([0, 1, 3, 4, 9])(
+  test.each([0, 1, 3, 4, 9])(
     'changes nothing at %i, where a half would be blank',
     cursor => {
       const draft = draftOf({ content: ' 猫だ　' });
@@ -86,7 +87,7 @@ describe('splitting', () => {
   );
 });
 
-it.each([
+test.each([
   [
     [1000, 2000],
     [2500, 4000],
@@ -122,16 +123,16 @@ describe('tidying', () => {
     { content: '夜だ。' },
   );
 
-  it('drops an emptied phrase, and keeps the paragraph that it opened', () => {
+  test('drops an emptied phrase, and keeps the paragraph that it opened', () => {
     const { phrases } = tidyDraft(rewordPhrase(prose, 1, ' '));
     expect(wholeText(phrases)).toBe('朝だ。\n　下人が羅生門にいた。夜だ。');
   });
 
-  it('does not open the text with the break that followed its first phrase', () => {
+  test('does not open the text with the break that followed its first phrase', () => {
     expect(wholeText(removePhrase(prose, 0).phrases)).toMatch(/^雨だ。/);
   });
 
-  it('turns white space around a phrase into leads', () => {
+  test('turns white space around a phrase into leads', () => {
     const typed = rewordPhrase(
       rewordPhrase(prose, 2, `\n${annotated.content}`),
       2,
@@ -208,7 +209,7 @@ describe('any run of splits and merges', () => {
     fc.assert(property, { seed: 11, numRuns: 300 });
   }
 
-  it('loses no character, and cuts none in two', () => {
+  test('loses no character, and cuts none in two', () => {
     always((before, draft) => {
       expect(wholeText(tidyDraft(draft).phrases)).toBe(wholeText(before));
       draft.phrases.forEach(({ content }) =>
@@ -217,13 +218,13 @@ describe('any run of splits and merges', () => {
     });
   });
 
-  it('keeps each reading on its word', () => {
+  test('keeps each reading on its word', () => {
     always((_, draft) =>
       readings(draft).forEach(pair => expect(pair).toMatch(/^(.+):\1$/s)),
     );
   });
 
-  it('keeps the timings in order, from the first start to the last end', () => {
+  test('keeps the timings in order, from the first start to the last end', () => {
     always((before, draft) => {
       const times = spansOf(draft).flat();
       expect(times).toEqual([...times].sort((a, b) => a - b));
@@ -232,7 +233,7 @@ describe('any run of splits and merges', () => {
     });
   });
 
-  it('leaves a trail from every visible character to its new place', () => {
+  test('leaves a trail from every visible character to its new place', () => {
     always((before, draft) => {
       const trail = trailOf(draft);
       for (const { id, content } of before) {

@@ -1,3 +1,4 @@
+/** Text and subtitle files as people really save them. */
 import { gzipSync } from 'node:zlib';
 
 import Encoding from 'encoding-japanese';

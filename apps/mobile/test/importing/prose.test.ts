@@ -1,3 +1,4 @@
+/** Cutting prose into phrases, with its ruby. */
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 

@@ -1,3 +1,4 @@
+/** Reading SRT cues, sound and broken. */
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 

@@ -1,9 +1,9 @@
+/** The exports for Anki and as SRT. */
 import { decodeHTML } from 'entities/decode';
 import fc from 'fast-check';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
-import { setWordStatus } from '../../src/db/words/vocab';
 import { toAnkiText } from '../../src/lib/exporting/anki';
 import { toSrtCue } from '../../src/lib/exporting/srt';
 import { readCues } from '../../src/lib/importing/srt';
@@ -23,13 +23,11 @@ const rowsOf = content =>
     .split('\n')
     .slice(4, -1)
     .map(line => line.split('\t'));
-const mark = (words, status) =>
-  learner.database.write(tx => setWordStatus(tx, words, status));
 
 describe('for Anki', () => {
-  it('holds the words of the filter, each with its sentence and tags', async () => {
+  test('holds the words of the filter, each with its sentence and tags', async () => {
     await learner.addText('猫の 話', '犬が走る。猫がいる。');
-    await mark([{ lemma: '猫', reading: 'ねこ' }], 'learning');
+    await learner.mark([{ lemma: '猫', reading: 'ねこ' }], 'learning');
     await exportForAnki(learner, { status: 'learning' });
     expect(saved.content).toMatch(/^#separator:tab\n#html:true\n/);
     expect(rowsOf(saved.content)).toEqual([
@@ -43,11 +41,11 @@ describe('for Anki', () => {
     ]);
   });
 
-  it('gives every word its own first field, and imports again as the same words', async () => {
+  test('gives every word its own first field, and imports again as the same words', async () => {
     const words = ['方 かた', '方 ほう', '居る いる', '要る いる', '橋 はし']
       .map(name => name.split(' '))
       .map(([lemma, reading]) => ({ lemma, reading }));
-    await mark(words, 'known');
+    await learner.mark(words, 'known');
     await exportForAnki(learner, {});
     expect(new Set(rowsOf(saved.content).map(([word]) => word)).size).toBe(
       words.length,
@@ -58,7 +56,7 @@ describe('for Anki', () => {
     ).toMatchObject(words);
   });
 
-  it('lets no cell act as a formula or as markup, and keeps what it says', () => {
+  test('lets no cell act as a formula or as markup, and keeps what it says', () => {
     const hostile = fc
       .array(
         fc.constantFrom(
@@ -102,7 +100,7 @@ describe('for Anki', () => {
 });
 
 describe('as SRT', () => {
-  it('writes plain cues, and counts the phrases without timings', async () => {
+  test('writes plain cues, and counts the phrases without timings', async () => {
     const { id } = await learner.addText('話', [
       {
         content: '猫だ。\n犬だ。',
@@ -124,7 +122,7 @@ describe('as SRT', () => {
     });
   });
 
-  it('imports again as the same phrases, whatever they say', () => {
+  test('imports again as the same phrases, whatever they say', () => {
     const part = fc.constantFrom(
       '猫',
       'は',

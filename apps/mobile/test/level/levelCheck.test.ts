@@ -1,4 +1,5 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+/** The level check, taken by simulated learners. */
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { median } from '../../../../test/bench/runner/suite';
 import { openTestLearner } from '../../../../test/support/testLearner';
@@ -29,7 +30,7 @@ async function takeCheck(start, says, random) {
 }
 
 describe('on simulated learners, who pick a starting point blindly and slip on one answer in forty', () => {
-  it.each(Object.keys(models))(
+  test.each(Object.keys(models))(
     '%s: the median estimate is within a fifth, and nine in ten offered words are known',
     { timeout: 120_000 },
     async name => {
@@ -72,7 +73,7 @@ describe('on simulated learners, who pick a starting point blindly and slip on o
 });
 
 describe('the check', () => {
-  it.each([true, false])(
+  test.each([true, false])(
     'never repeats a word, even when every answer is %s',
     async known => {
       const answers = await takeCheck(
@@ -84,7 +85,7 @@ describe('the check', () => {
     },
   );
 
-  it('offers nothing to someone who knew no word', async () => {
+  test('offers nothing to someone who knew no word', async () => {
     const answers = await takeCheck('advanced', () => false, seededRandom(1));
     expect(await makeOffer(learner, 'advanced', answers)).toEqual({
       size: 0,
@@ -92,7 +93,7 @@ describe('the check', () => {
     });
   });
 
-  it('offers confirmed words, but none that was denied or is already marked', async () => {
+  test('offers confirmed words, but none that was denied or is already marked', async () => {
     const answers = await takeCheck(
       'beginner',
       rank => rank <= 1200,

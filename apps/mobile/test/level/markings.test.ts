@@ -1,5 +1,6 @@
+/** Marking many words at once, and undoing it. */
 import { sql } from 'drizzle-orm';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { readProgress } from '../../src/db/achievements/progress';
@@ -62,14 +63,14 @@ beforeEach(async () => {
 });
 
 describe('marking many words', () => {
-  it('never lowers a status or resets a schedule', async () => {
+  test('never lowers a status or resets a schedule', async () => {
     const marking = await mark([cat, fish, dog, bird], 'learning');
     expect(marking.wordCount).toBe(2);
     expect(await statuses()).toBe('known,learning,learning,learning');
     expect(await mark([cat, fish], 'learning')).toBeNull();
   });
 
-  it.each(['known', 'learning'])('as %s is undone exactly', async status => {
+  test.each(['known', 'learning'])('as %s is undone exactly', async status => {
     const before = await everything();
     const marking = await mark(
       [cat, fish, ...(await learner.dictionary.ranked(1, 1200))],
@@ -81,14 +82,14 @@ describe('marking many words', () => {
     expect(await undo(marking)).toBe(0);
   });
 
-  it('is undone without touching what the learner did since', async () => {
+  test('is undone without touching what the learner did since', async () => {
     const marking = await mark([dog, bird], 'learning');
     await write(tx => setWordStatus(tx, [dog], 'known'));
     expect(await undo(marking)).toBe(1);
     expect(await statuses()).toBe('known,learning,known,unknown');
   });
 
-  it('is undone with the achievements that it earned, and no others', async () => {
+  test('is undone with the achievements that it earned, and no others', async () => {
     await write(unlockAchievements);
     const before = await read(readProgress);
     const marking = await mark(
@@ -101,7 +102,7 @@ describe('marking many words', () => {
     expect(await read(readProgress)).toEqual(before);
   });
 
-  it('stores nothing when it fails halfway', async () => {
+  test('stores nothing when it fails halfway', async () => {
     const before = await everything();
     const failing = mark(
       await learner.dictionary.ranked(1, 1200),
@@ -117,7 +118,7 @@ describe('marking many words', () => {
   });
 });
 
-it.each([
+test.each([
   [0, ''],
   [1, '犬 走る'],
   [undefined, '犬 馬 走る'],

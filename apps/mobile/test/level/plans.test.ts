@@ -1,10 +1,10 @@
+/** The words to learn next, and the figures that they promise. */
 import fc from 'fast-check';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { readLibraryPlan, readPlan } from '../../src/db/level/wordsToLearn';
 import { readTextSummary } from '../../src/db/texts/textSummaries';
-import { setWordStatus } from '../../src/db/words/vocab';
 import { nextGoal } from '../../src/lib/level/goal';
 import { sharesOf } from '../../src/lib/level/shares';
 import {
@@ -17,11 +17,9 @@ beforeEach(async () => {
   learner = await openTestLearner();
 });
 const read = job => learner.database.read(job);
-const mark = (words, status) =>
-  learner.database.write(tx => setWordStatus(tx, words, status));
 const sum = counts => counts.reduce((total, count) => total + count, 0);
 
-it('a goal reaches its target, and one word fewer would not', () => {
+test('a goal reaches its target, and one word fewer would not', () => {
   fc.assert(
     fc.property(
       fc.nat(3000),
@@ -43,17 +41,17 @@ it('a goal reaches its target, and one word fewer would not', () => {
   );
 });
 
-it("learning a text's words gives the figure promised, goal after goal", async () => {
+test("learning a text's words gives the figure promised, goal after goal", async () => {
   const { id } = await learner.addText(
     '動物',
     `${'猫。'.repeat(50)}${'犬。'.repeat(9)}魚と魚と鳥と馬。`,
   );
-  await mark([{ lemma: '馬', reading: 'うま' }], 'learning');
+  await learner.mark([{ lemma: '馬', reading: 'うま' }], 'learning');
   const summary = () => read(db => readTextSummary(db, id));
   const steps = [];
   for (let text = await summary(); text.comprehension < 100;) {
     const { words, figure } = await read(db => readPlan(db, text));
-    await mark(words, 'known');
+    await learner.mark(words, 'known');
     text = await summary();
     expect(text.comprehension).toBe(figure);
     steps.push(`${words.map(word => word.lemma).join('')} ${figure}`);
@@ -61,7 +59,7 @@ it("learning a text's words gives the figure promised, goal after goal", async (
   expect(steps).toEqual(['猫犬 93.7', '魚馬 98.4', '鳥 100']);
 });
 
-it('the best words come from unfinished texts, however a finished one outweighs them', async () => {
+test('the best words come from unfinished texts, however a finished one outweighs them', async () => {
   const common = await learner.dictionary.ranked(1000, 1060);
   const done = await learner.addText(
     '完',
@@ -75,7 +73,7 @@ it('the best words come from unfinished texts, however a finished one outweighs 
   );
   await learner.addText('一', '猫と猫と犬と魚。');
   await learner.addText('二', '猫と犬と鳥。');
-  await mark([{ lemma: '鳥', reading: 'とり' }], 'known');
+  await learner.mark([{ lemma: '鳥', reading: 'とり' }], 'known');
 
   const { words, ...figures } = await read(readLibraryPlan);
   expect(
@@ -86,7 +84,7 @@ it('the best words come from unfinished texts, however a finished one outweighs 
   expect(figures).toEqual({ textCount: 2, current: 14.3, figure: 100 });
 });
 
-it('the three shares add up to 100', () => {
+test('the three shares add up to 100', () => {
   const shares = sharesOf({ knownCount: 1, learningCount: 1, wordCount: 3 });
   expect(Object.values(shares).map(formatComprehension)).toEqual([
     '33.3%',

@@ -1,5 +1,6 @@
+/** Reading word lists and matching them with the dictionary. */
 import fc from 'fast-check';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { toShiftJis } from '../../../../test/support/shiftJis';
 import { openTestLearner } from '../../../../test/support/testLearner';
@@ -29,7 +30,7 @@ async function outcome(text, columns) {
 }
 
 describe('an entry as decks write it', () => {
-  it.each([
+  test.each([
     ['食[た]べる', '食べる:たべる'],
     ['食[た]べ 物[もの]', '食べ物:たべもの'],
     ['食べ物【たべもの】', '食べ物:たべもの'],
@@ -117,7 +118,7 @@ describe('a file', () => {
       '\r\n',
     );
 
-  it.each([
+  test.each([
     ['CSV', utf8(`Word,Reading,Meaning\n${lines(',')}`)],
     ['TSV without a header', utf8(lines('\t'))],
     [
@@ -167,19 +168,19 @@ describe('a file', () => {
     expect(await outcome(text)).toBe(expected);
   });
 
-  it('follows the columns that the learner picks', async () => {
+  test('follows the columns that the learner picks', async () => {
     expect(await outcome('橋,はし\n猫,ねこ', { word: 1, reading: null })).toBe(
       '猫:ねこ ?はし',
     );
   });
 
-  it('keeps words that could be headings, and reports lines without Japanese', async () => {
+  test('keeps words that could be headings, and reports lines without Japanese', async () => {
     expect(await outcome('単語\nhello\n意味')).toBe(
       '単語:たんご 意味:いみ !hello',
     );
   });
 
-  it.each([
+  test.each([
     ['noJapanese', 'neko,cat\ninu,dog'],
     ['tooManyRows', '猫,'.repeat(50_001)],
     ['tooManyRows', '猫\n'.repeat(50_001)],
@@ -187,7 +188,7 @@ describe('a file', () => {
     expect(() => readTable(text)).toThrow(new WordListRefusal(reason));
   });
 
-  it('never loses a word to the debris on another line', async () => {
+  test('never loses a word to the debris on another line', async () => {
     const debris = fc.array(
       fc.constantFrom(...'"[]()<>~#; 犬あa', '<rt>', '{{c1::', '&amp;'),
     );

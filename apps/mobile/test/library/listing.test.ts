@@ -1,3 +1,4 @@
+/** How Library recommends, sorts and searches. */
 import { expect, test } from 'vitest';
 
 import {

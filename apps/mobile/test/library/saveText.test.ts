@@ -1,3 +1,4 @@
+/** Adding, changing and deleting texts and their authors. */
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 

@@ -1,7 +1,8 @@
+/** An open note, as it is typed in and changed by sync. */
 import { randomUUID } from 'node:crypto';
 
 import { limits } from '@surayomi/contract';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { notes } from '../../src/db/schema/notebook';
@@ -46,7 +47,7 @@ async function settle(draft, change = {}) {
   return draft.state();
 }
 
-it('keeps a new note only while it says something', async () => {
+test('keeps a new note only while it says something', async () => {
   const draft = await open(blankNote, true);
   await settle(draft, { folder: '文法', bodyHtml: '<h1></h1>' });
   expect((await learner.database.read(measureQueue)).waiting).toBe(0);
@@ -62,7 +63,7 @@ it('keeps a new note only while it says something', async () => {
   expect(await stored()).toEqual([]);
 });
 
-it('does not take its own edits for those of another device', async () => {
+test('does not take its own edits for those of another device', async () => {
   const draft = await open();
   for (const bodyHtml of ['<p><span>a</span></p>', '<p>a\0</p>', '<p>ab</p>']) {
     expect((await settle(draft, { bodyHtml })).successor).toBeNull();
@@ -70,13 +71,13 @@ it('does not take its own edits for those of another device', async () => {
   expect(await stored()).toHaveLength(1);
 });
 
-it('gives way to a version that arrives, which is cleaned', async () => {
+test('gives way to a version that arrives, which is cleaned', async () => {
   const draft = await open();
   await arrive({ ...first, bodyHtml: '<p>theirs<img src="x"></p>' });
   expect((await settle(draft)).successor.bodyHtml).toBe('<p>theirs</p>');
 });
 
-it('keeps both sides when typing crosses a version that arrives', async () => {
+test('keeps both sides when typing crosses a version that arrives', async () => {
   const draft = await open();
   await arrive({ ...first, bodyHtml: '<p>theirs</p>' });
   await settle(draft, { bodyHtml: '<p>our</p>' });
@@ -87,7 +88,7 @@ it('keeps both sides when typing crosses a version that arrives', async () => {
   ]);
 });
 
-it('joins edits to different parts without a copy', async () => {
+test('joins edits to different parts without a copy', async () => {
   const draft = await open();
   await arrive({ ...first, title: 'が', folder: '文法' });
   await settle(draft, { bodyHtml: '<p>ours</p>' });
@@ -96,7 +97,7 @@ it('joins edits to different parts without a copy', async () => {
   ]);
 });
 
-it('says that the note was deleted elsewhere, and an edit brings all of it back', async () => {
+test('says that the note was deleted elsewhere, and an edit brings all of it back', async () => {
   const draft = await open();
   await arrive(null);
   expect((await settle(draft)).presence).toBe('deletedElsewhere');
@@ -104,7 +105,7 @@ it('says that the note was deleted elsewhere, and an edit brings all of it back'
   expect(await stored()).toMatchObject([first]);
 });
 
-it('reports what is too long, and saves the rest', async () => {
+test('reports what is too long, and saves the rest', async () => {
   const draft = await open();
   const longest = '𠮟'.repeat(limits.noteHtmlLength);
   expect(
@@ -120,7 +121,7 @@ it('reports what is too long, and saves the rest', async () => {
   expect((await settle(draft, { title: 'a' })).problem).toBeNull();
 });
 
-it('holds on to edits that could not be saved', async () => {
+test('holds on to edits that could not be saved', async () => {
   const draft = await open();
   vi.spyOn(learner.database, 'write').mockRejectedValueOnce(
     new Error('disk full'),

@@ -1,5 +1,6 @@
+/** Cleaning a note's HTML, and reading its text. */
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import {
   cleanNoteHtml,
@@ -7,14 +8,14 @@ import {
   textToHtml,
 } from '../../src/lib/notes/html';
 
-it('keeps the five formats as they are', () => {
+test('keeps the five formats as they are', () => {
   const html =
     '<h1>は</h1><h2>が</h2><p><strong>a</strong><em>b</em><br><mark>c &amp; d&nbsp;</mark></p>' +
     '<ul><li><p>一</p></li></ul><ol start="3"><li><p>三</p></li></ol>';
   expect(cleanNoteHtml(html)).toBe(html);
 });
 
-it.each([
+test.each([
   ['<p>a<script>alert(1)</script>b</p>', '<p>ab</p>'],
   ['<style>p{}</style><p onclick="x()" style="color:red">a</p>', '<p>a</p>'],
   [
@@ -40,7 +41,7 @@ const soup = fc
   )
   .map(parts => parts.join(''));
 
-it('leaves only its own tags, and nothing more to clean', () => {
+test('leaves only its own tags, and nothing more to clean', () => {
   fc.assert(
     fc.property(soup, html => {
       const clean = cleanNoteHtml(html);
@@ -53,7 +54,7 @@ it('leaves only its own tags, and nothing more to clean', () => {
   );
 });
 
-it('gives back any text that is put into a note', () => {
+test('gives back any text that is put into a note', () => {
   fc.assert(
     fc.property(soup, text => {
       expect(htmlToText(cleanNoteHtml(`<p>${textToHtml(text)}</p>`))).toBe(
@@ -64,7 +65,7 @@ it('gives back any text that is put into a note', () => {
   );
 });
 
-it('reads a line for each block, and a word across formats', () => {
+test('reads a line for each block, and a word across formats', () => {
   expect(
     htmlToText(
       `<h1>題</h1><p></p><p>食<strong>べる</strong></p><p>${textToHtml('a\r\nb')}</p>`,

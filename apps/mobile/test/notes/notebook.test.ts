@@ -1,6 +1,7 @@
+/** Listing, searching and filing notes. */
 import { randomUUID } from 'node:crypto';
 
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { deleteText } from '../../src/db/library/deleteText';
@@ -32,7 +33,7 @@ async function add(title, bodyHtml = '', filing = {}) {
   return id;
 }
 
-it.each([
+test.each([
   ['食べる', ['Verbs']],
   ['VERBS eat', ['Verbs']],
   ['ねこ', ['Animals']],
@@ -49,7 +50,7 @@ it.each([
   expect(await titles({ query })).toEqual(found);
 });
 
-it('cuts a long title between characters, and cleans the body', async () => {
+test('cuts a long title between characters, and cleans the body', async () => {
   const id = await add('𠮟'.repeat(300), '<p>a<img src="x"></p>');
   expect(await learner.database.read(db => readNote(db, id))).toMatchObject({
     title: '𠮟'.repeat(200),
@@ -57,7 +58,7 @@ it('cuts a long title between characters, and cleans the body', async () => {
   });
 });
 
-it('renames and deletes a folder, and its notes sync but keep their order', async () => {
+test('renames and deletes a folder, and its notes sync but keep their order', async () => {
   await write(tx => nameFolder(tx, 'Grammar'));
   await write(tx => nameFolder(tx, 'Words'));
   const id = await add('old', '', { folder: 'Grammar' });
@@ -79,7 +80,7 @@ it('renames and deletes a folder, and its notes sync but keep their order', asyn
   expect(await titles()).toEqual(['new', 'old']);
 });
 
-it('still lists a note whose folder and text are gone', async () => {
+test('still lists a note whose folder and text are gone', async () => {
   const text = await learner.addText('猫', '猫がいる。');
   await add('stray', '', { folder: 'Lost', textId: text.id });
   await write(tx => deleteText(tx, text.id));

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+/** Turning stored phrases into tokens. */
+import { describe, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { writeMeta } from '../../src/db/meta';
@@ -30,7 +31,7 @@ async function open(body) {
 }
 
 describe('analysis', () => {
-  it('leaves particles, numerals and punctuation out of comprehension', async () => {
+  test('leaves particles, numerals and punctuation out of comprehension', async () => {
     const { database, summary } = await open('猫が魚を食べる。123、猫。');
     expect(await summary()).toMatchObject({
       wordCount: 4,
@@ -46,12 +47,12 @@ describe('analysis', () => {
     expect((await summary()).comprehension).toBe(50);
   });
 
-  it('gives a text without words no figure', async () => {
+  test('gives a text without words no figure', async () => {
     const { summary } = await open('……。');
     expect((await summary()).comprehension).toBeNull();
   });
 
-  it('analyses stored texts again after a new analyser, and statuses hold', async () => {
+  test('analyses stored texts again after a new analyser, and statuses hold', async () => {
     const { database, analysis, shown } = await open('猫が魚を食べる。');
     await database.write(tx =>
       setWordStatus(tx, [{ lemma: '猫', reading: 'ねこ' }], 'known'),
@@ -67,7 +68,7 @@ describe('analysis', () => {
     expect(before[0].tokens[0].status).toBe('known');
   });
 
-  it('drops tokens made from a phrase that has changed since', async () => {
+  test('drops tokens made from a phrase that has changed since', async () => {
     const { database, text, summary } = await open('猫がいる。');
     await database.write(({ db }) => markStale(db));
     const [stale] = await database.read(db =>
@@ -80,7 +81,7 @@ describe('analysis', () => {
     expect(await summary()).toMatchObject({ staleCount: 1, wordCount: 2 });
   });
 
-  it('reports progress, and stops early when cancelled', async () => {
+  test('reports progress, and stops early when cancelled', async () => {
     const { database, analysis, text, summary } = await open(
       '猫が静かに魚を食べている。'.repeat(2000),
     );
@@ -111,7 +112,7 @@ describe('a word choice', () => {
     reading,
   });
 
-  it('applies here or throughout, the later choice winning', async () => {
+  test('applies here or throughout, the later choice winning', async () => {
     const { database, analysis, text, readingsOf } =
       await open('市場へ行く。市場が開く。');
     async function choose(index, reading, throughout) {
@@ -126,7 +127,7 @@ describe('a word choice', () => {
     expect(await choose(0, 'しじょう', true)).toEqual(['しじょう', 'しじょう']);
   });
 
-  it.each(['いちば', 'しじょう'])(
+  test.each(['いちば', 'しじょう'])(
     'of %s follows its word through an edit',
     async reading => {
       const { database, analysis, text, readingsOf } =
@@ -142,7 +143,7 @@ describe('a word choice', () => {
   );
 });
 
-it('finds a word as written, in any conjugation and by its reading, in this text alone', async () => {
+test('finds a word as written, in any conjugation and by its reading, in this text alone', async () => {
   const { database, text, addText } = await open(
     '魚を食べた。猫がいる。何も食べない。100%の力。',
   );

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+/** Line breaks, furigana and the reading position. */
+import { describe, expect, test } from 'vitest';
 
 import { comprehension } from '../../src/lib/reading/comprehension';
 import { lineUnits } from '../../src/lib/reading/lineUnits';
@@ -18,7 +19,7 @@ function units(content) {
 }
 
 describe('line breaks', () => {
-  it.each([
+  test.each([
     ['「はい」「いいえ」。', ['「はい」', '「いいえ」。']],
     ['猫、犬……！', ['猫、', '犬……！']],
     ['猫\n犬', ['猫', '', '犬']],
@@ -28,7 +29,7 @@ describe('line breaks', () => {
   });
 });
 
-it('lets a long reading overhang kana but not kanji', () => {
+test('lets a long reading overhang kana but not kanji', () => {
   const [span] = rubySpans(
     { offset: 1, surface: '私', reading: 'わたし' },
     '今私は',
@@ -36,7 +37,7 @@ it('lets a long reading overhang kana but not kanji', () => {
   expect(span).toEqual({ text: '私', reading: 'わたし', overhang: [0, 0.25] });
 });
 
-it.each([
+test.each([
   [1, 3, 33.3],
   [2, 3, 66.7],
   [1, 16, 6.3],
@@ -53,12 +54,12 @@ describe('the reading position', () => {
       stage: 'arriving',
     }).stage;
 
-  it('is not moved by opening', () =>
+  test('is not moved by opening', () =>
     expect(stageAfter(false, 0, 97, 100)).toBe('arrived'));
-  it('is moved by scrolling on', () =>
+  test('is moved by scrolling on', () =>
     expect(stageAfter(false, 100, 101)).toBe('reading'));
-  it('is not moved by looking around a bookmark', () =>
+  test('is not moved by looking around a bookmark', () =>
     expect(stageAfter(true, 100, 60, 105)).toBe('arrived'));
-  it('is moved by reading on from a bookmark', () =>
+  test('is moved by reading on from a bookmark', () =>
     expect(stageAfter(true, 100, 120)).toBe('reading'));
 });

@@ -1,10 +1,10 @@
-import { beforeEach, expect, it } from 'vitest';
+/** Drawing a sitting, and storing its answers. */
+import { beforeEach, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { kanji, studyDays, words } from '../../src/db/schema/study';
 import { readCards, readTally } from '../../src/db/study/cards';
 import { drawSitting, storeAnswer } from '../../src/db/study/review';
-import { setWordStatus } from '../../src/db/words/vocab';
 import { scopeAfter } from '../../src/lib/review/scope';
 
 const cat = { lemma: '猫', reading: 'ねこ' };
@@ -28,12 +28,10 @@ const tally = (scope = allWords) =>
   learner.database.read(db => readTally(db, scope, learner.clock.now));
 const answer = (card, given) =>
   learner.database.write(tx => storeAnswer(tx, card, given));
-const mark = (list, status) =>
-  learner.database.write(tx => setWordStatus(tx, list, status));
 
-it('draws due words first, then new ones by frequency, within the filter', async () => {
-  await mark([dog], 'learning');
-  await mark([fish], 'known');
+test('draws due words first, then new ones by frequency, within the filter', async () => {
+  await learner.mark([dog], 'learning');
+  await learner.mark([fish], 'known');
   const other = await learner.addText('鳥', '鳥と鳥と猫。');
 
   expect(await drawn()).toBe('犬 猫 鳥');
@@ -43,7 +41,7 @@ it('draws due words first, then new ones by frequency, within the filter', async
   expect(await drawn({ deck: 'words', textId: other.id })).toBe('鳥 猫');
 });
 
-it('makes a card due from the first minute of its day', async () => {
+test('makes a card due from the first minute of its day', async () => {
   const [card] = await draw();
   await answer(card, 'good');
 
@@ -57,8 +55,8 @@ it('makes a card due from the first minute of its day', async () => {
   expect(await tally()).toMatchObject({ due: 1, next: null });
 });
 
-it('serves 400 overdue cards twenty at a time', async () => {
-  await mark(await learner.dictionary.ranked(5001, 5400), 'learning');
+test('serves 400 overdue cards twenty at a time', async () => {
+  await learner.mark(await learner.dictionary.ranked(5001, 5400), 'learning');
   const first = await draw();
   for (const card of first) {
     await answer(card, 'good');
@@ -70,15 +68,15 @@ it('serves 400 overdue cards twenty at a time', async () => {
   );
 });
 
-it('draws chosen words in their order, due or not, once each', async () => {
+test('draws chosen words in their order, due or not, once each', async () => {
   await answer((await draw())[0], 'good');
-  await mark([fish], 'known');
+  await learner.mark([fish], 'known');
   const scope = { deck: 'chosenWords', words: [dog, fish, cat, dog] };
   expect(await drawn(scope)).toBe('犬 猫');
   expect(await drawn(scopeAfter(scope, [dog]))).toBe('猫');
 });
 
-it.each([
+test.each([
   ['words', words],
   ['kanji', kanji],
 ])(

@@ -1,6 +1,7 @@
+/** The review rule and the course of a sitting. */
 import { payloadSchemas } from '@surayomi/contract';
 import fc from 'fast-check';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { newCard } from '../../src/lib/review/card';
 import { answers, daysUntil, schedule } from '../../src/lib/review/schedule';
@@ -11,7 +12,7 @@ const noon = new Date(2027, 0, 8, 12);
 describe('the review rule', () => {
   afterEach(() => vi.unstubAllEnvs());
 
-  it('multiplies the interval by the ease on Good, from a minimum of one day', () => {
+  test('multiplies the interval by the ease on Good, from a minimum of one day', () => {
     let card = newCard;
     const intervals = Array.from({ length: 5 }, () => {
       card = schedule(card, 'good', noon);
@@ -22,7 +23,7 @@ describe('the review rule', () => {
     expect(intervals).toEqual([1, 3, 8, 20, 50]);
   });
 
-  it('sets the interval to one day on Again, and leaves the ease', () => {
+  test('sets the interval to one day on Again, and leaves the ease', () => {
     expect(schedule({ ...newCard, intervalDays: 50 }, 'again', noon)).toEqual({
       status: 'learning',
       intervalDays: 1,
@@ -31,7 +32,7 @@ describe('the review rule', () => {
     });
   });
 
-  it('clears the due date on Known', () => {
+  test('clears the due date on Known', () => {
     const learning = schedule(newCard, 'good', noon);
     expect(schedule(learning, 'known', noon)).toMatchObject({
       status: 'known',
@@ -39,7 +40,7 @@ describe('the review rule', () => {
     });
   });
 
-  it('gives a card that can sync after any run of Good', () => {
+  test('gives a card that can sync after any run of Good', () => {
     let card = newCard;
     for (let turn = 0; turn < 60; turn++) {
       card = schedule(card, 'good', noon);
@@ -49,7 +50,7 @@ describe('the review rule', () => {
     ).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['a 23-hour day', [2027, 2, 13, 23, 30]],
     ['a 25-hour day', [2027, 10, 7, 0, 30]],
   ])('counts one day across %s', (_, time) => {
@@ -64,7 +65,7 @@ describe('the review rule', () => {
 });
 
 describe('a sitting', () => {
-  it('brings a card answered Again back after the others, and keeps that answer', () => {
+  test('brings a card answered Again back after the others, and keeps that answer', () => {
     expect(progressOf(2, ['again']).current).toBe(1);
     expect(progressOf(2, ['again', 'good'])).toMatchObject({
       current: 0,
@@ -77,7 +78,7 @@ describe('a sitting', () => {
     });
   });
 
-  it('is over exactly when every card is done', () => {
+  test('is over exactly when every card is done', () => {
     const presses = fc.array(fc.integer({ min: 0, max: 2 }), { maxLength: 30 });
     const property = fc.property(fc.nat(5), presses, (size, buttons) => {
       const replies = [];

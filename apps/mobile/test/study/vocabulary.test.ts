@@ -1,4 +1,5 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+/** Listing and searching words and kanji. */
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { deleteText } from '../../src/db/library/deleteText';
@@ -11,7 +12,6 @@ import {
   readSentencesWith,
 } from '../../src/db/study/sentences';
 import { withSources } from '../../src/db/study/sources';
-import { setWordStatus } from '../../src/db/words/vocab';
 
 const cat = { lemma: '猫', reading: 'ねこ' };
 const fish = { lemma: '魚', reading: 'さかな' };
@@ -27,8 +27,6 @@ beforeEach(async () => {
 });
 
 const read = job => learner.database.read(job);
-const mark = (list, status) =>
-  learner.database.write(tx => setWordStatus(tx, list, status));
 const lemmas = list => list.map(word => word.lemma).join(' ');
 const listed = async (filter, selection) =>
   lemmas(
@@ -36,8 +34,8 @@ const listed = async (filter, selection) =>
   );
 
 describe('the list', () => {
-  it('is filtered by status and by text, and paged', async () => {
-    await mark([cat], 'known');
+  test('is filtered by status and by text, and paged', async () => {
+    await learner.mark([cat], 'known');
     expect(await listed({})).toBe('猫 食べる 犬 走る 魚');
     expect(await listed({}, { offset: 2, limit: 2 })).toBe('犬 走る');
     expect(await listed({ status: 'known' })).toBe('猫');
@@ -46,16 +44,16 @@ describe('the list', () => {
     );
   });
 
-  it('puts the word last met or marked first by recency', async () => {
+  test('puts the word last met or marked first by recency', async () => {
     const latest = () => listed({}, { order: cardOrders.recency, limit: 2 });
-    await mark([fish], 'learning');
+    await learner.mark([fish], 'learning');
     expect(await latest()).toBe('魚 犬');
     await learner.addText('鳥', '鳥と猫。');
     expect(await latest()).toBe('鳥 魚');
   });
 
-  it('keeps only the marked words of a deleted text', async () => {
-    await mark([fish], 'learning');
+  test('keeps only the marked words of a deleted text', async () => {
+    await learner.mark([fish], 'learning');
     await learner.database.write(tx => deleteText(tx, cats.id));
     expect(await listed({})).toBe('犬 猫 食べる 魚');
   });
@@ -65,7 +63,7 @@ describe('search', () => {
   const search = (query, filter = {}) =>
     read(db => searchWords(db, learner, filter, query));
 
-  it.each([
+  test.each([
     '食べる',
     '食',
     'たべる',
@@ -82,8 +80,8 @@ describe('search', () => {
     expect(others.map(word => word.lemma)).not.toContain('食べる');
   });
 
-  it('reaches the dictionary, and gives the status of a word outside the filter', async () => {
-    await mark([fish], 'known');
+  test('reaches the dictionary, and gives the status of a word outside the filter', async () => {
+    await learner.mark([fish], 'known');
     expect((await search('umbrella')).others[0]).toMatchObject({
       lemma: '傘',
       count: 0,
@@ -93,7 +91,7 @@ describe('search', () => {
     ).toMatchObject({ ...fish, card: { status: 'known' } });
   });
 
-  it('finds a rare word of the learner behind many common ones, and a word that no dictionary has', async () => {
+  test('finds a rare word of the learner behind many common ones, and a word that no dictionary has', async () => {
     await learner.addText('珍', '朋輩とヌポポゾン。');
     expect(lemmas((await search('friend')).own)).toBe('朋輩');
     expect((await search('ぬぽぽ')).own).toMatchObject([
@@ -102,7 +100,7 @@ describe('search', () => {
     expect(lemmas((await search('nupopo')).own)).toBe('ヌポポゾン');
   });
 
-  it.each(['%', '_', '"', "' or 1 --", '*', '。', 'あ'.repeat(5000)])(
+  test.each(['%', '_', '"', "' or 1 --", '*', '。', 'あ'.repeat(5000)])(
     'takes odd query %# as plain text',
     async query => {
       expect((await search(query)).own).toEqual([]);
@@ -114,7 +112,7 @@ describe('sentences', () => {
   const source = async (word, textId) =>
     (await read(db => withSources(db, [word], textId)))[0].source?.content;
 
-  it('are those that hold the word in any form', async () => {
+  test('are those that hold the word in any form', async () => {
     expect(
       await read(db => readSentencesWith(db, eat, firstPage)),
     ).toMatchObject([
@@ -123,11 +121,11 @@ describe('sentences', () => {
     ]);
   });
 
-  it('give a source: where the word was marked, or else its first place', async () => {
+  test('give a source: where the word was marked, or else its first place', async () => {
     expect(await source(cat)).toBe('猫が走る。');
     expect(await source(cat, dogs.id)).toBe('犬と猫。');
 
-    await mark(
+    await learner.mark(
       [{ ...cat, source: { textId: cats.id, phraseId: cats.phrases[1].id } }],
       'learning',
     );
@@ -138,20 +136,20 @@ describe('sentences', () => {
     expect(await source(fish)).toBeUndefined();
   });
 
-  it('give an easy one, where all the other words are known', async () => {
+  test('give an easy one, where all the other words are known', async () => {
     const easy = async except =>
       (await read(db => readEasySentence(db, cat, except)))?.content;
-    await mark([fish], 'known');
-    await mark([eat], 'learning');
+    await learner.mark([fish], 'known');
+    await learner.mark([eat], 'learning');
     expect(await easy()).toBeUndefined();
-    await mark([eat], 'known');
+    await learner.mark([eat], 'known');
     expect(await easy()).toBe('猫が魚を食べた。');
     expect(await easy('猫が魚を食べた。')).toBeUndefined();
   });
 });
 
 describe('a kanji', () => {
-  it('has its count and its texts, which follow a deletion', async () => {
+  test('has its count and its texts, which follow a deletion', async () => {
     expect(await read(db => readKanjiTexts(db, '猫'))).toMatchObject([
       { title: '猫の話', count: 3 },
       { title: '犬の話', count: 1 },
@@ -163,7 +161,7 @@ describe('a kanji', () => {
     );
   });
 
-  it('has the words that are really written with it', async () => {
+  test('has the words that are really written with it', async () => {
     await learner.addText('米', 'アメリカの米が解った。');
     const spellings = async char =>
       (
