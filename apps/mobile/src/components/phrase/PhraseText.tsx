@@ -8,19 +8,16 @@ import type { ShownToken } from '../../lib/reading/shownToken';
 import { useScheme } from '../../theme/palette';
 import { tokenStyles } from './tokenStyles';
 import { TokenView } from './TokenView';
-import { useWordActions } from './useWordActions';
+import { useWordActions, type WordHandlers } from './useWordActions';
 
 const LARGEST_SIZE = 40;
 
-interface Props {
+interface Props extends WordHandlers {
   /** They must tile their phrase. */
   tokens: readonly ShownToken[];
   size: number;
   furigana: FuriganaMode;
   emphasise?: (token: ShownToken) => boolean;
-  onPressToken?: (token: ShownToken) => void;
-  /** What a screen reader offers in place of a long press. */
-  onSentenceAction?: () => void;
 }
 
 export function PhraseText({
@@ -28,8 +25,7 @@ export function PhraseText({
   size,
   furigana,
   emphasise,
-  onPressToken,
-  onSentenceAction,
+  ...handlers
 }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const look = tokenStyles(
@@ -39,7 +35,7 @@ export function PhraseText({
   );
   const units = useMemo(() => lineUnits(tokens), [tokens]);
   const content = tokens.map(token => token.surface).join('');
-  const actions = useWordActions(onPressToken, onSentenceAction);
+  const actions = useWordActions(handlers);
 
   function renderToken(token: ShownToken, key: number): ReactNode {
     return (

@@ -71,6 +71,7 @@ export const TokenView = memo(function TokenView({
       {...actions.sentence}
       testID={counted ? `word-${status}` : undefined}
       cssInterop={false}
+      onPressIn={() => actions.touch(token)}
       onPress={() => actions.press(token)}
       style={({ pressed }) => (pressed ? [box, look.pressed] : box)}
     >

@@ -9,6 +9,7 @@ import {
 
 import { PhraseText, useSheets } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
+import { usePrefetchLookup } from '../../../hooks/words';
 import type { ShownToken } from '../../../lib/reading/shownToken';
 import { usePreferences } from '../../../store/preferences';
 import { useLookUp } from '../../dictionary/useLookUp';
@@ -30,6 +31,7 @@ export const PhraseRow = memo(function PhraseRow({
   const [{ textSize, furigana }] = usePreferences();
   const sheets = useSheets();
   const lookUp = useLookUp();
+  const prefetchLookup = usePrefetchLookup();
 
   const openMenu = (): void => sheets.show(<SentenceMenu phrase={phrase} />);
   // Lifting the finger after a long press would also count as a tap on the word under it.
@@ -72,6 +74,7 @@ export const PhraseRow = memo(function PhraseRow({
             tokens={phrase.tokens}
             size={textSize}
             furigana={furigana}
+            onTouchToken={prefetchLookup}
             onPressToken={openWord}
             onSentenceAction={openMenu}
           />
