@@ -1,7 +1,7 @@
 /** How the status of a word or kanji is shown and changed. */
 import { statuses, type Status } from '@surayomi/contract';
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -53,9 +53,13 @@ export function StatusPicker({ status: current, onChange }: Props): ReactNode {
   );
 }
 
-export function StatusBadge({ status }: { status: Status }): ReactNode {
+export const StatusBadge = memo(function StatusBadge({
+  status,
+}: {
+  status: Status;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Badge label={t(`common.status.${status}`)} tone={looks[status].tone} />
   );
-}
+});

@@ -3,6 +3,7 @@ import type { PushResult } from '@surayomi/contract';
 
 import { ApiError, hasErrorCode } from '../api/apiError';
 import { chunks } from '../lib/async/chunks';
+import { yieldNow } from '../lib/async/yielding';
 import type { Link } from './link';
 import { planReads, takeParcels, type Parcel } from './outgoing';
 import { recordResults } from './results';
@@ -33,6 +34,10 @@ export async function pushChanges(link: Link): Promise<{ someLost: boolean }> {
     const parcels = await database.write(tx => takeParcels(tx.db, rowIds));
     for (const parcel of parcels) {
       const size = mostBytes(parcel);
+      if (size > BATCH_BYTES) {
+        // Measuring a novel and sending it would together freeze the screen.
+        await yieldNow();
+      }
       if (bytes + size > BATCH_BYTES) {
         await flush();
       }

@@ -8,7 +8,7 @@ import { noteDigests } from '../schema/noteDigests';
 import { plainTable } from './plainTable';
 import { splitChanges, type SyncedTable } from './syncedTable';
 
-const LONGEST_OPENING = 200;
+const LONGEST_OPENING = 120;
 const plain = plainTable('notes', notes);
 
 function digestOf({

@@ -2,7 +2,7 @@
 import { countCharacters, limits, type Payload } from '@surayomi/contract';
 
 import type { PickedDocument } from '../../device/documents';
-import { forEachYielding } from '../async/yielding';
+import { forEachYielding, yieldNow } from '../async/yielding';
 import { unwrapWork, type Heading } from './aozora';
 import { cleanLine, cleanText, refuseUnlessText } from './cleanText';
 import { cuePhrases, prosePhrases, type NewPhrase } from './phrases';
@@ -84,5 +84,7 @@ export async function importFile(file: PickedDocument): Promise<ImportedText> {
   const imported = isSubtitles
     ? await importSubtitles(text)
     : await importProse(text, 'txt');
+  // The caller's drawing gets a slice of its own.
+  await yieldNow();
   return { ...imported, title: imported.title ?? titleFromName(file.name) };
 }

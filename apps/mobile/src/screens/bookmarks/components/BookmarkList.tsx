@@ -13,6 +13,7 @@ import {
   type Bookmark,
   type BookmarkKind,
 } from '../../../hooks/bookmarks';
+import { DRAW_DISTANCE } from '../../../react/drawDistance';
 import { BookmarkRow } from './BookmarkRow';
 
 export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
@@ -42,6 +43,7 @@ export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
         ) : (
           <FlashList
             data={items}
+            drawDistance={DRAW_DISTANCE}
             keyExtractor={item => item.bookmark.id}
             renderItem={({ item }) => (
               <BookmarkRow

@@ -10,6 +10,7 @@ import {
 import { Keyboard } from 'react-native';
 
 import type { DraftPhrase } from '../../../lib/editing/draft';
+import { DRAW_DISTANCE } from '../../../react/drawDistance';
 import type { EditorState } from '../editorState';
 import { DraftRow, type RowTools } from './DraftRow';
 
@@ -57,6 +58,7 @@ export function DraftList({
       ref={list}
       testID="draft"
       data={history.present.phrases}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={idOf}
       renderItem={({ item, index }) => (
         <DraftRow

@@ -65,7 +65,7 @@ export function VocabularyList({
           onToggle={toggle}
         />
       ),
-    [ticked, toggle],
+    [t, ticked, toggle],
   );
 
   const empty = found ? (
