@@ -30,7 +30,7 @@ const SCHEMA = `
   create table kanji (
     char text primary key, meanings text not null, on_readings text not null, kun_readings text not null, grade integer, stroke_count integer not null
   ) without rowid;
-  create virtual table japanese using fts5 (terms, content = '', detail = none, columnsize = 0, prefix = '1', tokenize = ascii);
+  create virtual table japanese using fts5 (terms, content = '', detail = none, columnsize = 0, prefix = '1 2', tokenize = ascii);
   create virtual table english using fts5 (terms, content = '', detail = none, columnsize = 0, prefix = '1 2', tokenize = ascii);
   -- With room to gather every term in memory, each index is written once, as one piece.
   insert into japanese (japanese, rank) values ('hashsize', 200000000);

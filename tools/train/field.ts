@@ -2,12 +2,13 @@
  * A conditional random field over lattices, trained by AdaGrad. Each step moves the weights towards
  * what the right paths use and away from what the model expects of all paths.
  */
-import { BEAM, COST_UNIT } from '@surayomi/japanese/internals';
 import type { Lattice, Profile } from './lattice';
 
 const LEARNING_RATE = 0.2;
 /** Damps the first steps, so that one faint gradient does not move a rare feature a whole step. */
 const DAMPING = 0.3;
+/** Paths this much less likely (in log-odds) than the best to the same place are not followed. */
+const BEAM = 12;
 const NEGLIGIBLE = 1e-4;
 
 /** A way to reach a node, with its share of all the ways. */
@@ -70,9 +71,7 @@ export class Field {
       if (starts[node] !== place) {
         place = starts[node];
         best = Math.max(...endingAt[place].map(from => scores[from]));
-        open = endingAt[place].filter(
-          from => scores[from] > best - BEAM / COST_UNIT,
-        );
+        open = endingAt[place].filter(from => scores[from] > best - BEAM);
       }
       const profile = profiles[node];
       const ways: Arrival[] = [];

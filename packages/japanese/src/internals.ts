@@ -1,5 +1,4 @@
 /** The analyser's inner parts, for the tools that build its lexicon and train its weights. */
-export { BEAM } from './analyser/bestPath';
 export { COMPANION_REACH, companionClasses } from './analyser/companions';
 export { createLookUp } from './analyser/lookUp';
 export { quirks, type Match } from './analyser/match';

@@ -23,6 +23,9 @@ test.each(
     ルミナリエス|は|魔法使い|だ
     それ|が|自然|だ|から|である
     えっ|？|うそ|でしょ|！
+    マジ|で|ありえねえ
+    すげえええ|！
+    宿題|やっといて|ね
     行ってらっしゃい|。`),
 )('cuts %s', expected => {
   expect(cuts(expected.replaceAll('|', ''))).toBe(expected);
@@ -37,8 +40,6 @@ const lemmas = {
     [かみ]にかく 紙 かみ
     山田[君]が来た 君 くん
     [君]が好きだ 君 きみ
-    [何]ですか 何 なん
-    [何]を飲む 何 なに
     安い[し]、おいしい し し
     「[なぜ]」 何故 なぜ
     [どう]思う 如何 どう`,
@@ -80,6 +81,11 @@ describe.each(Object.entries(lemmas))('%s', (_, table) => {
 test.each(
   rows(`
     来ない こない
+    何ですか なんですか
+    何を飲む なにをのむ
+    四月一日に しがつついたちに
+    七時十分に しちじじっぷんに
+    煙草 たばこ
     来ます きます
     来れば くれば
     イタリア人 いたりあじん
@@ -140,6 +146,7 @@ test('an unmatched run is its own lemma', () => {
 
 test('a sentence runs on through the spaces of a text for beginners', () => {
   expect(tapped('うみへ　[いった]').lemma).toBe('行く');
+  expect(cuts('おなかが すきました')).toBe('おなかが すきました');
   expect(tapped('いやだと　[いった]').lemma).toBe('言う');
 });
 

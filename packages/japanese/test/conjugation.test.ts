@@ -57,6 +57,8 @@ const tables = {
     もう[帰らなきゃ] 帰る negative conditional casual
     早く[起きなくちゃ] 起きる negative te casual
     全然[終わんない] 終わる casual negative
+    よく[わかんない] 分かる casual negative
+    宿題を[しなくちゃ] 為る negative te casual
     俺は[知らねえ] 知る negative casual
     どこ[見てん]の 見る progressive casual
     一緒に[帰ろ] 帰る volitional casual

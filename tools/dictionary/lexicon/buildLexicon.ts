@@ -11,9 +11,15 @@ import {
 import { groupBy, Numbering } from '../collections';
 import type { Weights } from '../sources/figures';
 import { companionTable } from './companions';
-import { connectionCosts, keyCosts, looseCosts } from './costs';
+import {
+  connectionCosts,
+  costAlike,
+  keyCosts,
+  looseCosts,
+  type CostedKey,
+} from './costs';
 import type { KanjiReadings } from './kanjiReadings';
-import { isFarFetched, type Key } from './keys';
+import type { Key } from './keys';
 import { StringPool } from './stringPool';
 import { exitSide, headOf, runSide, tailOf, type Side } from './tags';
 import { buildTrie } from './trie';
@@ -21,23 +27,25 @@ import { buildTrie } from './trie';
 /** Builds the trie, and puts the keys in the order of its nodes. */
 function arrange(
   unordered: Key[],
+  weights: Weights,
   pool: StringPool,
-): Pick<LexiconArrays, 'bases' | 'labels' | 'firstKeys'> & { keys: Key[] } {
+): Pick<LexiconArrays, 'bases' | 'labels' | 'firstKeys'> & {
+  costed: CostedKey[];
+} {
   const byText = groupBy(unordered, key => key.text);
   const texts = [...byText.keys()].sort();
   const { bases, labels, nodes } = buildTrie(texts, text => pool.placeOf(text));
   const textAt = new Int32Array(labels.length + 1).fill(-1);
   nodes.forEach((node, i) => (textAt[node] = i));
-  const keys: Key[] = [];
+  const costed: CostedKey[] = [];
   const firstKeys = new Uint32Array(textAt.length);
   textAt.forEach((i, node) => {
-    firstKeys[node] = runs.length + keys.length;
-    const alike = i < 0 ? undefined : byText.get(texts[i]);
-    alike
-      ?.sort((a, b) => Number(isFarFetched(a)) - Number(isFarFetched(b)))
-      .forEach(key => keys.push(key));
+    firstKeys[node] = runs.length + costed.length;
+    if (i >= 0) {
+      costed.push(...costAlike(byText.get(texts[i]) ?? [], weights));
+    }
   });
-  return { bases, labels, firstKeys, keys };
+  return { bases, labels, firstKeys, costed };
 }
 
 /** Also gives the keys by their number in the lexicon. The first numbers belong to the runs. */
@@ -48,7 +56,8 @@ export function buildLexicon(
   version: string,
 ): { bytes: Uint8Array; keys: (Key | undefined)[] } {
   const pool = new StringPool();
-  const { keys, ...trie } = arrange(unordered, pool);
+  const { costed, ...trie } = arrange(unordered, weights, pool);
+  const keys = costed.map(({ key }) => key);
   const [heads, tails] = [new Numbering<Side>(), new Numbering<Side>()];
   const column = (
     ofRun: (run: Run) => number,
@@ -57,7 +66,7 @@ export function buildLexicon(
   const none = (): number => 0;
 
   const columns = {
-    keyCosts: keyCosts(keys, weights),
+    keyCosts: keyCosts(costed, weights),
     keyStates: new Uint8Array(column(none, key => states.indexOf(key.state))),
     keyWordClasses: new Uint8Array(
       column(

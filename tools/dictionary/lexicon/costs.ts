@@ -18,23 +18,70 @@ export function costOf(features: string[], weights: Weights): number {
   );
 }
 
-/** The keys' costs for each register in turn, each time after those of the runs. */
-export function keyCosts(keys: Key[], weights: Weights): Int16Array {
-  const runCosts = runs.map(run => costOf(runFeatures(run), weights));
-  const shared = keys.map(
-    key =>
-      costOf(keyFeatures(key), weights) + (isFarFetched(key) ? DORMANT : 0),
+export interface CostedKey {
+  key: Key;
+  /** By register. */
+  costs: number[];
+}
+
+/** By length, the cost at which a key in hiragana all but never wins. Such keys would be a quarter of all matches. */
+const HOPELESS = [0, 7 * COST_UNIT, 8.5 * COST_UNIT];
+
+function isHopeless(
+  { text, script, spelling, wordClass }: Key,
+  cost: number,
+): boolean {
+  // A number makes up for much: the こ of 3こ.
+  const mayFollowNumber = wordClass === 'counter' || wordClass === 'suffix';
+  return (
+    cost >= HOPELESS[text.length] &&
+    script === 'hiragana' &&
+    spelling.count === 0 &&
+    !(mayFollowNumber && spelling.common)
   );
-  return new Int16Array(
-    registers.flatMap(register =>
-      runCosts.concat(
-        keys.map(
-          (key, i) =>
-            shared[i] + costOf(registerFeatures(register, key), weights),
-        ),
+}
+
+/** Costs keys that are written alike, the cheapest first. A look-up stops at the first dormant one, so only the last can be. */
+export function costAlike(keys: Key[], weights: Weights): CostedKey[] {
+  const costed = keys.map(key => {
+    const shared =
+      costOf(keyFeatures(key), weights) + (isFarFetched(key) ? DORMANT : 0);
+    return {
+      key,
+      costs: registers.map(
+        register => shared + costOf(registerFeatures(register, key), weights),
       ),
+    };
+  });
+  const order = ({ key, costs: [everyday] }: CostedKey): number =>
+    everyday + (isHopeless(key, everyday) ? DORMANT / 2 : 0);
+  const awake = costed
+    .sort((a, b) => order(a) - order(b))
+    .filter(({ key }) => !isFarFetched(key));
+  registers.forEach((_, register) => {
+    const lastHope = awake.findLastIndex(
+      ({ key, costs }) => !isHopeless(key, costs[register]),
+    );
+    awake
+      .slice(lastHope + 1)
+      .forEach(({ costs }) => (costs[register] += DORMANT));
+  });
+  return costed;
+}
+
+/** The keys' costs for each register in turn, each time after those of the runs. */
+export function keyCosts(costed: CostedKey[], weights: Weights): Int16Array {
+  const all = [
+    ...runs.map(run => registers.map(() => costOf(runFeatures(run), weights))),
+    ...costed.map(({ costs }) => costs),
+  ];
+  const laidOut = new Int16Array(registers.length * all.length);
+  all.forEach((costs, key) =>
+    costs.forEach(
+      (cost, register) => (laidOut[register * all.length + key] = cost),
     ),
   );
+  return laidOut;
 }
 
 export function connectionCosts(

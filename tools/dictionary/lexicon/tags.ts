@@ -6,6 +6,7 @@ import { isKanji } from '@surayomi/japanese';
 import type { Exit, Run } from '@surayomi/japanese/internals';
 import { nameKindOf } from '../entry';
 import type { Key } from './keys';
+import { leaningTags } from './leanings';
 
 /** Tags joined by spaces. */
 export type Side = string;
@@ -22,7 +23,8 @@ function ownTag({ entry, spelling, wordClass }: Key): string {
     ? spelling.count >= 10
     : entry.count >= (isPlainNoun ? 250 : 70) &&
       (spelling.count > 2 || spelling.written === entry.reading);
-  return frequent ? ` ${entry.lemma}/${spelling.reading}` : '';
+  const tag = `${entry.lemma}/${spelling.reading}`;
+  return frequent || (entry.common && leaningTags.has(tag)) ? ` ${tag}` : '';
 }
 
 function shapeOf(
@@ -64,7 +66,8 @@ export function tailOf(key: Key): Side {
     key.reading !== 'かず'
       ? 'numeral'
       : key.wordClass;
-  return `${broad} ~${key.script} ${shapeOf(key, key.text.slice(-1), tailRoles)}${ownTag(key)}`;
+  const unit = /^[\d一二三四五六七八九十]+([月時])$/.exec(key.text)?.[1];
+  return `${broad} ~${key.script} ${shapeOf(key, key.text.slice(-1), tailRoles)}${unit ? ` counted/${unit}` : ''}${ownTag(key)}`;
 }
 
 const endsClause: Exit[] = ['PLAIN', 'CLIPPED', 'POLITE', 'PAST', 'ADJECTIVE'];

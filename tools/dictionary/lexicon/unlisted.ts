@@ -25,10 +25,11 @@ function longerOkurigana({ lemma, reading }: Entry): string[] {
 }
 
 /** In kana, a counter shows the sound that its number gives it: 10ぷん, 3ぼん. */
-function countedSounds({ reading, senses }: Entry): string[] {
-  const changes =
-    /^[はひふへほ]./.test(reading) &&
-    senses.some(({ pos }) => pos.includes('ctr'));
+function countedSounds({ id, reading, senses }: Entry): string[] {
+  // EDICT does not mark minutes as a counter.
+  const counts =
+    id === '分 ふん' || senses.some(({ pos }) => pos.includes('ctr'));
+  const changes = /^[はひふへほ]./.test(reading) && counts;
   return changes ? [voiced(reading), semiVoiced(reading)] : [];
 }
 

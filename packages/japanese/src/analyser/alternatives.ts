@@ -1,6 +1,6 @@
 /** Lists the words that one spot of a phrase could be, for the learner to choose from. */
 import { noEnding } from '../conjugation/endings';
-import { DORMANT } from '../lexicon/format';
+import { COST_UNIT, DORMANT } from '../lexicon/format';
 import type { Lexicon } from '../lexicon/lexicon';
 import { KANJI } from '../text/script';
 import type { AnalysedToken } from '../token';
@@ -15,8 +15,12 @@ import { tokenOf } from './tokens';
 /** How far from the spot a match may reach, and how much text on either side judges it. */
 const REACH = 40;
 const CONTEXT = 10;
-const MOST_ALTERNATIVES = 40;
+const MOST_ALTERNATIVES = 15;
+/** A scrap of kana this much dearer than the best match is noise: the す of すんでいました as 簾. */
+const FAR_FETCHED = 9 * COST_UNIT;
 const kanjiName = new RegExp(`^[${KANJI}々]{1,4}`, 'u');
+
+type Ranked = Match & { cost: number };
 
 function awakeCost(keyCost: number): number {
   return keyCost > DORMANT / 2 ? keyCost - DORMANT : keyCost;
@@ -29,14 +33,14 @@ export function matchesFrom(
   first: number,
   last: number,
   wanted: (match: Match) => boolean,
-): Match[] {
+): Ranked[] {
   const from = Math.max(0, first - CONTEXT);
   const matchAt = createMatcher(
     createLookUp(lexicon, lexicon.keyCosts, true),
     text.slice(from, last + REACH),
   );
   const keyCosts = lexicon.costsFor(text.slice(from, last + REACH));
-  const found: (Match & { cost: number })[] = [];
+  const found: Ranked[] = [];
   for (let start = first; start <= last; start++) {
     matchAt(start - from, (end, key, ending, quirk) => {
       const cost =
@@ -84,7 +88,6 @@ export function alternativesAt(
     return [];
   }
   const spot = placeOf(phrase, offset);
-  const distinct = new Map<string, AnalysedToken>();
   const matches = matchesFrom(
     lexicon,
     phrase,
@@ -92,16 +95,38 @@ export function alternativesAt(
     spot,
     ({ end, key }) => end > spot && key !== LONE_KANJI,
   );
-  for (const match of [
-    ...matches,
-    ...unknownNameAt(phrase.text, spot, matches),
-  ]) {
+  const distinct = new Map<string, AnalysedToken>();
+  for (const match of matches) {
     const token = tokenOf(lexicon, phrase, match);
-    // Of 呼んでいた and 呼んでい, only the likelier is worth offering.
+    // Of 呼んでいた and 呼んでい, only the likelier is offered.
     const identity = [token.offset, token.lemma, token.lemmaReading].join();
-    if (token.kind !== 'punctuation' && !distinct.has(identity)) {
+    const isWanted =
+      token.kind === 'particle' ||
+      (token.kind !== 'punctuation' &&
+        isWorthOffering(phrase.text, match, matches[0]));
+    if (
+      isWanted &&
+      !distinct.has(identity) &&
+      distinct.size < MOST_ALTERNATIVES
+    ) {
       distinct.set(identity, token);
     }
   }
-  return [...distinct.values()].slice(0, MOST_ALTERNATIVES);
+  const name = unknownNameAt(phrase.text, spot, matches).map(match =>
+    tokenOf(lexicon, phrase, match),
+  );
+  return [...distinct.values(), ...name];
+}
+
+function isWorthOffering(
+  text: string,
+  { start, end, cost }: Ranked,
+  best: Ranked,
+): boolean {
+  const coversBest = start <= best.start && end >= best.end;
+  return (
+    coversBest ||
+    cost - best.cost < FAR_FETCHED ||
+    !/^[ぁ-ん]{1,2}$/.test(text.slice(start, end))
+  );
 }

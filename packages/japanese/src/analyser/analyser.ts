@@ -15,7 +15,7 @@ export interface Analyser {
   readonly version: string;
   /** The tokens' surfaces add up to the phrase. */
   analyse(phrase: string, hints?: Hints): AnalysedToken[];
-  /** Every word that covers the character at `offset`, the likeliest first. The one that `analyse` picks is among them. */
+  /** The words that could cover the character at `offset`, the likeliest first, without leaving out the one that `analyse` picks. */
   alternatives(phrase: string, offset: number): AnalysedToken[];
 }
 

@@ -17,8 +17,8 @@ export interface Surroundings {
   judge?: (match: Match) => number;
 }
 
-/** A step this much dearer than the best one to the same place is given up. Training gives up at the same point. */
-export const BEAM = 12 * COST_UNIT;
+/** A step this much dearer than the best one to the same place is given up. */
+const BEAM = 9 * COST_UNIT;
 
 function tailOf(lexicon: Lexicon, { key, ending }: Match): number {
   return ending.exit < 0

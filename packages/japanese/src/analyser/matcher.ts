@@ -56,6 +56,22 @@ function matchAroundJoints(
     });
 }
 
+/** What it costs to take `surface` for `respelt`. Undefined where that would add no match worth having. */
+function quirkOf(surface: string, respelt: string): number | undefined {
+  if (surface.length === 1 || surface === respelt) {
+    return undefined;
+  }
+  if (/\s/.test(surface)) {
+    // Only a set phrase, with a word before its particle, runs on through a space.
+    return /^(\S{3,}|[一-鿿].)\s\S+$/.test(surface) ? 0 : undefined;
+  }
+  // Nothing but stretching writes one vowel three times.
+  if (/([あうえお])\1\1$/.test(surface)) {
+    return 0;
+  }
+  return /^[ァ-ヴー]+$/.test(surface) ? IN_KATAKANA : RESPELT;
+}
+
 function matchRespelt(
   lookUp: LookUp,
   text: string,
@@ -71,18 +87,9 @@ function matchRespelt(
     }
     lookUp(other.text, from, (to, key, ending) => {
       const end = other.origins[to];
-      const surface = text.slice(start, end);
-      if (
-        !joints?.[end] &&
-        surface.length > 1 &&
-        surface !== other.text.slice(from, to)
-      ) {
-        onMatch(
-          end,
-          key,
-          ending,
-          /^[ァ-ヴー]+$/.test(surface) ? IN_KATAKANA : RESPELT,
-        );
+      const quirk = quirkOf(text.slice(start, end), other.text.slice(from, to));
+      if (quirk !== undefined && !joints?.[end]) {
+        onMatch(end, key, ending, quirk);
       }
     });
   };

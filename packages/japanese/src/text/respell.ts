@@ -1,12 +1,5 @@
 /** Rewrites a phrase the way a dictionary would spell it, keeping track of where each character came from. */
-import {
-  HIRAGANA,
-  KANJI,
-  KATAKANA,
-  toHiragana,
-  unvoiced,
-  voiced,
-} from './script';
+import { HIRAGANA, KATAKANA, toHiragana, unvoiced, voiced } from './script';
 
 export interface Respelling {
   text: string;
@@ -116,6 +109,10 @@ const guesses: Rewrite[] = [
     ),
     () => '',
   ],
+  // すげえええ
+  [/([あいうえお])(?:(?<=\1\1)(?=\1)|(?<=\1\1\1))/g, () => ''],
+  // おなかが すいた, as texts for beginners space it
+  [/[ \u3000](?<=[がをに].)(?=[ぁ-鿿])/g, () => ''],
   // ワタシ, スゴい
   [/[ァ-ヴ]/g, toHiragana],
   // コ一ヒ一 and 力メラ, as scanned text has them

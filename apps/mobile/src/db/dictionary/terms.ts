@@ -23,6 +23,11 @@ export function englishWords(text: string): string[] {
   );
 }
 
+/** "to pour (e.g. water)" is no answer to "water". */
+function withoutAsides(gloss: string): string {
+  return gloss.replace(/\([^)]*\)/g, '');
+}
+
 /** How closely a gloss that is just the words asked for fits its entry: the very first, in the first sense, or in a later one. */
 export const closenesses = ['①', '②', '③'] as const;
 const MOST_WORDS_IN_MEANING = 3;
@@ -30,7 +35,7 @@ const MOST_WORDS_IN_MEANING = 3;
 /** A whole gloss as one term, so that "eat" finds "to eat" before "to eat out". Empty for a long one. */
 export function meaningTerm(gloss: string): string {
   const words = englishWords(
-    gloss.replace(/\([^)]*\)/g, '').replace(/^\s*to (?=\S)/i, ''),
+    withoutAsides(gloss).replace(/^\s*to (?=\S)/i, ''),
   );
   return words.length <= MOST_WORDS_IN_MEANING ? words.join('') : '';
 }
@@ -48,6 +53,8 @@ export function englishTerms(senses: Sense[], isRanked: boolean): string {
   );
   return [
     ...meanings,
-    ...englishWords(senses.flatMap(sense => sense.glosses).join(' ')),
+    ...englishWords(
+      withoutAsides(senses.flatMap(sense => sense.glosses).join(' ')),
+    ),
   ].join(' ');
 }
