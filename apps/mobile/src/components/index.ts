@@ -5,6 +5,7 @@ export { Badge, Chip, ChipStrip } from './Chip';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { Footer } from './Footer';
+export { FormFrame } from './FormFrame';
 export { Glyph } from './Glyph';
 export { IconButton } from './IconButton';
 export { Input, type InputHandle } from './Input';

@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, TextField } from '../../../components';
+import { Button, FormFrame, Notice, TextField } from '../../../components';
 import { usePickWordList, type WordList } from '../../../hooks/wordList';
 import { refusalMessage } from '../../../i18n/refusalMessage';
 import { cleanText } from '../../../lib/importing/cleanText';
@@ -14,7 +14,6 @@ import {
   readTable,
   WordListRefusal,
 } from '../../../lib/wordList/table';
-import { FormFrame } from '../../textForm/components/FormFrame';
 import { Option } from './Options';
 
 function describeRefusal(t: TFunction, error: unknown): string {

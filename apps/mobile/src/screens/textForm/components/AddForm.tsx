@@ -6,6 +6,7 @@ import { Keyboard, type ScrollView } from 'react-native';
 
 import {
   Button,
+  FormFrame,
   useLeaveGuard,
   useSheets,
   useShowToast,
@@ -18,7 +19,6 @@ import { useDetailsForm } from '../useDetailsForm';
 import { useSource } from '../useSource';
 import { useSuggestions } from '../useSuggestions';
 import { DetailsFields } from './DetailsFields';
-import { FormFrame } from './FormFrame';
 import { SaveProgress } from './SaveProgress';
 import { SourceField } from './SourceField';
 

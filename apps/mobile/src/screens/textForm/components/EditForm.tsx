@@ -4,14 +4,18 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useLeaveGuard, useShowToast } from '../../../components';
+import {
+  Button,
+  FormFrame,
+  useLeaveGuard,
+  useShowToast,
+} from '../../../components';
 import { useEditDetails } from '../../../hooks/library';
 import { useMediaDraft } from '../../../hooks/media';
 import type { TextSummary } from '../../../hooks/reading';
 import { MediaField } from '../../media/MediaField';
 import { useDetailsForm } from '../useDetailsForm';
 import { DetailsFields } from './DetailsFields';
-import { FormFrame } from './FormFrame';
 
 export function EditForm({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();

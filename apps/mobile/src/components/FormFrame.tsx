@@ -3,6 +3,8 @@ import clsx from 'clsx';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { Footer } from './Footer';
+
 interface Props {
   /** Dims the fields and keeps touches from them. */
   locked: boolean;
@@ -24,7 +26,7 @@ export function FormFrame({ locked, footer, children, ref }: Props): ReactNode {
           {children}
         </View>
       </ScrollView>
-      <View className="border-t-hairline border-line px-4 py-3">{footer}</View>
+      <Footer>{footer}</Footer>
     </>
   );
 }
