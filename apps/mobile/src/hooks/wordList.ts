@@ -2,8 +2,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
-import { cleanLine } from '../lib/importing/cleanText';
 import { readText } from '../lib/importing/readText';
+import { cleanLine } from '../lib/text/clean';
 import type { Columns } from '../lib/wordList/columns';
 import { readTable, type Table } from '../lib/wordList/table';
 import {

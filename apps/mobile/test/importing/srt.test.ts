@@ -2,9 +2,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { cleanText } from '../../src/lib/importing/cleanText';
 import { readCueText } from '../../src/lib/importing/cueText';
 import { readCues } from '../../src/lib/importing/srt';
+import { cleanText } from '../../src/lib/text/clean';
 
 const first = '00:00:01,000 --> 00:00:02,000';
 const second = '00:00:03,000 --> 00:00:04,000';

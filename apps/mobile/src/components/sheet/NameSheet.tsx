@@ -3,7 +3,7 @@ import { countCharacters } from '@surayomi/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cleanLine } from '../../lib/importing/cleanText';
+import { cleanLine } from '../../lib/text/clean';
 import type { InputHandle } from '../Input';
 import { TextField } from '../TextField';
 import { SheetBody } from './SheetBody';

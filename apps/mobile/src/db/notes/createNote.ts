@@ -1,9 +1,9 @@
 /** Makes a note out of something that the app wrote, such as an explanation. */
 import { limits } from '@surayomi/contract';
 
-import { cleanLine } from '../../lib/importing/cleanText';
 import { blankNote, type Filing, type Writing } from '../../lib/notes/note';
 import { firstCharacters } from '../../lib/text/characters';
+import { cleanLine } from '../../lib/text/clean';
 import type { Transaction } from '../transaction';
 
 /** A long title is cut to fit. The body is held to a note's formats as it is stored. */

@@ -1,7 +1,7 @@
 /** Rewording, splitting, merging and removing phrases. An author's reading stays on its word until that word is cut or changed. */
 import type { Phrase } from '@surayomi/contract';
 
-import { cleanText } from '../importing/cleanText';
+import { cleanText } from '../text/clean';
 import { splicePhrases, type Draft } from './draft';
 import { divideTimings, joinTimings } from './timings';
 

@@ -1,8 +1,8 @@
 /** Turns a cue's styled lines into plain wording with ruby. */
 import { decodeHTMLStrict } from 'entities/decode';
 
+import { cleanText } from '../text/clean';
 import { KANA, KANJI } from '../text/script';
-import { cleanText } from './cleanText';
 import { annotate, liftRuby, type Wording } from './ruby';
 
 const lineBreak = /<br\s*\/?>|\\N/gi;

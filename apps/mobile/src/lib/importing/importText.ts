@@ -3,8 +3,9 @@ import { countCharacters, limits, type Payload } from '@surayomi/contract';
 
 import type { PickedDocument } from '../../device/documents';
 import { forEachYielding, yieldNow } from '../async/yielding';
+import { cleanLine, cleanText } from '../text/clean';
 import { unwrapWork, type Heading } from './aozora';
-import { cleanLine, cleanText, refuseUnlessText } from './cleanText';
+import { refuseUnlessText } from './binary';
 import { cuePhrases, prosePhrases, type NewPhrase } from './phrases';
 import { readText } from './readText';
 import { ImportRefusal } from './refusal';

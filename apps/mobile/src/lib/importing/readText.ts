@@ -3,7 +3,8 @@ import Encoding from 'encoding-japanese';
 
 import type { PickedDocument } from '../../device/documents';
 import { yieldNow } from '../async/yielding';
-import { cleanText, refuseUnlessText } from './cleanText';
+import { cleanText } from '../text/clean';
+import { refuseUnlessText } from './binary';
 import { ImportRefusal } from './refusal';
 
 /** Room for the longest text as styled subtitles in UTF-16. */

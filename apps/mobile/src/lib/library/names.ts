@@ -1,5 +1,5 @@
 /** Reads the tags that a learner types. */
-import { cleanLine } from '../importing/cleanText';
+import { cleanLine } from '../text/clean';
 import { nameKey } from '../text/matching';
 
 /** The tags in a typed list. One that the library already has takes its spelling from there. */

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useTags, type TextDetails } from '../../hooks/library';
-import { cleanLine } from '../../lib/importing/cleanText';
 import { parseTags } from '../../lib/library/names';
+import { cleanLine } from '../../lib/text/clean';
 
 export interface TypedDetails extends TextDetails {
   /** As typed, with commas between. */

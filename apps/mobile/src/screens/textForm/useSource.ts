@@ -2,11 +2,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePickTextFile, type ImportedFile } from '../../hooks/library';
+import { usePickTextFile, type ImportedFile } from '../../hooks/adding';
 import { refusalMessage } from '../../i18n/refusalMessage';
 import { unwrapWork, type Heading } from '../../lib/importing/aozora';
-import { cleanText } from '../../lib/importing/cleanText';
 import { importPaste, type ImportedText } from '../../lib/importing/importText';
+import { cleanText } from '../../lib/text/clean';
 
 type Kind = 'paste' | 'file';
 

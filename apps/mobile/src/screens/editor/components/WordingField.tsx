@@ -6,7 +6,7 @@ import { Input } from '../../../components';
 import type { DraftPhrase } from '../../../lib/editing/draft';
 import type { Spot } from '../../../lib/editing/moves';
 import { rewordPhrase } from '../../../lib/editing/wording';
-import { cleanText } from '../../../lib/importing/cleanText';
+import { cleanText } from '../../../lib/text/clean';
 import type { EditorAction } from '../editorState';
 
 export interface FieldProps {

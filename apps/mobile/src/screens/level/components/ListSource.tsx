@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormFrame, Notice, TextField } from '../../../components';
 import { usePickWordList, type WordList } from '../../../hooks/wordList';
 import { refusalMessage } from '../../../i18n/refusalMessage';
-import { cleanText } from '../../../lib/importing/cleanText';
 import { ImportRefusal } from '../../../lib/importing/refusal';
+import { cleanText } from '../../../lib/text/clean';
 import {
   MOST_ROWS,
   readTable,

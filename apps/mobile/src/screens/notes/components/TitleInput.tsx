@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Input } from '../../../components';
-import { cleanLine } from '../../../lib/importing/cleanText';
+import { cleanLine } from '../../../lib/text/clean';
 
 interface Props {
   initialTitle: string;

@@ -11,7 +11,8 @@ import {
   useSheets,
   useShowToast,
 } from '../../../components';
-import { useAddText, type TextDetails } from '../../../hooks/library';
+import { useAddText } from '../../../hooks/adding';
+import type { TextDetails } from '../../../hooks/library';
 import { useMediaDraft } from '../../../hooks/media';
 import type { ImportedText } from '../../../lib/importing/importText';
 import { MediaField } from '../../media/MediaField';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Glyph, Notice, Text } from '../../../components';
-import type { ImportedFile } from '../../../hooks/library';
+import type { ImportedFile } from '../../../hooks/adding';
 
 const PHRASES_SHOWN = 3;
 

@@ -1,22 +1,16 @@
-/** Rids text of what cannot be seen but would split words, and tells text from binary data. */
-import { ImportRefusal } from './refusal';
+/** Rids text of what cannot be seen but would split words. */
 
 /* eslint-disable no-control-regex -- Control characters are what this file looks for. */
 const lineEnd = /\r\r?\n|[\r\v\f\u0085\u2028\u2029]/g;
 /** Joiners and variation selectors are not among them, since they shape what is drawn. */
 const invisible =
   /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufff9-\ufffb]/g;
-/** Binary data read as UTF-16 has few controls, but many private-use characters and half pairs. */
-const debris = /[\0-\x08\x0e-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd-\uffff]/g;
 /* eslint-enable no-control-regex */
-const halfPair =
+export const halfPair =
   /[\ud800-\udbff](?![\udc00-\udfff])|[\udc00-\udfff](?<![\ud800-\udbff].)/g;
 
 /** Apple's file names spell が as か and a mark, and text copied from a PDF has the radical ⼈ for 人. */
 const lookalike = /[\u3046-\u30fd][\u3099\u309a]|[\u2f00-\u2fd5]/g;
-
-const MOST_DEBRIS_SHARE = 0.03;
-const STRAY_DEBRIS = 3;
 
 export function cleanText(text: string): string {
   return text
@@ -31,13 +25,4 @@ export function cleanLine(text: string): string {
   return cleanText(text)
     .replace(/[\n\t]+/g, ' ')
     .trim();
-}
-
-export function refuseUnlessText(text: string): void {
-  const sample = text.slice(0, 20_000);
-  const found =
-    sample.length - sample.replace(halfPair, '').replace(debris, '').length;
-  if (found > Math.max(STRAY_DEBRIS, sample.length * MOST_DEBRIS_SHARE)) {
-    throw new ImportRefusal('notText');
-  }
 }
