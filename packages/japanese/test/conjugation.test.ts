@@ -59,6 +59,7 @@ const tables = {
     全然[終わんない] 終わる casual negative
     よく[わかんない] 分かる casual negative
     宿題を[しなくちゃ] 為る negative te casual
+    話して[くんない]？ 呉れる negative
     俺は[知らねえ] 知る negative casual
     どこ[見てん]の 見る progressive casual
     一緒に[帰ろ] 帰る volitional casual

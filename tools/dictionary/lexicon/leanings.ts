@@ -14,6 +14,8 @@ const leanings: Record<string, number> = {
   'ending arimasen polite': 0.8,
   // Before ください, 気をつけて is a verb again, not a set phrase.
   'pair phrase/て 下さい/ください': -5,
+  // With nothing before it, いただきます is said over a meal.
+  'pair punctuation 頂きます/いただきます': 5,
   // Subtitles contract far more than the corpora's sentences do.
   'ending casual': 1.2,
   'ending slurred casual': 0.7,

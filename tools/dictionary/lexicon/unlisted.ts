@@ -24,6 +24,11 @@ function longerOkurigana({ lemma, reading }: Entry): string[] {
     : [];
 }
 
+/** Or one kana later: 照す. */
+function shorterOkurigana({ lemma }: Entry): string[] {
+  return /^[一-鿿][ぁ-ん]す$/.test(lemma) ? [`${lemma[0]}す`] : [];
+}
+
 /** In kana, a counter shows the sound that its number gives it: 10ぷん, 3ぼん. */
 function countedSounds({ id, reading, senses }: Entry): string[] {
   // EDICT does not mark minutes as a counter.
@@ -60,14 +65,16 @@ export function unlistedSpellings(
     return [];
   }
   return [
-    ...[...partlyKana(entry, kanji), ...longerOkurigana(entry)].map(
-      (written): Spelling => ({
-        written,
-        reading: entry.reading,
-        source: 'partly',
-        ...unmarked,
-      }),
-    ),
+    ...[
+      ...partlyKana(entry, kanji),
+      ...longerOkurigana(entry),
+      ...shorterOkurigana(entry),
+    ].map((written): Spelling => ({
+      written,
+      reading: entry.reading,
+      source: 'partly',
+      ...unmarked,
+    })),
     ...countedSounds(entry).map((sound): Spelling => ({
       written: sound,
       reading: sound,

@@ -1,5 +1,5 @@
 /** The figures that training leaves in dictionary/: how often each spelling was met, and the analyser's weights. */
-import { unmarked, wordId, type Entry } from '../entry';
+import { unmarked, type Entry } from '../entry';
 import { sourcePaths } from '../paths';
 import { readTsv, writeTsv } from './tsv';
 

@@ -18,7 +18,7 @@ export interface Surroundings {
 }
 
 /** A step this much dearer than the best one to the same place is given up. */
-const BEAM = 9 * COST_UNIT;
+const BEAM = 6 * COST_UNIT;
 
 function tailOf(lexicon: Lexicon, { key, ending }: Match): number {
   return ending.exit < 0

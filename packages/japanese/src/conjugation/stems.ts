@@ -29,7 +29,10 @@ const slurs =
 /** By EDICT's part-of-speech code. */
 const verbs: Record<string, Change[]> = {
   v1: [['る', '', 'ichidan']],
-  'v1-s': [['る', '', 'kureru']],
+  'v1-s': [
+    ['る', '', 'kureru'],
+    ['くれる', 'くん', 'nai'],
+  ],
   v5u: [['う', '', 'kau']],
   'v5u-s': [['う', '', 'tou']],
   v5k: [['く', '', 'godanKu']],
