@@ -33,10 +33,15 @@ function whileWanted(reply: FastifyReply, seconds: number): AbortSignal {
   return wanted.signal;
 }
 
+type Consultation<Reply> = (
+  tutor: Tutor,
+  signal: AbortSignal,
+) => Promise<Reply>;
+
 async function consult<Reply>(
   { tutor, limiter, settings }: Context,
   reply: FastifyReply,
-  answer: (tutor: Tutor, signal: AbortSignal) => Promise<Reply>,
+  answer: Consultation<Reply>,
 ): Promise<Reply> {
   if (!tutor) {
     throw new Refusal(

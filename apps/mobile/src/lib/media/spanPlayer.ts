@@ -27,7 +27,7 @@ export function createSpanPlayer(deck: Deck, clock: Clock): SpanPlayer {
   let speed = 1;
   let known = { positionMs: 0, at: 0, speed: 0 };
   /** Set while the deck is playing. */
-  let retime: ((positionMs: number) => void) | null = null;
+  let retime: ((position: number) => void) | null = null;
 
   function positionMs(): number {
     return known.positionMs + (clock.now() - known.at) * known.speed;
