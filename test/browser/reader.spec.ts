@@ -4,7 +4,9 @@ import {
   expect,
   expectAccessible,
   goOffline,
+  goOnline,
   launch,
+  row,
   seedText,
   test,
 } from '../support/fixtures';
@@ -119,14 +121,14 @@ test('"Not this word?" changes a word throughout the text, and on another device
     : 'いちば';
   await word(page, '市場').click();
   await button(page, 'Not this word?').click();
-  await page.getByRole('radio', { name: 'Throughout the text' }).click();
+  await page.getByRole('radio', { name: 'Whole text' }).click();
   await buttonWith(sheet(page), other).first().click();
   await expect(button(page, 'Add to vocabulary')).toBeVisible();
   await closeSheet(page);
   await expect(page.getByTestId('phrase-1')).toContainText(other);
 
   await expect
-    .poll(async () => (await account.pull()).map(row => row.table))
+    .poll(async () => (await account.pull()).map(({ table }) => table))
     .toContain('wordChoices');
   const second = await openDevice(account);
   await openText(second, '市場');
@@ -138,17 +140,18 @@ test('a long text keeps its place through a search and a restart, and can be fin
   openDevice,
 }) => {
   const filler = '猫は今日も庭で静かに寝ていました。';
-  await account.push(
-    seedText('長い話', `${filler.repeat(900)}犬が走った。${filler.repeat(99)}`)
-      .rows,
+  const text = seedText(
+    '長い話',
+    `${filler.repeat(900)}犬が走った。${filler.repeat(99)}`,
   );
+  await account.push(text.rows);
   const page = await openDevice(account);
   await openText(page, '長い話');
   await expectComprehension(page, '0.0%');
   expect(await page.getByTestId(/^phrase-\d/).count()).toBeLessThan(60);
 
   const savedPlaces = async () =>
-    (await account.pull()).filter(row => row.table === 'positions');
+    (await account.pull()).filter(({ table }) => table === 'positions');
   expect(await savedPlaces()).toEqual([]);
   await page.getByTestId('phrases').hover();
   await page.mouse.wheel(0, 700);
@@ -170,6 +173,15 @@ test('a long text keeps its place through a search and a restart, and can be fin
     page.getByTestId(`phrase-${parseInt(place, 10) - 1}`),
   ).toBeInViewport();
   await expect(counter).toHaveText(place);
+
+  const further = {
+    phraseId: text.phrases[299].id,
+    readAt: new Date().toISOString(),
+  };
+  await account.push([row('positions', further, text.id)]);
+  await goOffline(page);
+  await goOnline(page);
+  await expect(counter).toHaveText('300 / 1,000');
 
   const slider = await page.getByRole('slider').boundingBox();
   await page.mouse.move(

@@ -2,7 +2,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { comprehension } from '../../src/lib/reading/comprehension';
-import { lineUnits } from '../../src/lib/reading/lineUnits';
+import { lineUnits, pieceText } from '../../src/lib/reading/lineUnits';
 import { afterScroll } from '../../src/lib/reading/readingPlace';
 import { rubySpans } from '../../src/lib/reading/rubySpans';
 import { fillGaps } from '../../src/lib/reading/shownToken';
@@ -11,10 +11,11 @@ function units(content) {
   const words = [...content.matchAll(/\p{L}+/gu)].map(match => ({
     offset: match.index,
     surface: match[0],
+    reading: '',
     kind: 'word',
   }));
   return lineUnits(fillGaps(content, words)).map(unit =>
-    unit.map(token => token.surface).join(''),
+    unit.map(pieceText).join(''),
   );
 }
 
@@ -22,6 +23,7 @@ describe('line breaks', () => {
   test.each([
     ['「はい」「いいえ」。', ['「はい」', '「いいえ」。']],
     ['猫、犬……！', ['猫、', '犬……！']],
+    ['スーパーデラックスショー。', ['スーパー', 'デラッ', 'クスショー。']],
     ['猫\n犬', ['猫', '', '犬']],
     ['👩‍👧猫', ['👩‍👧', '猫']],
   ])('%j may break only between %j', (content, expected) => {
@@ -29,9 +31,26 @@ describe('line breaks', () => {
   });
 });
 
+test('lets a long word break, but never under its reading', () => {
+  const token = {
+    offset: 0,
+    kind: 'word',
+    surface: '国際連合本部させられていました',
+    reading: 'こくさいれんごうほんぶさせられていました',
+  };
+  expect(lineUnits([token]).flat().map(pieceText)).toEqual([
+    '国際連合本部',
+    'させら',
+    'れてい',
+    'ました',
+  ]);
+});
+
 test('lets a long reading overhang kana but not kanji', () => {
   const [span] = rubySpans(
     { offset: 1, surface: '私', reading: 'わたし' },
+    0,
+    1,
     '今私は',
   );
   expect(span).toEqual({ text: '私', reading: 'わたし', overhang: [0, 0.25] });

@@ -59,7 +59,7 @@ test('a text is read, looked up, explained and studied', async () => {
   await press('Bookmark word');
   await press('Known', 'radio');
   await see('In your vocabulary');
-  await pick('Sentences in your library');
+  await pick('Your sentences');
   await see('Once');
   await press('cat');
   await see(/11 strokes/);

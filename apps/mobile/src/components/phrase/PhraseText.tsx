@@ -3,7 +3,11 @@ import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { FuriganaMode } from '../../lib/preferences';
-import { lineUnits, type LineUnit } from '../../lib/reading/lineUnits';
+import {
+  lineUnits,
+  type LineUnit,
+  type Piece,
+} from '../../lib/reading/lineUnits';
 import type { ShownToken } from '../../lib/reading/shownToken';
 import { useScheme } from '../../theme/palette';
 import { tokenStyles } from './tokenStyles';
@@ -37,15 +41,15 @@ export function PhraseText({
   const content = tokens.map(token => token.surface).join('');
   const actions = useWordActions(handlers);
 
-  function renderToken(token: ShownToken, key: number): ReactNode {
+  function renderPiece(piece: Piece, key: number): ReactNode {
     return (
       <TokenView
         key={key}
-        token={token}
+        {...piece}
         content={content}
         look={look}
         furigana={furigana}
-        emphasised={emphasise?.(token) ?? false}
+        emphasised={emphasise?.(piece.token) ?? false}
         actions={actions}
       />
     );
@@ -55,11 +59,11 @@ export function PhraseText({
     if (unit.length === 0) {
       return <View key={`break ${key}`} className="w-full" />;
     }
-    return unit.length === 1 && unit[0].kind !== 'punctuation' ? (
-      renderToken(unit[0], key)
+    return unit.length === 1 && unit[0].token.kind !== 'punctuation' ? (
+      renderPiece(unit[0], key)
     ) : (
       <View key={key} cssInterop={false} style={look.unit}>
-        {unit.map(renderToken)}
+        {unit.map(renderPiece)}
       </View>
     );
   }

@@ -1,16 +1,15 @@
-/** One token, tinted and underlined by its status. A screen holds hundreds, so each has as few views as it can. */
+/** A token or a piece of a long one, tinted and underlined by its status. A screen holds hundreds, so each has as few views as it can. */
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { FuriganaMode } from '../../lib/preferences';
+import type { Piece } from '../../lib/reading/lineUnits';
 import { keepOnlyRoom, rubySpans } from '../../lib/reading/rubySpans';
-import type { ShownToken } from '../../lib/reading/shownToken';
 import { RubyText } from './RubyText';
 import type { TokenStyles } from './tokenStyles';
 import type { WordActions } from './useWordActions';
 
-interface Props {
-  token: ShownToken;
+interface Props extends Piece {
   content: string;
   look: TokenStyles;
   furigana: FuriganaMode;
@@ -20,6 +19,8 @@ interface Props {
 
 export const TokenView = memo(function TokenView({
   token,
+  from,
+  to,
   content,
   look,
   furigana,
@@ -31,6 +32,8 @@ export const TokenView = memo(function TokenView({
   const unseen = furigana === 'notKnown' && status === 'known';
   const spans = rubySpans(
     furigana === 'none' ? { ...token, reading: '' } : token,
+    from,
+    to,
     content,
   );
   const isStack = isWord && spans.length === 1;
@@ -61,15 +64,21 @@ export const TokenView = memo(function TokenView({
     return text;
   }
 
-  const box = isStack ? look.stack : look.word;
+  const box = [
+    isStack ? look.stack : look.word,
+    from === 0 && look.wordStart,
+    to === token.surface.length && look.wordEnd,
+  ];
   return actions ? (
     <Pressable
       role="button"
       aria-label={token.surface}
+      aria-hidden={from > 0}
+      tabIndex={from > 0 ? -1 : 0}
       accessibilityLanguage="ja"
       accessibilityHint={counted ? actions.hints[status] : undefined}
       {...actions.sentence}
-      testID={counted ? `word-${status}` : undefined}
+      testID={counted && from === 0 ? `word-${status}` : undefined}
       cssInterop={false}
       onPressIn={() => actions.touch(token)}
       onPress={() => actions.press(token)}

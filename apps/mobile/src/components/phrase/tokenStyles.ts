@@ -5,9 +5,13 @@ import { StyleSheet, type TextStyle } from 'react-native';
 import { RUBY_SCALE } from '../../lib/reading/rubySpans';
 import { fonts, palettes, type Scheme } from '../../theme/tokens';
 
-type Box = 'unit' | 'word' | 'stack' | 'span' | 'pressed';
+type Box =
+  'unit' | 'word' | 'stack' | 'wordStart' | 'wordEnd' | 'span' | 'pressed';
 type Lettering = Status | 'reading' | 'unseen' | 'emphasised';
 export type TokenStyles = Record<Box | Lettering, TextStyle> & { size: number };
+
+/** Just enough to part two tinted words. */
+const WORD_GAP = 1.5;
 
 const made = new Map<string, TokenStyles>();
 
@@ -42,11 +46,13 @@ function make(
     minHeight: textHeight + 3 + (withReadings ? readingHeight + 2 : size / 2),
   };
   const row: TextStyle = { flexDirection: 'row', alignItems: 'flex-end' };
-  const word = { ...line, flexShrink: 1, marginHorizontal: 0.75 };
+  const word = { ...line, flexShrink: 1 };
   const styles = StyleSheet.create({
     unit: { ...line, ...row },
     word: { ...word, ...row },
     stack: { ...word, justifyContent: 'flex-end' },
+    wordStart: { marginLeft: WORD_GAP / 2 },
+    wordEnd: { marginRight: WORD_GAP / 2 },
     span: { flexShrink: 1 },
     pressed: { opacity: 0.5 },
     unseen: { opacity: 0 },

@@ -62,7 +62,7 @@ export const study = {
   },
   word: {
     title: 'Word',
-    sentences: 'Sentences in your library',
+    sentences: 'Your sentences',
     noSentences: 'None of your texts has this word yet.',
   },
   kanjiList: {

@@ -12,16 +12,28 @@ export interface RubySpan {
   overhang: [left: number, right: number];
 }
 
-/** `content` is the phrase that the token's offset counts in. */
-export function rubySpans(token: Token, content: string): RubySpan[] {
-  const parts =
-    token.reading === ''
-      ? [{ text: token.surface, reading: undefined }]
-      : furigana(token.surface, token.reading);
-  let end = token.offset;
-  return parts.map(({ text, reading }) => {
+export function rubyParts({
+  surface,
+  reading,
+}: Token): Omit<RubySpan, 'overhang'>[] {
+  return reading === '' ? [{ text: surface }] : furigana(surface, reading);
+}
+
+/** The spans of the token's surface from `from` up to `to`. `content` is the phrase that its offset counts in. */
+export function rubySpans(
+  token: Token,
+  from: number,
+  to: number,
+  content: string,
+): RubySpan[] {
+  let end = 0;
+  return rubyParts(token).flatMap(({ text: whole, reading }) => {
     const start = end;
-    end += text.length;
+    end += whole.length;
+    const text = token.surface.slice(Math.max(start, from), Math.min(end, to));
+    if (text === '') {
+      return [];
+    }
     const excess = Math.max(
       0,
       (reading?.length ?? 0) * RUBY_SCALE - text.length,
@@ -33,7 +45,10 @@ export function rubySpans(token: Token, content: string): RubySpan[] {
     return {
       text,
       reading,
-      overhang: [toward(content[start - 1]), toward(content[end])],
+      overhang: [
+        toward(content[token.offset + start - 1]),
+        toward(content[token.offset + end]),
+      ],
     };
   });
 }

@@ -1,21 +1,28 @@
-/** Follows where the learner is in a text, and saves it as they read. */
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+/** Follows where the learner is in a text, here or on another device, and saves it as they read. */
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
-import { useSavePosition, type TextSummary } from '../../hooks/reading';
+import { useShowToast } from '../../components';
+import type { TextSummary } from '../../hooks/reading';
 import { afterScroll, type Visit } from '../../lib/reading/readingPlace';
-
-const SAVE_AFTER_MS = 500;
+import { useDelayedSave } from './useDelayedSave';
 
 /** A phrase that the view is sent to. Each jump has a new `turn`, even to the same phrase. */
-export interface Destination extends Omit<Visit, 'stage'> {
+interface Destination extends Omit<Visit, 'stage'> {
   turn: number;
+  /** What Find is looking for there. */
+  sought?: string;
 }
 
 export interface ReadingPlace {
   destination: Destination;
   /** The first phrase in view. */
   index: number;
-  jumpTo(index: number, lookingUp: boolean): void;
+  /** Shows a phrase, and leaves the saved position alone. */
+  jumpTo(index: number, lookingUp: boolean, sought?: string): void;
+  /** Makes a phrase the learner's place, and offers the way back. */
+  moveTo(index: number): void;
   onScrolled(first: number, last: number): void;
   /** The learner acted on the phrase at `index`, which shows that they are reading it. */
   onRead(index: number): void;
@@ -25,75 +32,82 @@ export function useReadingPlace(
   text: TextSummary,
   soughtIndex: number | null,
 ): ReadingPlace {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
   const saveSoon = useDelayedSave(text.id);
-  const [destination, setDestination] = useState({
+  const [destination, setDestination] = useState<Destination>({
     anchor: soughtIndex ?? text.positionIndex ?? 0,
     lookingUp: soughtIndex !== null,
     turn: 0,
   });
   const [index, setIndex] = useState(destination.anchor);
   const visit = useRef<Visit>({ ...destination, stage: 'arriving' });
+  const [ownPositions] = useState(() => new Set([text.positionIndex]));
 
-  const jumpTo = useCallback(
-    (anchor: number, lookingUp: boolean) => {
+  const isReading = (): boolean =>
+    !visit.current.lookingUp || visit.current.stage === 'reading';
+
+  function save(position: number): void {
+    ownPositions.add(position);
+    saveSoon(position);
+  }
+
+  const jumpTo = useLatestCallback(
+    (anchor: number, lookingUp: boolean, sought?: string) => {
       visit.current = { anchor, lookingUp, stage: 'arriving' };
       setIndex(anchor);
-      setDestination(({ turn }) => ({ anchor, lookingUp, turn: turn + 1 }));
-      if (!lookingUp) {
-        saveSoon(anchor);
-      }
+      setDestination(({ turn }) => ({
+        anchor,
+        lookingUp,
+        sought,
+        turn: turn + 1,
+      }));
     },
-    [saveSoon],
   );
 
-  const onScrolled = useCallback(
-    (first: number, last: number) => {
-      visit.current = afterScroll(visit.current, first, last);
-      setIndex(first);
-      if (visit.current.stage === 'reading') {
-        saveSoon(first);
-      }
-    },
-    [saveSoon],
-  );
+  function jumpWithWayBack(anchor: number): void {
+    jumpTo(anchor, false);
+    showToast(t('reader.jumped', { phrase: anchor + 1 }), {
+      label: t('reader.goBack'),
+      onPress() {
+        jumpTo(index, false);
+        save(index);
+      },
+    });
+  }
 
-  const onRead = useCallback(
-    (read: number) => {
-      if (!visit.current.lookingUp || visit.current.stage === 'reading') {
-        saveSoon(read);
-      }
-    },
-    [saveSoon],
-  );
+  const moveTo = useLatestCallback((anchor: number) => {
+    if (anchor !== index) {
+      jumpWithWayBack(anchor);
+      save(anchor);
+    }
+  });
+
+  const onScrolled = useLatestCallback((first: number, last: number) => {
+    visit.current = afterScroll(visit.current, first, last);
+    setIndex(first);
+    if (visit.current.stage === 'reading') {
+      save(first);
+    }
+  });
+
+  const onRead = useLatestCallback((read: number) => {
+    if (isReading()) {
+      save(read);
+    }
+  });
+
+  // A reader left open would otherwise undo another device's progress with its next scroll.
+  const followOtherDevice = useLatestCallback(() => {
+    const position = text.positionIndex ?? index;
+    if (position !== index && !ownPositions.has(position) && isReading()) {
+      jumpWithWayBack(position);
+    }
+  });
+  useEffect(followOtherDevice, [followOtherDevice, text.readAt]);
 
   return useMemo(
-    () => ({ destination, index, jumpTo, onScrolled, onRead }),
-    [destination, index, jumpTo, onScrolled, onRead],
-  );
-}
-
-/** Saves once scrolling rests, or at once on leaving. */
-function useDelayedSave(textId: string): (index: number) => void {
-  const { mutate: save } = useSavePosition(textId);
-  const pending = useRef<{
-    index: number;
-    timer: ReturnType<typeof setTimeout>;
-  }>(null);
-
-  const flush = useCallback(() => {
-    if (pending.current) {
-      clearTimeout(pending.current.timer);
-      save(pending.current.index);
-      pending.current = null;
-    }
-  }, [save]);
-  useEffect(() => flush, [flush]);
-
-  return useCallback(
-    index => {
-      clearTimeout(pending.current?.timer);
-      pending.current = { index, timer: setTimeout(flush, SAVE_AFTER_MS) };
-    },
-    [flush],
+    () => ({ destination, index, jumpTo, moveTo, onScrolled, onRead }),
+    [destination, index, jumpTo, moveTo, onScrolled, onRead],
   );
 }

@@ -90,9 +90,9 @@ function AlternativeRow({
   entry,
   onPress,
 }: Alternative & { onPress: () => void }): ReactNode {
-  const names = [...new Set([token.lemma, token.lemmaReading])].filter(
-    name => name !== '' && name !== token.surface,
-  );
+  const names = [
+    ...new Set([entry?.headword ?? token.lemma, token.lemmaReading]),
+  ].filter(name => name !== '' && name !== token.surface);
   return (
     <Pressable
       role="button"

@@ -1,13 +1,12 @@
 /** What the sheet says of a word, above the controls for its status. */
 import { useNavigation } from '@react-navigation/native';
 import type { Token, Word } from '@surayomi/japanese';
-import Replace from 'lucide-react-native/icons/replace';
-import TextQuote from 'lucide-react-native/icons/text-quote';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Row, SheetBody, Text, useSheets } from '../../../components';
+import { Chip, SheetBody, Text, useSheets } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import type { MetWord, WordLookup } from '../../../hooks/words';
 import { Headword } from './Headword';
@@ -66,7 +65,7 @@ export function EntryPage({
   return (
     <>
       <Headword word={met} entry={entry} token={token} />
-      <SheetBody flush footer={footer}>
+      <SheetBody flush>
         <View testID="meanings" className="px-4 pb-3">
           {entry ? (
             <Senses senses={entry.senses} />
@@ -75,25 +74,25 @@ export function EntryPage({
           )}
         </View>
         <KanjiLines kanji={kanji} onOpen={openKanji} />
-        <View className="border-y-hairline border-line">
-          {!uncounted && (
-            <Row
-              icon={TextQuote}
-              title={t('dictionary.sentences')}
-              leads
-              onPress={openSentences}
+        <View className="flex-row flex-wrap gap-x-2 px-4 pb-2">
+          {onDoubt && (
+            <Chip
+              label={t('dictionary.alternatives.title')}
+              onPress={onDoubt}
             />
           )}
-          {onDoubt && (
-            <Row
-              icon={Replace}
-              title={t('dictionary.alternatives.title')}
-              leads
-              onPress={onDoubt}
+          {!uncounted && (
+            <Chip
+              label={t('dictionary.sentences')}
+              trailingIcon={ChevronRight}
+              onPress={openSentences}
             />
           )}
         </View>
       </SheetBody>
+      <View className="gap-2 border-t-hairline border-line px-4 pt-3">
+        {footer}
+      </View>
     </>
   );
 }

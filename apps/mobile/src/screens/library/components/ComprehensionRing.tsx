@@ -10,8 +10,13 @@ import type { TextSummary } from '../../../hooks/reading';
 import { settledComprehension } from '../../../lib/library/listing';
 import { fitOf } from '../../../lib/library/recommendation';
 import { formatComprehension } from '../../../lib/reading/comprehension';
+import type { Role } from '../../../theme/tokens';
 
 const SIZE = 56;
+
+export function ringTone(percent: number): Role {
+  return fitOf(percent) === 'stretch' ? 'info-line' : 'accent';
+}
 
 export function ComprehensionRing({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();
@@ -30,11 +35,7 @@ export function ComprehensionRing({ text }: { text: TextSummary }): ReactNode {
   const figure = formatComprehension(percent);
   return (
     <View role="img" aria-label={t('library.row.comprehension', { figure })}>
-      <Ring
-        share={percent / 100}
-        size={SIZE}
-        tone={fitOf(percent) === 'stretch' ? 'info-line' : 'accent'}
-      >
+      <Ring share={percent / 100} size={SIZE} tone={ringTone(percent)}>
         <Text variant="micro" weight="bold" maxFontSizeMultiplier={1.15}>
           {figure}
         </Text>

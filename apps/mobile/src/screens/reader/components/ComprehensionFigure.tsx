@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Ring, Text } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading';
 import { formatComprehension } from '../../../lib/reading/comprehension';
+import { ringTone } from '../../library/components/ComprehensionRing';
 
 export function ComprehensionFigure({
   text,
@@ -34,9 +35,14 @@ export function ComprehensionFigure({
       onPress={() => navigation.navigate('TextOverview', { textId: text.id })}
       className="min-h-11 justify-center active:opacity-60"
     >
-      <View className="flex-row items-center gap-1.5 rounded-full bg-accent-tint py-1.5 pl-2 pr-2.5">
-        <Ring share={text.comprehension / 100} size={16} stroke={3} />
-        <Text variant="footnote" weight="bold" tone="accent">
+      <View className="flex-row items-center gap-1.5 rounded-full border-hairline border-line-strong py-1.5 pl-2 pr-2.5">
+        <Ring
+          share={text.comprehension / 100}
+          tone={ringTone(text.comprehension)}
+          size={16}
+          stroke={3}
+        />
+        <Text variant="footnote" weight="bold">
           {figure}
         </Text>
       </View>

@@ -11,6 +11,7 @@ import { PhraseText, useSheets } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import { usePrefetchLookup } from '../../../hooks/words';
 import type { ShownToken } from '../../../lib/reading/shownToken';
+import { soughtIn } from '../../../lib/reading/soughtTokens';
 import { usePreferences } from '../../../store/preferences';
 import { useLookUp } from '../../dictionary/useLookUp';
 import { SentenceMenu } from './SentenceMenu';
@@ -20,12 +21,15 @@ const LONG_PRESS_MS = 400;
 interface Props {
   phrase: ShownPhrase;
   highlighted: boolean;
+  /** What Find is looking for in it. */
+  sought?: string;
   onRead: (index: number) => void;
 }
 
 export const PhraseRow = memo(function PhraseRow({
   phrase,
   highlighted,
+  sought,
   onRead,
 }: Props): ReactNode {
   const [{ textSize, furigana }] = usePreferences();
@@ -74,6 +78,7 @@ export const PhraseRow = memo(function PhraseRow({
             tokens={phrase.tokens}
             size={textSize}
             furigana={furigana}
+            emphasise={sought ? soughtIn(phrase.content, sought) : undefined}
             onTouchToken={prefetchLookup}
             onPressToken={openWord}
             onSentenceAction={openMenu}

@@ -6,7 +6,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Text, useSheets, useShowToast } from '../../../components';
+import { IconButton, Text, useSheets } from '../../../components';
 import { usePalette } from '../../../theme/palette';
 import type { ReadingPlace } from '../useReadingPlace';
 import { DisplaySheet } from './DisplaySheet';
@@ -27,19 +27,11 @@ export const PositionBar = memo(function PositionBar({
   const { t } = useTranslation();
   const palette = usePalette();
   const sheets = useSheets();
-  const showToast = useShowToast();
   const [dragged, setDragged] = useState<number | null>(null);
 
   function jump(index: number): void {
-    const from = place.index;
     setDragged(null);
-    if (index !== from) {
-      place.jumpTo(index, false);
-      showToast(t('reader.jumped', { phrase: index + 1 }), {
-        label: t('reader.goBack'),
-        onPress: () => place.jumpTo(from, false),
-      });
-    }
+    place.moveTo(index);
   }
 
   return (

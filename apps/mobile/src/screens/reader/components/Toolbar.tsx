@@ -1,9 +1,9 @@
 /** The reader's toolbar. */
 import { useNavigation } from '@react-navigation/native';
-import Award from 'lucide-react-native/icons/award';
 import Copy from 'lucide-react-native/icons/copy';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,7 +45,7 @@ export const Toolbar = memo(function Toolbar({
         onPress={() => navigation.navigate('Training', { textId })}
       />
       <BarButton
-        icon={Award}
+        icon={Trophy}
         label={t('reader.toolbar.achievements')}
         onPress={() => navigation.navigate('Achievements', { textId })}
       />
