@@ -23,7 +23,10 @@ export function FindBar({
   const { t } = useTranslation();
   const [origin] = useState(index);
   const [{ query, steps }, setSearch] = useState({ query: '', steps: 0 });
-  const { data: matches = [] } = usePhraseSearch(textId, query);
+  const { data: matches = [], isPlaceholderData } = usePhraseSearch(
+    textId,
+    query,
+  );
 
   const total = matches.length;
   const firstAhead = Math.max(
@@ -34,10 +37,10 @@ export function FindBar({
   const found: number | undefined = matches[current];
 
   useEffect(() => {
-    if (found !== undefined) {
-      jumpTo(found, true);
+    if (found !== undefined && !isPlaceholderData) {
+      jumpTo(found, true, query);
     }
-  }, [found, jumpTo]);
+  }, [found, isPlaceholderData, query, jumpTo]);
 
   const nothing = t(query === '' ? 'reader.find.hint' : 'reader.find.none');
   return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Loading } from '../../../components';
 import { PHRASES_PER_PAGE, usePhraseWindow } from '../../../hooks/reading';
-import { DRAW_DISTANCE } from '../../../react/drawDistance';
+import { useOpeningLayout } from '../useOpeningLayout';
 import type { ReadingPlace } from '../useReadingPlace';
 import { PhraseRow } from './PhraseRow';
 import { TextEnd } from './TextEnd';
@@ -35,6 +35,7 @@ export const PhraseList = memo(function PhraseList({
     Math.floor(place.index / PHRASES_PER_PAGE),
   );
   const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
+  const { sought } = destination;
   const highlighted = destination.lookingUp ? destination.anchor : null;
 
   // Opening on rows of their true height lands exactly on the phrase.
@@ -43,6 +44,8 @@ export const PhraseList = memo(function PhraseList({
     setReady(true);
   }
 
+  const layout = useOpeningLayout(destination.anchor, phraseCount, ready);
+
   const renderItem = useCallback<ListRenderItem<number>>(
     ({ item: index }) => {
       const phrase = byIndex.get(index);
@@ -50,13 +53,14 @@ export const PhraseList = memo(function PhraseList({
         <PhraseRow
           phrase={phrase}
           highlighted={index === highlighted}
+          sought={index === highlighted ? sought : undefined}
           onRead={onRead}
         />
       ) : (
         <View className="h-24" />
       );
     },
-    [byIndex, highlighted, onRead],
+    [byIndex, highlighted, sought, onRead],
   );
 
   if (!ready) {
@@ -66,10 +70,9 @@ export const PhraseList = memo(function PhraseList({
     <FlashList
       testID="phrases"
       data={indexes}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={String}
       renderItem={renderItem}
-      initialScrollIndex={destination.anchor || undefined}
+      {...layout}
       viewabilityConfig={viewabilityConfig}
       onViewableItemsChanged={({ viewableItems }) => {
         const inView = viewableItems.map(({ item }) => item);
