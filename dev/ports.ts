@@ -4,12 +4,9 @@ import { connect } from 'node:net';
 
 import { SetupError } from './setupError';
 
-export interface Ports {
-  preview: number;
-  api: number;
-  inbox: number;
-  smtp: number;
-}
+const usualPorts = { preview: 8080, api: 3000, inbox: 8025, smtp: 2525 };
+
+export type Ports = typeof usualPorts;
 
 async function isTaken(port: number): Promise<boolean> {
   const socket = connect(port, 'localhost');
@@ -23,24 +20,37 @@ async function isTaken(port: number): Promise<boolean> {
   }
 }
 
-async function freePort(setting: string, usual: number): Promise<number> {
-  const port = Number(process.env[setting] || usual);
+function settingFor(name: string): string {
+  return `${name.toUpperCase()}_PORT`;
+}
+
+function readPort(name: keyof Ports): number {
+  const setting = settingFor(name);
+  const port = Number(process.env[setting] || usualPorts[name]);
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
     throw new SetupError(`${setting} must be a number from 1 to 65535.`);
-  }
-  if (await isTaken(port)) {
-    throw new SetupError(
-      `Port ${port} is taken: stop what is using it, or set ${setting} to another.`,
-    );
   }
   return port;
 }
 
+/** Names every taken port at once. */
 export async function readPorts(): Promise<Ports> {
-  return {
-    preview: await freePort('PREVIEW_PORT', 8080),
-    api: await freePort('API_PORT', 3000),
-    inbox: await freePort('INBOX_PORT', 8025),
-    smtp: await freePort('SMTP_PORT', 2525),
+  const ports = {
+    preview: readPort('preview'),
+    api: readPort('api'),
+    inbox: readPort('inbox'),
+    smtp: readPort('smtp'),
   };
+  const complaints: string[] = [];
+  for (const [name, port] of Object.entries(ports)) {
+    if (await isTaken(port)) {
+      complaints.push(
+        `Port ${port} is taken: stop what is using it, or set ${settingFor(name)} to another.`,
+      );
+    }
+  }
+  if (complaints.length > 0) {
+    throw new SetupError(complaints.join('\n'));
+  }
+  return ports;
 }

@@ -6,15 +6,19 @@ import { readPorts } from '../ports';
 
 afterEach(() => vi.unstubAllEnvs());
 
-test('a taken port is named with the setting that moves it', async () => {
-  const server = await serve(() => {});
-  onTestFinished(server.stop);
-  const { port } = new URL(server.url);
-  vi.stubEnv('PREVIEW_PORT', port);
+test('every taken port is named with the setting that moves it', async () => {
+  const complaints = [];
+  for (const name of ['PREVIEW', 'API', 'INBOX', 'SMTP']) {
+    const server = await serve(() => {});
+    onTestFinished(server.stop);
+    const { port } = new URL(server.url);
+    vi.stubEnv(`${name}_PORT`, port);
+    complaints.push(
+      `Port ${port} is taken: stop what is using it, or set ${name}_PORT to another.`,
+    );
+  }
 
-  await expect(readPorts()).rejects.toThrow(
-    `Port ${port} is taken: stop what is using it, or set PREVIEW_PORT to another.`,
-  );
+  await expect(readPorts()).rejects.toThrow(complaints.join('\n'));
 });
 
 test.each(['eighty', '0', '70000'])('%s is not a port', async value => {

@@ -8,15 +8,9 @@ import {
   goOnline,
   launch,
   seedText,
-  test as base,
+  testWithModel as test,
 } from '../support/fixtures';
-import {
-  answers,
-  hangs,
-  refuses,
-  startScriptedModel,
-  type ScriptedModel,
-} from '../support/scriptedModel';
+import { answers, hangs, refuses } from '../support/scriptedModel';
 import {
   button,
   buttonWith,
@@ -26,15 +20,6 @@ import {
 } from '../support/steps/common';
 import { openText } from '../support/steps/library';
 import { longPressPhrase, markWord } from '../support/steps/reader';
-
-const test = base.extend<{ model: ScriptedModel }>({
-  model: async ({}, provide) => {
-    const model = await startScriptedModel();
-    await provide(model);
-    await model.stop();
-  },
-  serverEnv: ({ model }, provide) => provide(model.env),
-});
 
 const noAnswer = "Couldn't get an answer, try again";
 const field = (page: Page) => page.getByRole('textbox', { name: 'Message' });

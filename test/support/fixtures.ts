@@ -10,6 +10,7 @@ import type { Account } from '../../dev/seed/account';
 import { install, launch } from './browser/device';
 import { Problems } from './browser/problems';
 import { createFreshAccount } from './freshAccount';
+import { startScriptedModel, type ScriptedModel } from './scriptedModel';
 import { startTestServer, type TestServer } from './testServer';
 
 export { row, seedText } from '../../dev/seed/rows';
@@ -64,4 +65,14 @@ export const test = base.extend<Fixtures>({
     provide(await openDevice(account)),
 
   context: ({ page }, provide) => provide(page.context()),
+});
+
+/** Its server is connected to a scripted model. */
+export const testWithModel = test.extend<{ model: ScriptedModel }>({
+  model: async ({}, provide) => {
+    const model = await startScriptedModel();
+    await provide(model);
+    await model.stop();
+  },
+  serverEnv: ({ model }, provide) => provide(model.env),
 });

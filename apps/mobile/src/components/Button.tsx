@@ -33,6 +33,8 @@ interface Props {
   icon?: LucideIcon;
   busy?: boolean;
   disabled?: boolean;
+  /** Each of several quick taps counts. */
+  repeats?: boolean;
   className?: string;
 }
 
@@ -44,16 +46,20 @@ export function Button({
   icon,
   busy = false,
   disabled = false,
+  repeats,
   className,
 }: Props): ReactNode {
   const palette = usePalette();
   const { face, tone } = disabled ? disabledLook : looks[look];
+  // A small button has no room to grow, so its spinner takes the label's place.
+  const hidesLabel = busy && !icon && size === 'small';
   return (
     <Springy
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={className}
     >
       <View
@@ -63,13 +69,19 @@ export function Button({
           look !== 'bare' && face,
         )}
       >
-        {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
+        {busy && (
+          <ActivityIndicator
+            aria-hidden
+            color={palette[tone]}
+            className={clsx(hidesLabel && 'absolute')}
+          />
+        )}
         {icon && !busy && <Glyph icon={icon} tone={tone} size={19} />}
         <Text
           variant={size === 'small' ? 'label' : 'subheading'}
           weight="bold"
           tone={tone}
-          className="shrink text-center"
+          className={clsx('shrink text-center', hidesLabel && 'opacity-0')}
         >
           {label}
         </Text>

@@ -9,6 +9,8 @@ import { Text } from './Text';
 
 interface ChipProps {
   label: string;
+  /** A part of the label, shown in its place where room is short. */
+  brief?: string;
   onPress: () => void;
   /** Makes the chip a switch rather than a button. */
   selected?: boolean;
@@ -17,6 +19,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  brief,
   onPress,
   selected,
   trailingIcon,
@@ -25,6 +28,7 @@ export function Chip({
   return (
     <Pressable
       role={selected === undefined ? 'button' : 'checkbox'}
+      aria-label={brief && label}
       aria-checked={selected}
       onPress={() => onPress()}
       className="min-h-11 min-w-11 justify-center active:opacity-60"
@@ -41,7 +45,7 @@ export function Chip({
           numberOfLines={1}
           className="shrink"
         >
-          {label}
+          {brief ?? label}
         </Text>
         {trailingIcon && <Glyph icon={trailingIcon} tone={tone} size={14} />}
       </View>

@@ -16,7 +16,7 @@ interface Props {
 
 export function EmptyState({ icon, title, message, action }: Props): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-10">
+    <View className="grow items-center justify-center gap-2 px-8 py-8">
       <View className="mb-2 size-16 items-center justify-center rounded-full bg-fill">
         <Glyph icon={icon} tone="ink-faint" size={28} />
       </View>

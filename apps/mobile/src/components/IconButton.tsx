@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import type { Role } from '../theme/tokens';
+import { guardDoubleTap } from './DoubleTapGuard';
 import { Glyph } from './Glyph';
 
 interface Props {
@@ -14,20 +15,30 @@ interface Props {
   tone?: Role;
   fill?: Role;
   disabled?: boolean;
+  /** Each of several quick taps counts. */
+  repeats?: boolean;
 }
 
 export function IconButton({
   label,
   onPress,
   disabled,
+  repeats,
   ...glyph
 }: Props): ReactNode {
+  function press(): void {
+    if (!repeats) {
+      guardDoubleTap();
+    }
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       className={clsx(
         'size-11 items-center justify-center rounded-full active:bg-fill',
         disabled && 'opacity-30',

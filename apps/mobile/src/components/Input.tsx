@@ -30,6 +30,8 @@ export interface InputProps extends Omit<
   'value' | 'maxLength' | 'style'
 > {
   label: string;
+  /** It never holds Japanese, so it takes the interface's typeface. */
+  latin?: boolean;
   ref?: Ref<InputHandle>;
 }
 
@@ -38,6 +40,7 @@ const letteringClass = /(?:text|font|bg|opacity)-\S+/g;
 export function Input({
   ref,
   label,
+  latin,
   className,
   defaultValue = '',
   onChangeText,
@@ -77,7 +80,8 @@ export function Input({
       textAlignVertical={rest.multiline ? 'top' : 'center'}
       style={styles.input}
       className={clsx(
-        'min-w-0 font-ja-regular text-[16px] text-ink placeholder:text-ink-faint web:outline-none',
+        'min-w-0 text-[16px] text-ink placeholder:text-ink-faint web:outline-none',
+        latin ? 'font-ui-regular' : 'font-ja-regular',
         className,
       )}
       {...rest}

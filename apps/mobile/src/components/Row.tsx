@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { guardDoubleTap } from './DoubleTapGuard';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 
@@ -66,7 +67,10 @@ export function Row({
     <Pressable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
-      onPress={() => onPress()}
+      onPress={() => {
+        guardDoubleTap();
+        onPress();
+      }}
       className={clsx(rowLayout, 'active:opacity-60')}
     >
       {content}

@@ -3,11 +3,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { guardDoubleTap } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -28,6 +29,15 @@ export function Screen({ title, actions, children }: Props): ReactNode {
     paddingLeft: left,
     paddingRight: right,
   };
+
+  // Opening and closing both put other controls under the finger.
+  useLayoutEffect(() => {
+    if (!isTab) {
+      guardDoubleTap();
+      return guardDoubleTap;
+    }
+  }, [isTab]);
+
   return (
     <View className="flex-1 bg-page" style={insets}>
       {title !== undefined && (

@@ -8,19 +8,38 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { guardDoubleTap } from './DoubleTapGuard';
+
 interface Props extends Omit<PressableProps, 'onPressIn' | 'onPressOut'> {
+  onPress: () => void;
+  /** Each of several quick taps counts. */
+  repeats?: boolean;
   children: ReactNode;
 }
 
 /** `className` places it; the child draws it. */
-export function Springy({ children, ...rest }: Props): ReactNode {
+export function Springy({
+  onPress,
+  repeats,
+  children,
+  ...rest
+}: Props): ReactNode {
   const scale = useSharedValue(1);
   const style = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
   }));
+
+  function press(): void {
+    if (!repeats) {
+      guardDoubleTap();
+    }
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
+      onPress={press}
       onPressIn={() => scale.set(withTiming(0.97, { duration: 90 }))}
       onPressOut={() => scale.set(withSpring(1))}
       {...rest}

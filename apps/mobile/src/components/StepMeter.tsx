@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const colours = {
   ahead: 'bg-line',
-  current: 'bg-ink',
+  current: 'bg-line-strong',
   postponed: 'bg-amber',
   done: 'bg-accent',
 };

@@ -6,12 +6,19 @@ import { Pressable, View } from 'react-native';
 import type { ChoiceProps } from './choice';
 import { Text } from './Text';
 
+interface Props<T> extends ChoiceProps<T> {
+  /** A second line under a tab's label. */
+  captionOf?: (value: T) => string;
+  trailing?: ReactNode;
+}
+
 export function Tabs<T>({
   options,
   value,
   onChange,
+  captionOf,
   trailing,
-}: ChoiceProps<T> & { trailing?: ReactNode }): ReactNode {
+}: Props<T>): ReactNode {
   return (
     <View className="flex-row items-center border-b-hairline border-line px-1.5">
       <View role="tablist" className="flex-1 flex-row">
@@ -35,9 +42,15 @@ export function Tabs<T>({
                   variant="label"
                   tone={selected ? 'ink' : 'ink-faint'}
                   numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
                 >
                   {option.label}
                 </Text>
+                {captionOf && (
+                  <Text variant="caption" tone="ink-faint" className="pb-1">
+                    {captionOf(option.value)}
+                  </Text>
+                )}
               </View>
             </Pressable>
           );

@@ -1,4 +1,4 @@
-/** A word in a list: a tinted tile, the word beside its reading, and one line of meaning. */
+/** A word in a list: the word beside its reading, over one line of meaning. */
 import type { Status } from '@surayomi/contract';
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
@@ -11,10 +11,12 @@ import { Glyph } from './Glyph';
 import { Text } from './Text';
 
 interface Props extends WordInBrief {
-  /** Tints the tile, which is otherwise grey. */
-  status?: Status;
+  /** Leads with the first character, tinted by this status. */
+  tile?: TileProps['status'];
   /** Makes the row a checkbox, with a tick in place of its tile. */
   ticked?: boolean;
+  /** A faint line under the meaning. */
+  caption?: string;
   /** A label at the right end. It is part of what can be pressed. */
   trailing?: ReactNode;
   /** A control of its own, beside the row. */
@@ -27,8 +29,9 @@ export function WordRow({
   headword,
   reading,
   meaning,
-  status,
+  tile,
   ticked,
+  caption,
   trailing,
   action,
   onPress,
@@ -48,7 +51,7 @@ export function WordRow({
         className="min-h-16 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
       >
         {ticked === undefined ? (
-          <Tile char={initial} status={status} />
+          tile && <Tile char={initial} status={tile} />
         ) : (
           <Tick ticked={ticked} />
         )}
@@ -62,6 +65,11 @@ export function WordRow({
           <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
             {meaning || t('study.noEntry')}
           </Text>
+          {caption !== undefined && (
+            <Text variant="caption" tone="ink-faint" numberOfLines={1}>
+              {caption}
+            </Text>
+          )}
         </View>
         {trailing}
       </Pressable>
@@ -79,13 +87,13 @@ const tiles = {
 
 interface TileProps {
   char: string;
-  status?: Status;
+  status: Status | 'none';
   /** Screen readers skip the tile unless it is the row's subject. */
   announced?: boolean;
 }
 
 export function Tile({ char, status, announced }: TileProps): ReactNode {
-  const { tint, tone } = tiles[status ?? 'none'];
+  const { tint, tone } = tiles[status];
   return (
     <View
       aria-hidden={!announced}

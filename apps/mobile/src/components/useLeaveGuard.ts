@@ -5,17 +5,26 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm, type Question } from './sheet/useConfirm';
 
+interface Options {
+  wording?: Partial<Question>;
+  /** While it is given, going back does this in place of leaving. */
+  stepBack?: () => void;
+}
+
 /** Returns a function that lifts the guard, to call after saving and before navigating. */
 export function useLeaveGuard(
   unsaved: boolean,
-  wording?: Partial<Question>,
+  { wording, stepBack }: Options = {},
 ): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const lifted = useRef(false);
 
-  usePreventRemove(unsaved, async ({ data }) => {
+  usePreventRemove(unsaved || stepBack !== undefined, async ({ data }) => {
+    if (stepBack) {
+      return stepBack();
+    }
     const leave =
       lifted.current ||
       (await confirm({

@@ -15,7 +15,7 @@ export type TabRoutes = {
 
 export type Routes = {
   SignIn: undefined;
-  CreateAccount: undefined;
+  CreateAccount: { email: string };
   ResetPassword: { email: string };
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -27,6 +27,8 @@ type Ending = 'expired' | 'deleted' | null;
 interface SessionControls extends SessionState {
   /** Once nobody is signed in: why, unless the learner signed out. */
   ending: Ending;
+  /** The address that was last signed in, if any since launch. */
+  lastEmail: string;
   signOut(): Promise<void>;
 }
 
@@ -45,6 +47,11 @@ export function SessionProvider({
     sessions.subscribe,
     () => sessions.current()?.user ?? null,
   );
+  const [lastEmail, setLastEmail] = useState('');
+  const email = user ? (user.email ?? '') : lastEmail;
+  if (email !== lastEmail) {
+    setLastEmail(email);
+  }
 
   useEffect(() => {
     wipeDeletedAccounts(device)
@@ -69,12 +76,13 @@ export function SessionProvider({
       loaded,
       user,
       ending,
+      lastEmail,
       signOut() {
         setEnding(null);
         return signOut(services);
       },
     }),
-    [loaded, user, ending, services],
+    [loaded, user, ending, lastEmail, services],
   );
   return <SessionContext value={controls}>{children}</SessionContext>;
 }

@@ -69,7 +69,10 @@ export function PhraseText({
   }
 
   return (
-    <View className="select-none flex-row flex-wrap items-end">
+    <View
+      testID="running-text"
+      className="select-none flex-row flex-wrap items-end"
+    >
       {units.map(renderUnit)}
     </View>
   );

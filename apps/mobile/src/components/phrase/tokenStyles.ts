@@ -11,7 +11,7 @@ type Lettering = Status | 'reading' | 'unseen' | 'emphasised';
 export type TokenStyles = Record<Box | Lettering, TextStyle> & { size: number };
 
 /** Just enough to part two tinted words. */
-const WORD_GAP = 1.5;
+const WORD_GAP = 3;
 
 const made = new Map<string, TokenStyles>();
 

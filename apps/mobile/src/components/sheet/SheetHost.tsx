@@ -11,8 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
-import { ToastOutlet } from '../toast/ToastOutlet';
 import { useRequiredContext } from '../../react/useRequiredContext';
+import { DoubleTapGuard, guardDoubleTap } from '../DoubleTapGuard';
+import { ToastOutlet } from '../toast/ToastOutlet';
 import { SheetPanel, SLIDE_MS } from './SheetPanel';
 
 export interface Sheets {
@@ -46,6 +47,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     () => ({
       show(content) {
         Keyboard.dismiss();
+        guardDoubleTap();
         settle(untilDismissed.current);
         wanted.current = true;
         onScreen.current = true;
@@ -55,6 +57,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         settle(untilDismissed.current);
         wanted.current = false;
         if (onScreen.current) {
+          guardDoubleTap();
           setSheet(current => ({ ...current, open: false }));
           await new Promise<void>(resolve => untilHidden.current.push(resolve));
         }
@@ -72,8 +75,10 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <SheetsContext value={sheets}>
-      {children}
-      {!sheet.open && <ToastOutlet edge="bottom" />}
+      <DoubleTapGuard>
+        {children}
+        {!sheet.open && <ToastOutlet edge="bottom" />}
+      </DoubleTapGuard>
       <Modal
         aria-label={t('common.sheet')}
         isVisible={sheet.open}
@@ -91,10 +96,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           : { onModalHide: onHidden })}
         style={styles.modal}
       >
-        <SheetPanel open={sheet.open} onClose={sheets.close}>
-          <Fragment key={sheet.turn}>{sheet.content}</Fragment>
-        </SheetPanel>
-        {sheet.open && <ToastOutlet edge="top" />}
+        <DoubleTapGuard>
+          <SheetPanel open={sheet.open} onClose={sheets.close}>
+            <Fragment key={sheet.turn}>{sheet.content}</Fragment>
+          </SheetPanel>
+          {sheet.open && <ToastOutlet edge="top" />}
+        </DoubleTapGuard>
       </Modal>
     </SheetsContext>
   );

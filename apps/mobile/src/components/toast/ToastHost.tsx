@@ -10,6 +10,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 
 import { useRequiredContext } from '../../react/useRequiredContext';
+import { guardDoubleTap } from '../DoubleTapGuard';
 
 interface ToastAction {
   label: string;
@@ -34,6 +35,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 
   const show = useCallback<ShowToast>((message, action) => {
     function act(): void {
+      guardDoubleTap();
       setToast(null);
       action?.onPress();
     }

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../Text';
 import { useCurrentToast } from './ToastHost';
 
-const CLEAR_OF_BARS = 84;
+/** The tallest are Text View's slider and toolbar. */
+const CLEAR_OF_BARS = 112;
 
 export function ToastOutlet({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const toast = useCurrentToast();

@@ -1,5 +1,5 @@
 export const editor = {
-  title: 'Edit phrases',
+  title: 'Edit',
   redo: 'Redo',
   phrase: 'Phrase {{phrase}}',
   emptied: 'Empty phrases are removed when you save',

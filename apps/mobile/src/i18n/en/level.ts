@@ -64,7 +64,7 @@ export const level = {
     about: 'You know about',
     ticked: '{{count, number}} of {{total, number}} ticked',
     offer:
-      "These are the ones that the check is confident of. The least certain come first: untick any that you don't know.",
+      "That is an estimate. Below are only the words that the check is confident of. The least certain come first: untick any that you don't know.",
     mark_one: 'Mark {{count, number}} word as known',
     mark_other: 'Mark {{count, number}} words as known',
     estimate_zero: "You're just starting out",
@@ -111,9 +111,9 @@ export const level = {
       none: 'None',
     },
     tabs: {
-      matched: 'Matched {{count, number}}',
-      ambiguous: 'Unclear {{count, number}}',
-      unmatched: 'No match {{count, number}}',
+      matched: 'Matched',
+      ambiguous: 'Unclear',
+      unmatched: 'No match',
     },
     about: {
       matched: 'Untick any word to leave it out.',
@@ -178,7 +178,7 @@ export const level = {
     texts_other: '{{count, number}} texts',
     empty: 'Nothing left to learn here',
     emptyMessage: 'Add a text, and its most useful words will appear.',
-    add: 'Add a text',
+    add: 'Add text',
   },
   exporting: {
     anki: 'Export for Anki',

@@ -30,7 +30,7 @@ export const library = {
   continueReading: 'Continue reading',
   headStart: {
     title: 'Already know some Japanese?',
-    subtitle: 'Check your level or import a word list',
+    subtitle: 'Check your level or import a list',
   },
   bestWords: {
     title: 'Best words to learn next',
@@ -46,9 +46,9 @@ export const library = {
   search: { open: 'Search', label: 'Title, author or tag' },
   row: {
     comprehension: '{{figure}} comprehension',
-    kanji: '{{count, number}} kanji',
+    kanji: '{{count, number}}\u00a0kanji',
     analysing: 'Analysing…',
-    read: '{{percent}}% read',
+    read: '{{percent}}%\u00a0read',
     finished: 'Finished',
     audio: 'With audio',
     video: 'With video',

@@ -45,7 +45,7 @@ export const media = {
     back: 'Back 5 seconds',
     forward: 'Forward 5 seconds',
     finished: 'That was the last phrase',
-    finishedHelp: 'Save the text to keep the timings.',
+    finishedHelp: 'Tap Done, then save the text to keep the timings.',
     ended: 'The media has ended.',
     noMedia: 'Attach a recording of this text, then tap along to time it.',
   },
@@ -87,6 +87,7 @@ export const media = {
     range: {
       title: 'Phrase range',
       label: 'Phrases {{start}}–{{end}}',
+      brief: '{{start}}–{{end}}',
       start: 'Start',
       end: 'End',
       all: 'All phrases',

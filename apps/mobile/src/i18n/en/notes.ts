@@ -20,7 +20,8 @@ export const notes = {
     },
     text: {
       title: 'No notes on this text yet',
-      message: 'Write one, or long-press a sentence and save its explanation.',
+      message:
+        'Write one, or press and hold a sentence and save its explanation.',
     },
     search: {
       title: 'No notes match',

@@ -13,7 +13,7 @@ export const study = {
   dueIn_other: 'Next review in {{count, number}} days',
   nextDue_one: '{{cards, number}} due tomorrow',
   nextDue_other: '{{cards, number}} due in {{count, number}} days',
-  addText: 'Add a text',
+  addText: 'Add text',
   showAll: 'Show all',
   sort: {
     title: 'Sort by',
@@ -25,7 +25,7 @@ export const study = {
     due_zero: 'Nothing due today',
     due_one: '{{count, number}} due today',
     due_other: '{{count, number}} due today',
-    fresh: '{{count, number}} new',
+    fresh: '{{count, number}}\u00a0new',
   },
   words: {
     search: 'Search words',
@@ -41,7 +41,6 @@ export const study = {
     selected_one: 'Mark {{count, number}} word as',
     selected_other: 'Mark {{count, number}} words as',
     selectAll: 'Select all',
-
     marked_one: '{{count, number}} word marked {{status}}',
     marked_other: '{{count, number}} words marked {{status}}',
     none: {

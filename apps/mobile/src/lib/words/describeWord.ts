@@ -29,6 +29,8 @@ type KanjiEntry = Record<
 >;
 
 const READINGS_OF_EACH_KIND = 2;
+/** KANJIDIC counts "one radical (no.1)" among the meanings of 一. */
+const radicalNumber = /\(no\. ?\d+\)/;
 
 export function describeKanji(
   char: string,
@@ -40,9 +42,10 @@ export function describeKanji(
     const plain = new Set(kind.map(reading => reading.replace(/[.-]/g, '')));
     return [...plain].slice(0, READINGS_OF_EACH_KIND);
   });
+  const senses = meanings.filter(meaning => !radicalNumber.test(meaning));
   return {
     headword: char,
     reading: readings.join('、'),
-    meaning: meanings.join(', '),
+    meaning: (senses.length > 0 ? senses : meanings).join(', '),
   };
 }

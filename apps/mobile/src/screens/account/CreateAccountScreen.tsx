@@ -4,16 +4,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateAccount } from '../../hooks/account';
+import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from './components/AccountField';
 import { FormPage } from './components/FormPage';
 import { SubmitButton } from './components/SubmitButton';
 import { useAccountForm } from './useAccountForm';
 
-export function CreateAccountScreen(): ReactNode {
+export function CreateAccountScreen({
+  route,
+}: ScreenProps<'CreateAccount'>): ReactNode {
   const { t } = useTranslation();
   const form = useAccountForm({
     schema: registerRequest,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params.email, password: '' },
     send: useCreateAccount().mutateAsync,
     blame: { email_taken: 'email' },
   });

@@ -18,10 +18,13 @@ import { useAccountForm } from './useAccountForm';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const { appleSignIn } = useServices().device;
-  const { ending } = useSession();
+  const { ending, lastEmail } = useSession();
   const form = useAccountForm({
     schema: loginRequest,
-    defaultValues: { email: '', password: '' },
+    defaultValues: {
+      email: ending === 'expired' ? lastEmail : '',
+      password: '',
+    },
     send: useSignIn().mutateAsync,
     blame: { wrong_credentials: 'password' },
   });
@@ -49,7 +52,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       <Button
         look="outlined"
         label={t('account.create.title')}
-        onPress={() => navigation.navigate('CreateAccount')}
+        onPress={() =>
+          navigation.navigate('CreateAccount', { email: form.values().email })
+        }
       />
     </FormPage>
   );

@@ -11,6 +11,7 @@ import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
 import { Starters } from './components/Starters';
 import { ThreadMenu } from './components/ThreadMenu';
+import { useStandingFailure } from './useStandingFailure';
 
 export function ChatThreadScreen({
   route: { params },
@@ -22,8 +23,9 @@ function Thread({ threadId, sentence }: Routes['ChatThread']): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheets = useSheets();
-  const { saved, outbox, waiting, failure, hasDraft, edition } =
-    useConversation(threadId, sentence);
+  const conversation = useConversation(threadId, sentence);
+  const { saved, outbox, waiting, hasDraft, edition } = conversation;
+  const failure = useStandingFailure(outbox, conversation);
   const thread = saved.data?.thread;
   const isEmpty = !saved.data?.messages.length && waiting.length === 0;
   const quotation = isEmpty && sentence ? `“${sentence}”\n` : '';

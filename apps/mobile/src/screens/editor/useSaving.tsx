@@ -25,6 +25,8 @@ interface Options {
   draft: Draft;
   phraseLimit: number;
   onBadPhrase: (index: number) => void;
+  /** While it is given, going back does this in place of leaving. */
+  stepBack?: () => void;
 }
 
 export function useSaving({
@@ -32,6 +34,7 @@ export function useSaving({
   draft,
   phraseLimit,
   onBadPhrase,
+  stepBack,
 }: Options): { save: () => void; saving: boolean } {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +45,7 @@ export function useSaving({
     () => !samePhrases(opened.phrases, draft.phrases),
     [opened, draft],
   );
-  const liftGuard = useLeaveGuard(changed);
+  const liftGuard = useLeaveGuard(changed, { stepBack });
 
   function leave(outcome: SaveOutcome): void {
     liftGuard();

@@ -19,10 +19,9 @@ export function LevelCheckScreen({
   const [start, setStart] = useState<StartingPoint>();
   const [answers, setAnswers] = useState<Answer[]>([]);
   const marker = useMarker();
-  const liftGuard = useLeaveGuard(
-    answers.length > 0 && !marker.isSuccess,
-    t('level.check.leave', { returnObjects: true }),
-  );
+  const liftGuard = useLeaveGuard(answers.length > 0 && !marker.isSuccess, {
+    wording: t('level.check.leave', { returnObjects: true }),
+  });
 
   function leave(): void {
     liftGuard();
@@ -31,6 +30,7 @@ export function LevelCheckScreen({
 
   const previous = (
     <IconButton
+      repeats
       icon={Undo2}
       label={t('level.check.previous')}
       disabled={answers.length === 0}

@@ -29,11 +29,12 @@ export function PlayButton({
     <Springy
       aria-label={t(playing ? 'media.pause' : 'media.play')}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats
+      onPress={onPress}
     >
       <View
         className={clsx(
-          'size-16 items-center justify-center rounded-full',
+          'size-14 items-center justify-center rounded-full',
           plain ? 'bg-fill' : 'bg-accent',
           disabled && 'opacity-40',
         )}
@@ -42,7 +43,7 @@ export function PlayButton({
           icon={playing ? Pause : Play}
           tone={tone}
           fill={tone}
-          size={26}
+          size={24}
         />
       </View>
     </Springy>

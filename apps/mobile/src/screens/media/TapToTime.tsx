@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Button, EmptyState, Loaded, Text } from '../../components';
+import { EmptyState, Loaded, Text, useIsShortScreen } from '../../components';
 import { useTextMedia, type Attachment } from '../../hooks/media';
 import { formatTime } from '../../lib/media/time';
 import { TimingControls } from './components/TimingControls';
@@ -14,39 +14,25 @@ import { useTapToTime, type TimingTask } from './useTapToTime';
 
 interface Props extends TimingTask {
   textId: string;
-  onClose: () => void;
 }
 
-export function TapToTime({ textId, onClose, ...task }: Props): ReactNode {
+export function TapToTime({ textId, ...task }: Props): ReactNode {
   const { t } = useTranslation();
   const media = useTextMedia(textId);
   return (
-    <View className="flex-1">
-      <View className="flex-row items-center border-b-hairline border-line pl-4">
-        <Text tone="ink-soft" className="flex-1">
-          {t('media.timing.help')}
-        </Text>
-        <Button
-          look="bare"
-          size="small"
-          label={t('common.done')}
-          onPress={onClose}
-        />
-      </View>
-      <Loaded query={media}>
-        {file =>
-          typeof file === 'string' ? (
-            <MediaWanted
-              textId={textId}
-              why={file}
-              invitation={t('media.timing.noMedia')}
-            />
-          ) : (
-            <Timing file={file} {...task} />
-          )
-        }
-      </Loaded>
-    </View>
+    <Loaded query={media}>
+      {file =>
+        typeof file === 'string' ? (
+          <MediaWanted
+            textId={textId}
+            why={file}
+            invitation={t('media.timing.noMedia')}
+          />
+        ) : (
+          <Timing file={file} {...task} />
+        )
+      }
+    </Loaded>
   );
 }
 
@@ -55,13 +41,18 @@ function Timing({
   ...task
 }: TimingTask & { file: Attachment }): ReactNode {
   const { t } = useTranslation();
+  const short = useIsShortScreen();
   const tapping = useTapToTime(task);
   const { index, startMs, player } = tapping;
   const [current, ...coming] = task.phrases.slice(index, index + 3);
   return (
     <>
-      <MediaDeck file={file} player={player} className="h-1/4" />
-      <ScrollView contentContainerClassName="grow gap-3 p-4">
+      <MediaDeck
+        file={file}
+        player={player}
+        className={short ? 'h-24' : 'h-1/4'}
+      />
+      <ScrollView contentContainerClassName="grow gap-2 px-4 py-3">
         {current ? (
           <>
             <View className="flex-row flex-wrap justify-between gap-x-4">
@@ -75,9 +66,12 @@ function Timing({
                 {t('media.timing.startsAt', { time: formatTime(startMs) })}
               </Text>
             </View>
-            <Text variant="title" weight="regular">
+            <Text variant={short ? 'heading' : 'title'} weight="regular">
               {current.content}
             </Text>
+            {!tapping.playing && (
+              <Text tone="ink-soft">{t('media.timing.help')}</Text>
+            )}
             {coming.map(({ content }, at) => (
               <Text key={at} variant="prose" tone="ink-faint" numberOfLines={2}>
                 {content}

@@ -27,6 +27,7 @@ export function ReviewScreen({
       )}
       actions={
         <IconButton
+          repeats
           icon={Undo2}
           label={t('study.review.undo')}
           disabled={turn === 0}

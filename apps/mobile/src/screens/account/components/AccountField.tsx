@@ -46,6 +46,7 @@ export function AccountField<Values extends FieldValues>({
   return (
     <TextField
       {...kinds[kind]}
+      latin
       ref={field.ref}
       label={label ?? t(`account.fields.${kind}`)}
       hint={hints[kind]}
@@ -60,7 +61,9 @@ export function AccountField<Values extends FieldValues>({
       secureTextEntry={isSecret && !revealed}
       enterKeyHint={next ? 'next' : 'done'}
       submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-      onChangeText={field.onChange}
+      onChangeText={typed =>
+        field.onChange(kind === 'code' ? typed.replace(/\s/g, '') : typed)
+      }
       onSubmitEditing={next ? () => form.focus(next) : form.submit}
       trailing={
         isSecret && (

@@ -37,12 +37,14 @@ export function StreakCalendar({
           {month}
         </Text>
         <IconButton
+          repeats
           icon={ChevronLeft}
           label={t('achievements.calendar.previous')}
           disabled={!days.some(({ day }) => day < cells[0].day)}
           onPress={() => setMonthsAgo(monthsAgo + 1)}
         />
         <IconButton
+          repeats
           icon={ChevronRight}
           label={t('achievements.calendar.next')}
           disabled={monthsAgo === 0}

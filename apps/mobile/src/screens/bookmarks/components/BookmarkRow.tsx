@@ -5,7 +5,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, SwipeToRemove, Text, WordRow } from '../../../components';
+import { IconButton, SwipeToRemove, WordRow } from '../../../components';
 import type { ListedBookmark } from '../../../hooks/bookmarks';
 import { PassageRow } from './PassageRow';
 
@@ -29,16 +29,10 @@ export function BookmarkRow({ item, onRemove }: Props): ReactNode {
       onPress={onRemove}
     />
   );
-  const source = bookmark.textId !== null && (
-    <Text
-      variant="caption"
-      tone="ink-faint"
-      numberOfLines={1}
-      className="max-w-[28%]"
-    >
-      {textTitle ?? t('bookmarks.textGone')}
-    </Text>
-  );
+  const source =
+    bookmark.textId === null
+      ? undefined
+      : (textTitle ?? t('bookmarks.textGone'));
   return (
     <SwipeToRemove
       onRemove={onRemove}
@@ -48,7 +42,8 @@ export function BookmarkRow({ item, onRemove }: Props): ReactNode {
         {brief ? (
           <WordRow
             {...brief}
-            trailing={source}
+            tile="none"
+            caption={source}
             action={ribbon}
             onPress={open}
           />

@@ -18,9 +18,10 @@ export function KindTabs({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { data: counts } = useBookmarkCounts();
   return (
-    <View role="tablist" className="flex-row flex-wrap gap-x-1 px-4 pb-1 pt-2">
+    <View role="tablist" className="flex-row flex-wrap gap-x-2 px-4 pb-1 pt-2">
       {kinds.map(kind => {
         const selected = kind === value;
+        const tone = selected ? 'page' : 'ink-soft';
         const count = counts?.[kind];
         return (
           <Pressable
@@ -33,14 +34,14 @@ export function KindTabs({ value, onChange }: Props): ReactNode {
             <View
               className={clsx(
                 'flex-row gap-1.5 rounded-full px-3 py-2',
-                selected ? 'bg-fill' : 'bg-page',
+                selected ? 'bg-ink' : 'bg-fill',
               )}
             >
-              <Text variant="footnote" tone={selected ? 'ink' : 'ink-faint'}>
+              <Text variant="footnote" tone={tone}>
                 {t(`bookmarks.kinds.${kind}`)}
               </Text>
               {count !== undefined && (
-                <Text variant="footnote" weight="regular" tone="ink-faint">
+                <Text variant="footnote" weight="regular" tone={tone}>
                   {t('bookmarks.count', { count })}
                 </Text>
               )}

@@ -12,7 +12,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { ChatMessage } from '../../../hooks/chat';
 import { Waiting } from '../../assistant/components/Waiting';
@@ -21,10 +21,7 @@ import { Reply } from './Reply';
 
 type Item = Pick<ChatMessage, 'role' | 'content' | 'corrections'>;
 
-const keepToTheEnd = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-};
+const fromTheEnd = { startRenderingFromBottom: true };
 
 function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
   return item.role === 'user' ? (
@@ -54,11 +51,22 @@ export function MessageList({ messages, waiting }: Props): ReactNode {
     [messages, waiting],
   );
 
+  const countAtFirst = useRef(messages.length);
   useEffect(() => {
     if (waiting.length > 0) {
       list.current?.scrollToEnd();
+    } else if (messages.length > countAtFirst.current) {
+      // To the message that was answered, since a long reply would push its corrections out of view.
+      list.current?.scrollToIndex({ index: Math.max(0, messages.length - 2) });
     }
-  }, [waiting]);
+  }, [messages.length, waiting.length]);
+
+  useEffect(() => {
+    const listening = Keyboard.addListener('keyboardDidShow', () =>
+      list.current?.scrollToEnd(),
+    );
+    return () => listening.remove();
+  }, []);
 
   return (
     <FlashList
@@ -67,7 +75,7 @@ export function MessageList({ messages, waiting }: Props): ReactNode {
       data={items}
       getItemType={item => item.role}
       renderItem={renderItem}
-      maintainVisibleContentPosition={keepToTheEnd}
+      maintainVisibleContentPosition={fromTheEnd}
       keyboardShouldPersistTaps="handled"
       ListFooterComponent={
         <View className="min-h-2 px-4">

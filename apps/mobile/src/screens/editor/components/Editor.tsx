@@ -38,15 +38,14 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
     opened.phrases.some(isTimed),
   );
   const [tappingFrom, setTappingFrom] = useState<number | null>(null);
+  const stopTapping = (): void => setTappingFrom(null);
 
   const { save, saving } = useSaving({
     opened,
     draft,
     phraseLimit: limit,
-    onBadPhrase(index) {
-      setTappingFrom(null);
-      dispatch({ type: 'reveal', index });
-    },
+    onBadPhrase: index => dispatch({ type: 'reveal', index }),
+    stepBack: tappingFrom === null ? undefined : stopTapping,
   });
 
   function openTimings(): void {
@@ -64,19 +63,19 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
     );
   }
 
-  const saveButton = (
-    <Button
-      look={tappingFrom === null ? 'solid' : 'bare'}
-      size="small"
-      label={t('common.save')}
-      busy={saving}
-      onPress={save}
-      className={tappingFrom === null ? 'ml-1 mr-2.5' : 'ml-1'}
-    />
-  );
   if (tappingFrom !== null) {
     return (
-      <Screen title={t('editor.timings.tap')} actions={saveButton}>
+      <Screen
+        title={t('editor.timings.tap')}
+        actions={
+          <Button
+            look="bare"
+            size="small"
+            label={t('common.done')}
+            onPress={stopTapping}
+          />
+        }
+      >
         <TapToTime
           textId={opened.textId}
           phrases={draft.phrases}
@@ -90,7 +89,6 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
               run: `tapping from ${tappingFrom}`,
             });
           }}
-          onClose={() => setTappingFrom(null)}
         />
       </Screen>
     );
@@ -106,7 +104,13 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
             disabled={saving}
             onPress={type => dispatch({ type })}
           />
-          {saveButton}
+          <Button
+            size="small"
+            label={t('common.save')}
+            busy={saving}
+            onPress={save}
+            className="ml-1 mr-2.5"
+          />
         </>
       }
     >

@@ -22,12 +22,14 @@ export function HistoryButtons({
   return (
     <>
       <IconButton
+        repeats
         icon={Undo}
         label={t('common.undo')}
         disabled={disabled || history.past.length === 0}
         onPress={() => onPress('undo')}
       />
       <IconButton
+        repeats
         icon={Redo}
         label={t('editor.redo')}
         disabled={disabled || history.future.length === 0}

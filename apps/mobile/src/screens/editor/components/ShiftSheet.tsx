@@ -83,6 +83,7 @@ export function ShiftSheet({
       />
       <TextField
         label={t('editor.shift.seconds')}
+        latin
         inputMode="decimal"
         hint={t('editor.shift.hint')}
         error={error}

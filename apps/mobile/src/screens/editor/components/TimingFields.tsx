@@ -48,6 +48,7 @@ function TimeField({
       label={t(`editor.edges.${edge}.label`, { phrase: index + 1 })}
       placeholder={t(`editor.edges.${edge}.placeholder`)}
       // The numeric pads have no colon.
+      latin
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
       defaultValue={shownTime(phrase, edge)}

@@ -37,10 +37,9 @@ export function MatchTabs({ matches, ticks, ...settling }: Props): ReactNode {
       <Tabs
         options={tabs.map(value => ({
           value,
-          label: t(`level.list.tabs.${value}`, {
-            count: matches[value].length,
-          }),
+          label: t(`level.list.tabs.${value}`),
         }))}
+        captionOf={value => t('common.words', { count: matches[value].length })}
         value={tab}
         onChange={setTab}
       />

@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { Springy, Text } from '../../../components';
 import type { DictEntry } from '../../../hooks/words';
 import { describeWord } from '../../../lib/words/describeWord';
+import { Headword } from '../../review/components/Faces';
 import { ListenPill } from '../../review/components/ListenPill';
 
 const SENSES_SHOWN = 3;
@@ -40,17 +41,8 @@ export function QuestionCard({ entry, disabled, onAnswer }: Props): ReactNode {
 
   return (
     <>
-      <ScrollView contentContainerClassName="grow justify-center gap-1 px-4 py-2">
-        <Text
-          role="heading"
-          testID="card-headword"
-          accessibilityLanguage="ja"
-          variant={entry.headword.length <= 4 ? 'hero' : 'display'}
-          maxFontSizeMultiplier={1.2}
-          className="pt-10 text-center"
-        >
-          {entry.headword}
-        </Text>
+      <ScrollView contentContainerClassName="grow justify-center gap-1 px-4 pb-2 pt-12">
+        <Headword>{entry.headword}</Headword>
         <View aria-live="polite" className="min-h-52 gap-2">
           {stage !== 'ask' && <Meaning entry={entry} />}
         </View>

@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Glyph, Springy, Text } from '../../../components';
+import { Glyph, Springy, Text, useIsShortScreen } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading';
 import { percentRead } from '../../../lib/library/listing';
 
 export function ContinueCard({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const percent = percentRead(text) ?? 0;
+  const short = useIsShortScreen();
   return (
     <Springy
       onPress={() => navigation.navigate('TextView', { textId: text.id })}
@@ -32,19 +32,26 @@ export function ContinueCard({ text }: { text: TextSummary }): ReactNode {
             <Glyph icon={ArrowRight} tone="accent" size={20} />
           </View>
         </View>
-        <View className="flex-row items-center gap-3">
-          <View className="h-1 flex-1 overflow-hidden rounded-full">
-            <View className="absolute inset-0 bg-on-accent opacity-25" />
-            <View
-              className="h-1 rounded-full bg-on-accent"
-              style={{ width: `${percent}%` }}
-            />
-          </View>
-          <Text variant="caption" weight="medium" tone="on-accent">
-            {t('library.row.read', { percent })}
-          </Text>
-        </View>
+        {!short && <ReadSoFar percent={percentRead(text) ?? 0} />}
       </View>
     </Springy>
+  );
+}
+
+function ReadSoFar({ percent }: { percent: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="h-1 flex-1 overflow-hidden rounded-full">
+        <View className="absolute inset-0 bg-on-accent opacity-25" />
+        <View
+          className="h-1 rounded-full bg-on-accent"
+          style={{ width: `${percent}%` }}
+        />
+      </View>
+      <Text variant="caption" weight="medium" tone="on-accent">
+        {t('library.row.read', { percent })}
+      </Text>
+    </View>
   );
 }

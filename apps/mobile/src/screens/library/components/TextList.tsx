@@ -4,7 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RowGroup } from '../../../components';
+import { RowGroup, useIsShortScreen } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading';
 import { drawingFor } from '../../../react/drawDistance';
 import { useListing } from '../useListing';
@@ -26,6 +26,7 @@ export function TextList({ texts, query, overview }: Props): ReactNode {
   const listing = useListing(texts, query ?? '');
   const recommended = listing.tab === 'recommended';
   const browsing = query === null;
+  const short = useIsShortScreen();
 
   useScrollToTop(list);
   useEffect(() => {
@@ -55,7 +56,9 @@ export function TextList({ texts, query, overview }: Props): ReactNode {
         </>
       }
       ListEmptyComponent={
-        <View className={texts.length === 0 ? 'pb-6 pt-16' : undefined}>
+        <View
+          className={texts.length === 0 && !short ? 'pb-6 pt-16' : undefined}
+        >
           <NothingListed texts={texts} listing={listing} />
           {texts.length === 0 && (
             <RowGroup>

@@ -1,6 +1,6 @@
 /** One text of the library. A tap opens it. */
 import { useNavigation } from '@react-navigation/native';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Film from 'lucide-react-native/icons/film';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { memo, type ReactNode } from 'react';
@@ -56,7 +56,7 @@ export const TextRow = memo(function TextRow({
         <ComprehensionRing text={text} />
       </Pressable>
       <IconButton
-        icon={EllipsisVertical}
+        icon={Ellipsis}
         tone="ink-faint"
         label={t('library.row.actions', { name: text.title })}
         onPress={showActions}

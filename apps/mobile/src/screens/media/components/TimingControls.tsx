@@ -32,9 +32,10 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
           )}
         />
       )}
-      <Position {...tapping} />
-      <View className="flex-row items-center justify-center gap-6 pb-1">
+      <View className="flex-row items-center gap-3 pb-1">
+        <Position {...tapping} />
         <IconButton
+          repeats
           icon={RotateCcw}
           label={t('media.timing.back')}
           onPress={() => tapping.skip(-SKIP_MS)}
@@ -46,10 +47,12 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
           onPress={tapping.toggle}
         />
         <IconButton
+          repeats
           icon={RotateCw}
           label={t('media.timing.forward')}
           onPress={() => tapping.skip(SKIP_MS)}
         />
+        <View className="flex-1" />
       </View>
       <View className="flex-row gap-2">
         <Button
@@ -57,6 +60,7 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
           size="small"
           label={t('media.timing.redo')}
           disabled={tapping.index === 0}
+          repeats
           onPress={tapping.redoPrevious}
           className="flex-1"
         />
@@ -65,6 +69,7 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
           size="small"
           label={t('media.timing.starts')}
           disabled={finished}
+          repeats
           onPress={tapping.markStart}
           className="flex-1"
         />
@@ -74,6 +79,7 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
         size="large"
         label={t('media.timing.ends')}
         disabled={!tapping.canMarkEnd}
+        repeats
         onPress={tapping.markEnd}
       />
     </Footer>
@@ -83,7 +89,13 @@ export function TimingControls({ tapping, finished }: Props): ReactNode {
 function Position({ playing, positionMs }: Tapping): ReactNode {
   useTicking(playing);
   return (
-    <Text role="timer" variant="label" tone="ink-soft" className="text-center">
+    <Text
+      role="timer"
+      variant="footnote"
+      tone="ink-soft"
+      maxFontSizeMultiplier={1.2}
+      className="flex-1"
+    >
       {formatTime(positionMs())}
     </Text>
   );

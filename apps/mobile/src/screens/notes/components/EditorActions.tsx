@@ -45,12 +45,14 @@ export function EditorActions({ draft, state, editor, run }: Props): ReactNode {
   return (
     <>
       <IconButton
+        repeats
         icon={Undo}
         label={t('common.undo')}
         disabled={!editor.canUndo}
         onPress={() => run('undo')}
       />
       <IconButton
+        repeats
         icon={Redo}
         label={t('notes.editor.redo')}
         disabled={!editor.canRedo}

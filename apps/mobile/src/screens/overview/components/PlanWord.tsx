@@ -1,6 +1,6 @@
 /** A word worth learning. A tap opens it, and its tick says that it is known already. */
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Circle from 'lucide-react-native/icons/circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,6 @@ export function PlanWord({
   return (
     <WordRow
       {...inBrief}
-      status={status}
       trailing={
         <Text variant="caption" tone="ink-faint" className="text-right">
           {notes.filter(Boolean).join('\n')}
@@ -33,7 +32,7 @@ export function PlanWord({
       }
       action={
         <IconButton
-          icon={CircleCheck}
+          icon={Circle}
           tone="ink-faint"
           label={t('level.overview.know', { word: inBrief.headword })}
           onPress={() => mark([word], 'known')}

@@ -31,6 +31,7 @@ export function DisplaySheet(): ReactNode {
       <Field label={t('reader.display.size')}>
         <View className="flex-row items-center justify-between rounded-control bg-fill p-0.5">
           <IconButton
+            repeats
             icon={Minus}
             label={t('reader.display.smaller')}
             disabled={step === 0}
@@ -38,6 +39,7 @@ export function DisplaySheet(): ReactNode {
           />
           <Text variant="label">{textSize}</Text>
           <IconButton
+            repeats
             icon={Plus}
             label={t('reader.display.larger')}
             disabled={step === textSizes.length - 1}

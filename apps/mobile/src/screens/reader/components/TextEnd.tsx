@@ -18,8 +18,9 @@ export const TextEnd = memo(function TextEnd({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { mutate: setFinished } = useSetFinished(textId);
+  // The room below keeps the button clear of a toast.
   return (
-    <View className="items-center gap-4 px-4 py-10">
+    <View className="items-center gap-4 px-4 pb-20 pt-10">
       <Divider>
         <Text variant="footnote" tone="ink-faint">
           {t(finished ? 'reader.end.finished' : 'reader.end.reached')}

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import { Badge, Text } from '../../../components';
+import { Badge, guardDoubleTap, Text } from '../../../components';
 import { ListenPill } from './ListenPill';
 
 /** The largest size at which the word still fits across a small phone. */
@@ -13,7 +13,7 @@ function sizeFor(headword: string): 'hero' | 'display' | 'title' {
   return headword.length <= 8 ? 'display' : 'title';
 }
 
-function Headword({ children }: { children: string }): ReactNode {
+export function Headword({ children }: { children: string }): ReactNode {
   return (
     <Text
       japanese
@@ -52,7 +52,10 @@ export function Front({
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={onPress}
+      onPress={() => {
+        guardDoubleTap();
+        onPress();
+      }}
       className="flex-1 items-center justify-center gap-4 px-4"
     >
       <View className="min-h-5">{note ? <Badge label={note} /> : null}</View>

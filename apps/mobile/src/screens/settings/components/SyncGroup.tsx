@@ -1,5 +1,4 @@
 /** When this device last synced, what is waiting, and what is in the way. */
-import { formatRelative } from 'date-fns/formatRelative';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row, RowGroup } from '../../../components';
 import { useSyncRecord, useSyncStatus } from '../../../hooks/sync';
+import { shortTime } from '../../../lib/dates';
 import { useLearner } from '../../../store/learner';
 import type { SyncStatus } from '../../../sync/sync';
 
@@ -64,7 +64,7 @@ function Summary(): ReactNode {
       subtitle={
         syncedAt
           ? t('settings.sync.last', {
-              when: formatRelative(syncedAt, device.now()),
+              when: shortTime(syncedAt, device.now()),
             })
           : t('settings.sync.never')
       }

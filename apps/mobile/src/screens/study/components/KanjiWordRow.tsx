@@ -13,7 +13,6 @@ export function KanjiWordRow({ word }: { word: KanjiWord }): ReactNode {
   return (
     <WordRow
       {...describeWord(word, entry && { ...entry, headword: spelling })}
-      status={card.status}
       trailing={<Standing listed={word} />}
       onPress={() => navigation.navigate('Word', { lemma, reading })}
     />

@@ -1,7 +1,7 @@
 /** What stands above the words: the filters and, unless a search is showing, the order and the way into Review. */
 import { memo, type ReactNode } from 'react';
 
-import { ChipStrip } from '../../../components';
+import { ChipStrip, useIsShortScreen } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading';
 import type { Tally } from '../../../hooks/tallies';
 import type { ListView } from '../useListView';
@@ -15,6 +15,7 @@ interface Props {
   text: TextSummary | undefined;
   tally: Tally;
   searching: boolean;
+  selecting: boolean;
 }
 
 export const VocabularyControls = memo(function VocabularyControls({
@@ -23,7 +24,9 @@ export const VocabularyControls = memo(function VocabularyControls({
   text,
   tally,
   searching,
+  selecting,
 }: Props): ReactNode {
+  const crowded = useIsShortScreen() && selecting;
   return (
     <>
       <StatusChips view={view} tally={tally} />
@@ -31,7 +34,7 @@ export const VocabularyControls = memo(function VocabularyControls({
         <TextChip chosen={text} onChoose={id => view.change({ textId: id })} />
         {!searching && <SortChip view={view} />}
       </ChipStrip>
-      {!searching && (
+      {!searching && !crowded && (
         <ReviewPrompt
           scope={{ deck: 'words', status: view.status, textId }}
           tally={tally}

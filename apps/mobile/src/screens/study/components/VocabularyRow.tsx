@@ -31,7 +31,7 @@ export const VocabularyRow = memo(function VocabularyRow({
   return (
     <WordRow
       {...inBrief}
-      status={canAdd ? undefined : card.status}
+      tile={canAdd ? 'none' : card.status}
       ticked={ticked}
       trailing={<Standing listed={word} />}
       action={canAdd && <AddButton word={word} headword={inBrief.headword} />}

@@ -1,9 +1,15 @@
 /** The list of authors as a dropdown, drawn like the fields around it. */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { Glyph, Row } from '../../../components';
@@ -13,6 +19,8 @@ import { fonts, radii } from '../../../theme/tokens';
 
 export const NO_AUTHOR = 'none';
 export const NEW_AUTHOR = 'new';
+
+const LIST_HEIGHT = 252;
 
 type Choice = Pick<Author, 'id' | 'name'>;
 
@@ -37,8 +45,24 @@ export function AuthorDropdown({
   ];
   const name = choices.find(choice => choice.id === chosenId)?.name;
 
+  const frame = useRef<View>(null);
+  const window = useWindowDimensions();
+  const [side, setSide] = useState<'top' | 'bottom'>('bottom');
+
+  // Left to itself, the list opens downward with room for as little as one row.
+  function open(): void {
+    Keyboard.dismiss();
+    frame.current?.measureInWindow((_x, above, _width, height) => {
+      const below = window.height - above - height;
+      setSide(below < Math.min(above, LIST_HEIGHT) ? 'top' : 'bottom');
+    });
+  }
+
   return (
-    <View className="rounded-control border border-line-strong bg-surface">
+    <View
+      ref={frame}
+      className="rounded-control border border-line-strong bg-surface"
+    >
       <Dropdown
         accessibilityLabel={t('library.form.chosenAuthor', { name })}
         data={choices}
@@ -46,10 +70,11 @@ export function AuthorDropdown({
         valueField="id"
         value={chosenId}
         onChange={({ id }: Choice) => id !== chosenId && onChange(id)}
-        onFocus={Keyboard.dismiss}
+        onFocus={open}
+        dropdownPosition={side}
         autoScroll={false}
         inverted={false}
-        maxHeight={252}
+        maxHeight={LIST_HEIGHT}
         fontFamily={fonts['ja-regular']}
         activeColor={palette.fill}
         selectedTextProps={{ numberOfLines: 1 }}
@@ -92,7 +117,7 @@ const styles = StyleSheet.create({
   list: {
     // Edge to edge, the library counts Android's status bar twice.
     top: -(StatusBar.currentHeight ?? 0),
-    marginTop: 4,
+    marginVertical: 4,
     borderWidth: 1,
     borderRadius: radii.control,
     overflow: 'hidden',

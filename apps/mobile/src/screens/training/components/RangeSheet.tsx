@@ -65,6 +65,7 @@ export function RangeSheet({
           <View key={edge} className="flex-1 gap-2">
             <TextField
               label={t(`media.training.range.${edge}`)}
+              latin
               inputMode="numeric"
               selectTextOnFocus
               defaultValue={`${range[edge]}`}

@@ -1,11 +1,15 @@
 /** The range, the repeat count and the pause after each phrase. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip, ChipStrip, MenuSheet, useSheets } from '../../../components';
 import { repeats } from '../../../lib/training/settings';
 import type { Training, TrainingSource } from '../useTraining';
 import { RangeSheet } from './RangeSheet';
+
+/** What the three chips need with their whole labels. */
+const FULL_WIDTH = 360;
 
 interface Props {
   source: TrainingSource;
@@ -15,6 +19,7 @@ interface Props {
 export function SettingChips({ source, training }: Props): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
+  const narrow = useWindowDimensions().width < FULL_WIDTH;
   const { start, end, repeat, pauseAfterPhrase } = training.settings;
 
   function chooseRange(): void {
@@ -44,6 +49,9 @@ export function SettingChips({ source, training }: Props): ReactNode {
     <ChipStrip>
       <Chip
         label={t('media.training.range.label', { start, end })}
+        brief={
+          narrow ? t('media.training.range.brief', { start, end }) : undefined
+        }
         onPress={chooseRange}
       />
       <Chip

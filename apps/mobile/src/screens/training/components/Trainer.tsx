@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Screen } from '../../../components';
+import { IconButton, Screen, useIsShortScreen } from '../../../components';
 import type { Attachment } from '../../../hooks/media';
 import { useAnalyseFirst } from '../../../hooks/reading';
 import { MediaDeck } from '../../media/MediaDeck';
@@ -25,6 +25,7 @@ export function Trainer({ source, file }: Props): ReactNode {
   const { t } = useTranslation();
   const training = useTraining(source);
   const { hideText } = training.settings;
+  const short = useIsShortScreen();
   useAnalyseFirst(source.text);
 
   return (
@@ -40,7 +41,11 @@ export function Trainer({ source, file }: Props): ReactNode {
         />
       }
     >
-      <MediaDeck file={file} player={training.player} className="h-[28%]" />
+      <MediaDeck
+        file={file}
+        player={training.player}
+        className={short ? 'h-[22%]' : 'h-[28%]'}
+      />
       <SettingChips source={source} training={training} />
       <View className="flex-1 border-y-hairline border-line">
         <TrainingList source={source} training={training} />

@@ -4,12 +4,16 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { PhraseText, Text } from '../../../components';
+import { PhraseText, Text, useIsShortScreen } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import { isTimed } from '../../../lib/media/time';
 import type { ShownToken } from '../../../lib/reading/shownToken';
 import { usePreferences } from '../../../store/preferences';
 import { useLookUp } from '../../dictionary/useLookUp';
+
+/** On a short screen, so that the whole of a phrase shows while it is repeated. */
+const SMALLER = 0.8;
+const SMALLEST = 16;
 
 interface Props {
   phrase: ShownPhrase;
@@ -67,6 +71,7 @@ export const TrainingRow = memo(function TrainingRow(props: Props): ReactNode {
 function Wording({ phrase, inRange, hidden, onLookUp }: Props): ReactNode {
   const { t } = useTranslation();
   const [{ textSize, furigana }] = usePreferences();
+  const short = useIsShortScreen();
   const lookUp = useLookUp();
   // By id, since the list hands this row on to other phrases.
   const [revealedId, setRevealedId] = useState<string>();
@@ -93,7 +98,9 @@ function Wording({ phrase, inRange, hidden, onLookUp }: Props): ReactNode {
   return inRange ? (
     <PhraseText
       tokens={phrase.tokens}
-      size={textSize}
+      size={
+        short ? Math.max(SMALLEST, Math.round(textSize * SMALLER)) : textSize
+      }
       furigana={furigana}
       onPressToken={openWord}
     />

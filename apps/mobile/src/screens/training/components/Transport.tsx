@@ -31,6 +31,7 @@ export function Transport({ training }: { training: Training }): ReactNode {
     <View className="flex-row items-center justify-between pb-1">
       <LoopButton {...training} />
       <IconButton
+        repeats
         icon={SkipBack}
         tone="ink"
         label={t('media.training.previous')}
@@ -43,6 +44,7 @@ export function Transport({ training }: { training: Training }): ReactNode {
         onPress={step ? player.stop : training.play}
       />
       <IconButton
+        repeats
         icon={SkipForward}
         tone="ink"
         label={t('media.training.next')}
