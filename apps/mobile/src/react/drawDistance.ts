@@ -1,7 +1,8 @@
 /** How much a list draws past the screen's edge. */
 import type { FlashListProps } from '@shopify/flash-list';
 
-export const DRAW_DISTANCE = 200;
+/** FlashList's own choice on a phone. In a browser it would take twice this. */
+export const DRAW_DISTANCE = 250;
 
 /** Each keystroke of a search draws every row again, the spare ones too, so it keeps none that cannot be seen. */
 export function drawingFor(

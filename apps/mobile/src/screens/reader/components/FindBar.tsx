@@ -67,12 +67,14 @@ export function FindBar({
             : nothing}
         </Text>
         <IconButton
+          repeats
           icon={ChevronUp}
           label={t('reader.find.previous')}
           disabled={total < 2}
           onPress={() => setSearch({ query, steps: steps - 1 })}
         />
         <IconButton
+          repeats
           icon={ChevronDown}
           label={t('reader.find.next')}
           disabled={total < 2}

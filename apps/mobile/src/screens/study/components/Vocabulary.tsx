@@ -35,6 +35,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
         textId={textId}
         text={text ?? undefined}
         tally={tally}
+        selecting={Boolean(selection.ticked)}
         searching={Boolean(search.data)}
       />
     ) : null;
