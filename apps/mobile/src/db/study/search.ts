@@ -25,6 +25,7 @@ interface References {
 }
 
 const MOST_SHOWN = 30;
+const USUAL_HITS = 2 * MOST_SHOWN;
 /** Only the dictionary knows English, and a rare word of the learner's stands far down its hits. */
 const ENGLISH_HITS = 400;
 
@@ -42,9 +43,13 @@ async function lookUp(
   query: string,
 ): Promise<DictEntry[]> {
   if (isLatin(query)) {
-    return dictionary.search(query, ENGLISH_HITS);
+    // A letter or two names no rare word yet.
+    return dictionary.search(
+      query,
+      query.length > 2 ? ENGLISH_HITS : USUAL_HITS,
+    );
   }
-  const hits = await dictionary.search(query, 2 * MOST_SHOWN);
+  const hits = await dictionary.search(query, USUAL_HITS);
   if (hits.length > 0) {
     return hits;
   }

@@ -8,7 +8,7 @@ import type { TextSummary } from '../../hooks/reading';
 import { afterScroll, type Visit } from '../../lib/reading/readingPlace';
 import { useDelayedSave } from './useDelayedSave';
 
-/** A phrase that the view is sent to. Each jump has a new `turn`, even to the same phrase. */
+/** A phrase that the view is sent to. Each jump that moves the view has a new `turn`. */
 interface Destination extends Omit<Visit, 'stage'> {
   turn: number;
   /** What Find is looking for there. */
@@ -54,13 +54,19 @@ export function useReadingPlace(
 
   const jumpTo = useLatestCallback(
     (anchor: number, lookingUp: boolean, sought?: string) => {
-      visit.current = { anchor, lookingUp, stage: 'arriving' };
+      // Most keystrokes of a search keep its match, and need no new list.
+      const isThere = anchor === destination.anchor && anchor === index;
+      visit.current = {
+        anchor,
+        lookingUp,
+        stage: isThere ? 'arrived' : 'arriving',
+      };
       setIndex(anchor);
       setDestination(({ turn }) => ({
         anchor,
         lookingUp,
         sought,
-        turn: turn + 1,
+        turn: isThere ? turn : turn + 1,
       }));
     },
   );

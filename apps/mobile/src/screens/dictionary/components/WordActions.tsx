@@ -2,8 +2,9 @@
 import type { Status } from '@surayomi/contract';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button, StatusPicker } from '../../../components';
 import { useSetWordStatus, type MetWord } from '../../../hooks/words';
@@ -14,15 +15,28 @@ interface Props {
 }
 
 export function WordActions({ word, status }: Props): ReactNode {
-  const { t } = useTranslation();
   const { mutate } = useSetWordStatus();
+  const mark = useLatestCallback((chosen: Status) =>
+    mutate({ words: [word], status: chosen }),
+  );
+  return <Controls status={status} onMark={mark} />;
+}
+
+interface ControlsProps {
+  status: Status;
+  onMark: (status: Status) => void;
+}
+
+/** Apart from the mutation, each stage of which would draw them again while the learner waits. */
+const Controls = memo(function Controls({
+  status,
+  onMark,
+}: ControlsProps): ReactNode {
+  const { t } = useTranslation();
   const added = status !== 'unknown';
   return (
     <>
-      <StatusPicker
-        status={status}
-        onChange={chosen => mutate({ words: [word], status: chosen })}
-      />
+      <StatusPicker status={status} onChange={onMark} />
       <Button
         size="small"
         icon={added ? Check : Plus}
@@ -30,8 +44,8 @@ export function WordActions({ word, status }: Props): ReactNode {
           added ? 'dictionary.inVocabulary' : 'dictionary.addToVocabulary',
         )}
         disabled={added}
-        onPress={() => mutate({ words: [word], status: 'learning' })}
+        onPress={() => onMark('learning')}
       />
     </>
   );
-}
+});

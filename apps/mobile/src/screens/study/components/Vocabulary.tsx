@@ -4,29 +4,28 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, SearchField, useSheets } from '../../../components';
+import { IconButton, useSheets } from '../../../components';
 import { useText } from '../../../hooks/reading';
 import { useTally } from '../../../hooks/tallies';
-import { useWordSearch } from '../../../hooks/vocabulary';
 import type { ListView } from '../useListView';
 import { useSelection } from '../useSelection';
 import { SelectionBar } from './SelectionBar';
 import { VocabularyControls } from './VocabularyControls';
 import { VocabularyList } from './VocabularyList';
 import { VocabularyMenu } from './VocabularyMenu';
+import { WordSearchField, type WordSearch } from './WordSearchField';
 
 export function Vocabulary({ view }: { view: ListView }): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
   const selection = useSelection();
-  const [query, setQuery] = useState('');
+  const [search, setSearch] = useState<WordSearch>();
 
   const text = useText(view.textId ?? '').data;
   // The filter goes when its text is deleted.
   const textId = text === null ? undefined : view.textId;
   const filter = { status: view.status, textId };
   const tally = useTally({ deck: 'words', textId }).data;
-  const search = useWordSearch(filter, query);
 
   const controls =
     tally && (tally.all > 0 || textId) ? (
@@ -36,7 +35,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
         text={text ?? undefined}
         tally={tally}
         selecting={Boolean(selection.ticked)}
-        searching={Boolean(search.data)}
+        searching={Boolean(search?.data)}
       />
     ) : null;
 
@@ -54,11 +53,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
     <>
       <View className="flex-row items-center gap-1 pb-1.5 pl-4 pr-1.5 pt-3">
         <View className="flex-1">
-          <SearchField
-            label={t('study.words.search')}
-            placeholder={t('study.words.searchHint')}
-            onSearch={setQuery}
-          />
+          <WordSearchField filter={filter} onSearched={setSearch} />
         </View>
         <IconButton
           icon={Ellipsis}
@@ -68,7 +63,6 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
       </View>
       <VocabularyList
         view={{ ...view, textId }}
-        query={query}
         search={search}
         selection={selection}
         header={controls}
@@ -77,7 +71,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
         <SelectionBar
           selection={selection}
           filter={filter}
-          found={search.data?.own}
+          found={search?.data?.own}
         />
       )}
     </>

@@ -4,7 +4,6 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded } from '../../../components';
-import type { Query } from '../../../hooks/local';
 import {
   useVocabulary,
   type FoundWords,
@@ -17,6 +16,7 @@ import { CardList } from './CardList';
 import { NoCards } from './NoCards';
 import { SectionLabel } from './SectionLabel';
 import { VocabularyRow } from './VocabularyRow';
+import type { WordSearch } from './WordSearchField';
 
 type Section = keyof FoundWords;
 type Item = ListedWord | Section;
@@ -35,15 +35,13 @@ function keyOf(item: Item): string {
 
 interface Props {
   view: ListView;
-  query: string;
-  search: Query<FoundWords | null>;
+  search: WordSearch | undefined;
   selection: Selection;
   header: ReactElement | null;
 }
 
 export function VocabularyList({
   view,
-  query,
   search,
   selection: { ticked, toggle },
   header,
@@ -51,7 +49,7 @@ export function VocabularyList({
   const { t } = useTranslation();
   const { sort, change, ...filter } = view;
   const words = useVocabulary(filter, sort);
-  const found = search.data;
+  const found = search?.data;
   const results = useMemo(() => found && inSections(found), [found]);
 
   const renderItem = useCallback(
@@ -79,10 +77,10 @@ export function VocabularyList({
   );
 
   return (
-    <Loaded<unknown> query={search.isError ? search : words}>
+    <Loaded<unknown> query={search?.isError ? search : words}>
       {() => (
         <CardList<Item>
-          query={query}
+          query={search?.query}
           data={results ?? words.data}
           keyExtractor={keyOf}
           getItemType={item => typeof item}
