@@ -6,7 +6,7 @@ import { deleteText } from '../db/library/deleteText';
 import { saveMedia, type MediaChange } from '../db/media';
 import { readTextSummary } from '../db/texts/textSummaries';
 import type { Transaction } from '../db/transaction';
-import { forEachYielding, yieldNow } from '../lib/async/yielding';
+import { forEachYielding } from '../lib/async/yielding';
 import type { ImportedText } from '../lib/importing/importText';
 import type { Watch } from './analysis';
 import type { Learner } from './learner';
@@ -61,8 +61,6 @@ export async function addText(
   const { analysis, database, device } = learner;
   const textId = device.randomId();
   const phrases: Phrase[] = [];
-  // Lets the form show that it is saving.
-  await yieldNow();
   await forEachYielding(imported.phrases, phrase =>
     phrases.push({ id: device.randomId(), ...phrase }),
   );

@@ -2,6 +2,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { countCharacters, limits } from '@surayomi/contract';
 import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -57,8 +58,10 @@ function detailsSchema(
 
 export function useDetailsForm(initial: TextDetails): DetailsForm {
   const { t } = useTranslation();
+  const { data: tags } = useTags();
+  const schema = useMemo(() => detailsSchema(t, tags ?? []), [t, tags]);
   return useForm({
     defaultValues: { ...initial, newTags: '' },
-    resolver: zodResolver(detailsSchema(t, useTags().data ?? [])),
+    resolver: zodResolver(schema),
   });
 }

@@ -14,6 +14,7 @@ import {
 import { useAddText } from '../../../hooks/adding';
 import type { TextDetails } from '../../../hooks/library';
 import { useMediaDraft } from '../../../hooks/media';
+import { yieldNow } from '../../../lib/async/yielding';
 import type { ImportedText } from '../../../lib/importing/importText';
 import { MediaField } from '../../media/MediaField';
 import { useDetailsForm } from '../useDetailsForm';
@@ -52,6 +53,8 @@ export function AddForm(): ReactNode {
 
   async function save(details: TextDetails): Promise<void> {
     Keyboard.dismiss();
+    // Lets the form show that it is saving.
+    await yieldNow();
     const imported = await readSource();
     const textId =
       imported &&
