@@ -7,6 +7,14 @@ import {
   ensureDictionary,
 } from './dictionary/ensureDictionary';
 
+// A reader that has seen enough, such as `head`, closes the pipe.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+  process.exit();
+});
+
 await ensureDictionary();
 const analyser = loadAnalyser(readFileSync(dictionaryPaths.lexicon));
 for await (const phrase of createInterface({

@@ -56,6 +56,9 @@ const tables = {
     パンを[買っといて] 買う preparation te
     もう[帰らなきゃ] 帰る negative conditional casual
     早く[起きなくちゃ] 起きる negative te casual
+    もう[行かなくっちゃ] 行く negative te casual
+    何と[言われた]って行く 言う passive past
+    やめろ[っつってる]だろ っつう progressive
     全然[終わんない] 終わる casual negative
     よく[わかんない] 分かる casual negative
     宿題を[しなくちゃ] 為る negative te casual
@@ -71,6 +74,15 @@ const tables = {
     [急がねば] 急ぐ negative conditional literary
     二度と[行くまい] 行く negative volitional
     [美しき]人 美しい attributive literary
+    [失われし]都 失う passive past attributive literary
+    [知らざりし]こと 知る negative past attributive literary
+    彼を[走らしめた] 走る causative literary past
+    [急がば]間に合う 急ぐ conditional literary
+    もう[帰らな]あかん 帰る negative conditional kansai
+    誰も[けえへん] 来る negative kansai
+    [見いひんかった] 見る negative kansai past
+    [泣かんといて] 泣く negative te kansai
+    [教えたる]わ 教える favour kansai
     今日は[行かへん] 行く negative kansai
     何を[言うてる]の 言う kansai progressive
     先生が[帰らはった] 帰る polite kansai past

@@ -15,6 +15,7 @@ const TELLING_TAGS = new Set([
   'on-mim',
   'hist',
   'Buddh',
+  'ksb',
 ]);
 
 /** 0, 1, 2–3, 4–7 and so on. */
@@ -31,7 +32,7 @@ export interface Unseen {
 const allSeen: Unseen = { entry: 0, spelling: 0 };
 
 export function keyFeatures(
-  { entry, spelling, script, wordClass, surprise }: Key,
+  { entry, spelling, script, wordClass, surprise, doubt }: Key,
   unseen = allSeen,
 ): string[] {
   const { written, reading, source } = spelling;
@@ -63,6 +64,9 @@ export function keyFeatures(
   }
   if (surprise !== 'none') {
     features.push(`surprise ${surprise} ${wordClass === 'name'} ${spelt > 0}`);
+  }
+  if (doubt > 0 && spelt === 0 && !spelling.common) {
+    features.push(`doubt ${doubt}`);
   }
   features.push(`word ${entry.id} ${wordId(written, reading)}`);
   return features;

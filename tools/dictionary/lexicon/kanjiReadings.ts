@@ -8,6 +8,7 @@ import {
 } from '@surayomi/japanese/internals';
 import type { KanjiEntry } from '../../../apps/mobile/src/db/dictionary/dictionary';
 import { wordId, type Entry } from '../entry';
+import { Compounds } from './compounds';
 
 /** One kanji's reading as listed, and as it sounds in a word: がく and がっ in 学校. */
 interface Share {
@@ -20,12 +21,14 @@ const slotOf = (written: string, place: number, isName: boolean): string =>
   `${written[place]}${place}${isName}`;
 
 export class KanjiReadings {
+  readonly compounds: Compounds;
   private readonly on = new Map<string, string[]>();
   private readonly shares = new Map<string, Share[]>();
   /** How many compounds read a kanji so: anywhere, or in one slot. */
   private readonly uses = new Map<string, number>();
 
   constructor(kanji: KanjiEntry[], entries: Entry[]) {
+    this.compounds = new Compounds(entries);
     for (const { char, onReadings, kunReadings } of kanji) {
       const on = onReadings.map(reading =>
         toHiragana(reading).replace('-', ''),

@@ -19,6 +19,8 @@ export interface Key {
   script: Script;
   /** How unusual its reading is for its kanji. */
   surprise: string;
+  /** How strongly longer words speak for another reading. */
+  doubt: number;
 }
 
 /** Whether any text would write the word so. Nobody spells out a long technical term in kana. */
@@ -98,6 +100,7 @@ function spellingKeys(
     spelling,
     script: scriptOf(entry, spelling, kanji),
     surprise: kanji.surprise(written, reading, kind === 'name'),
+    doubt: kanji.compounds.doubt(written, reading),
   };
   const codes = distinct(entry.senses.flatMap(sense => sense.pos));
   const stems = distinct(

@@ -20,6 +20,46 @@ const leanings: Record<string, number> = {
   'ending casual': 1.2,
   'ending slurred casual': 0.7,
   'ending preparation': 0.7,
+  'ending completion+polite': 2,
+  'pair CLIPPED の/の': 2,
+  // Nor do they have much Kansai speech.
+  'ending kansai': 0.5,
+  'ending favour+kansai': -1.5,
+  'tag ksb': 2,
+  'pair UNLESS expression': 3,
+  // The classical し of 高し and 失われし must not take that of 石 or する in kana.
+  'ending adjective literary': -2,
+  'ending past+attributive': -1.5,
+  // Hiragana is a name only where no words fit. A title follows no verb, and a particle no prefix.
+  'run kanaName': -9,
+  'pair kanaName ちゃん/ちゃん': 2,
+  'pair kanaName 君/くん': 2,
+  'pair predicate 君/くん': -4,
+  'pair conjugated 君/くん': -4,
+  'pair conjugated ちゃん/ちゃん': -4,
+  'pair prefix particle': -3,
+  // A foreign name takes a suffix in its Chinese reading: バルト海, カナダ人.
+  'pair ~katakana ~kun': -1,
+  'pair ~katakana 人/じん': 2,
+  // An everyday word in unusual kanji is likelier than a rare word that is read as they suggest: 吃驚, 真赤, 提灯.
+  'tag rare': -2,
+  'marks kanji listed true false 1 false': 1.5,
+  'marks kanji listed uk true false 1 false': 1.5,
+  'marks kanji listed uk true true 0 false': 1.5,
+  'marks kanji listed uk false false 1 false': 1,
+  // A reading that the corpora never show gives way to one that longer words use.
+  'doubt 1': -1.3,
+  'doubt 2': -1.8,
+  'doubt 3': -2.5,
+  // 辛い is つらい unless food is near.
+  'word 辛い つらい 辛い つらい': 1.25,
+  'near 料理 りょうり|辛い からい': 2,
+  'near 味 あじ|辛い からい': 2,
+  // Before a year, 前 is BC.
+  'pair 前/ぜん digits': 3,
+  // After a number these are counters: 4人前, 第12話.
+  'pair numeral 人前/ひとまえ': -5,
+  'pair numeral 話/はなし': -3,
   // Dates and times written in kanji: 四月一日, 七時十分.
   'pair counted/月 一日/ついたち': 7,
   'pair counted/時 十分/じゅうぶん': -9,

@@ -71,9 +71,13 @@ export function tailOf(key: Key): Side {
 }
 
 const endsClause: Exit[] = ['PLAIN', 'CLIPPED', 'POLITE', 'PAST', 'ADJECTIVE'];
+const exitTags: Partial<Record<Exit, Side>> = {
+  CLIPPED: 'PLAIN CLIPPED',
+  UNLESS: 'TEWA UNLESS',
+};
 
 export function exitSide(exit: Exit): Side {
-  return `${endsClause.includes(exit) ? 'predicate' : 'conjugated'} ${exit === 'CLIPPED' ? 'PLAIN CLIPPED' : exit}`;
+  return `${endsClause.includes(exit) ? 'predicate' : 'conjugated'} ${exitTags[exit] ?? exit}`;
 }
 
 const runTags: Partial<Record<string, Side>> = {
@@ -85,6 +89,7 @@ const runTags: Partial<Record<string, Side>> = {
   number: 'numeral counting number',
   loneKanji: 'noun ~on noun/on loneKanji',
   kanjiName: 'name ~kanji surname/kanji',
+  kanaName: 'name ~hiragana surname/kanji kanaName',
   stray: 'noun stray',
 };
 

@@ -29,6 +29,29 @@ function shorterOkurigana({ lemma }: Entry): string[] {
   return /^[一-鿿][ぁ-ん]す$/.test(lemma) ? [`${lemma[0]}す`] : [];
 }
 
+/** Compound nouns often go without their okurigana: 気遣, 飛地. */
+function droppedOkurigana({ lemma, senses }: Entry): string[] {
+  const isCompound =
+    senses[0].pos.includes('n') &&
+    /^([一-鿿][いきぎしちびみりえけげせねべめれ]?){2}$/.test(lemma);
+  return isCompound ? [lemma.replace(/[ぁ-ん]/g, '')] : [];
+}
+
+/** The name of an old province is joined to 国 by a の that is not written: 越前国. */
+function provinceSpellings({ lemma, senses, spellings }: Entry): Spelling[] {
+  const isProvince =
+    /^[一-鿿]{2}$/.test(lemma) &&
+    !lemma.endsWith('州') &&
+    senses.some(({ glosses }) => glosses[0].includes('(former province'));
+  return spellings
+    .filter(({ written }) => isProvince && written === lemma)
+    .map(spelling => ({
+      ...spelling,
+      written: `${lemma}国`,
+      reading: `${spelling.reading}のくに`,
+    }));
+}
+
 /** In kana, a counter shows the sound that its number gives it: 10ぷん, 3ぼん. */
 function countedSounds({ id, reading, senses }: Entry): string[] {
   // EDICT does not mark minutes as a counter.
@@ -62,13 +85,14 @@ export function unlistedSpellings(
   kanji: KanjiReadings,
 ): Spelling[] {
   if (!(entry.common || entry.count > 0) || entry.nameRank !== undefined) {
-    return [];
+    return provinceSpellings(entry);
   }
   return [
     ...[
       ...partlyKana(entry, kanji),
       ...longerOkurigana(entry),
       ...shorterOkurigana(entry),
+      ...droppedOkurigana(entry),
     ].map((written): Spelling => ({
       written,
       reading: entry.reading,
@@ -81,6 +105,7 @@ export function unlistedSpellings(
       source: 'reading',
       ...unmarked,
     })),
+    ...provinceSpellings(entry),
   ].filter(
     ({ written }) =>
       !entry.spellings.some(listed => listed.written === written),

@@ -20,6 +20,14 @@ interface Character {
 const UNUSED_LINES =
   /^<(dic_ref|q_code|cp_value|rad_value|variant|meaning m_lang|reading r_type="(?!ja)).*\n/gm;
 
+/** KANJIDIC lists remarks on the character itself among its meanings. They stay only where it has no other. */
+function withoutRemarks(meanings: string[]): string[] {
+  const proper = meanings.filter(
+    meaning => !/^\(kokuji\)$|\brad(ical|\.) .*\d/i.test(meaning),
+  );
+  return proper.length > 0 ? proper : meanings;
+}
+
 export function readKanjidic(): KanjiEntry[] {
   const parser = new XMLParser({
     ignoreAttributes: false,
@@ -36,7 +44,7 @@ export function readKanjidic(): KanjiEntry[] {
       reading.filter(one => one['@_r_type'] === type).map(one => one['#text']);
     return {
       char: literal,
-      meanings: meaning,
+      meanings: withoutRemarks(meaning),
       onReadings: readings('ja_on'),
       kunReadings: readings('ja_kun'),
       grade: misc.grade ? Number(misc.grade) : null,

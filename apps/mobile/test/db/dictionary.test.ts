@@ -55,6 +55,11 @@ test('has an entry for every word that the analyser can offer', async () => {
   expect(await dictionary.entries(words)).toMatchObject(words);
 });
 
+test('leaves remarks on the character out of its meanings', async () => {
+  const kanji = await dictionary.kanji(['一', '働']);
+  expect(kanji.map(one => one?.meanings)).toEqual([['one'], ['work']]);
+});
+
 test('describes kanji', async () => {
   expect(await dictionary.kanji(['あ', '山'])).toEqual([
     undefined,

@@ -1,8 +1,10 @@
 /** Proposes every match in a normalised phrase: words as written, words in its respellings, and runs. */
+import { noEnding, type Ending } from '../conjugation/endings';
 import { respellings, type Respelling } from '../text/respell';
+import { kanaNamesIn } from './kanaNames';
 import type { LookUp } from './lookUp';
 import { quirks, type OnMatch } from './match';
-import { matchRuns } from './runs';
+import { KANA_NAME, matchRuns } from './runs';
 
 export type Matcher = (start: number, onMatch: OnMatch) => void;
 
@@ -57,8 +59,12 @@ function matchAroundJoints(
 }
 
 /** What it costs to take `surface` for `respelt`. Undefined where that would add no match worth having. */
-function quirkOf(surface: string, respelt: string): number | undefined {
-  if (surface.length === 1 || surface === respelt) {
+function quirkOf(
+  surface: string,
+  respelt: string,
+  ending: Ending,
+): number | undefined {
+  if ((surface.length === 1 && respelt !== 'へ') || surface === respelt) {
     return undefined;
   }
   if (/\s/.test(surface)) {
@@ -69,7 +75,17 @@ function quirkOf(surface: string, respelt: string): number | undefined {
   if (/([あうえお])\1\1$/.test(surface)) {
     return 0;
   }
-  return /^[ァ-ヴー]+$/.test(surface) ? IN_KATAKANA : RESPELT;
+  if (!/^[ァ-ヴー]{2,}$/.test(surface)) {
+    return RESPELT;
+  }
+  return endsLikeName(ending) ? undefined : IN_KATAKANA;
+}
+
+/** シンジ and エレン are people, not forms of 信じる and 得る. */
+function endsLikeName({ kana, forms }: Ending): boolean {
+  return (
+    forms.includes('stem') || (forms.includes('casual') && kana.endsWith('ん'))
+  );
 }
 
 function matchRespelt(
@@ -87,7 +103,11 @@ function matchRespelt(
     }
     lookUp(other.text, from, (to, key, ending) => {
       const end = other.origins[to];
-      const quirk = quirkOf(text.slice(start, end), other.text.slice(from, to));
+      const quirk = quirkOf(
+        text.slice(start, end),
+        other.text.slice(from, to),
+        ending,
+      );
       if (quirk !== undefined && !joints?.[end]) {
         onMatch(end, key, ending, quirk);
       }
@@ -101,6 +121,7 @@ export function createMatcher(lookUp: LookUp, text: string): Matcher {
   const respelt = respellings(text).map(other =>
     matchRespelt(lookUp, text, other, joints),
   );
+  const nameEnds = kanaNamesIn(text);
   return (start, onMatch) => {
     if (aroundJoints) {
       aroundJoints(start, onMatch);
@@ -111,5 +132,8 @@ export function createMatcher(lookUp: LookUp, text: string): Matcher {
       respelt[i](start, onMatch);
     }
     matchRuns(text, start, onMatch);
+    if (nameEnds?.[start]) {
+      onMatch(nameEnds[start], KANA_NAME, noEnding, 0);
+    }
   };
 }

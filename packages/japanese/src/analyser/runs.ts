@@ -36,7 +36,11 @@ export const runs: Run[] = [
     name: 'loneKanji',
     kind: 'unmatched',
     first: `^\\0-\\u4dff${KANJI_NUMERALS}\\ua000-\\u{10ffff}`,
+    // Not where it is plainly a word by itself, which its entry reads better: 沼・海と.
+    rest: `(?:(?=[${KANJI}${HIRAGANA}])(?![とやのをがはにもで])|(?<=[${KANJI}${KATAKANA_WORD}${LATIN}0-9].))`,
   },
+  // Proposed by `kanaNamesIn`, since trying a pattern at every hiragana would be slow.
+  { name: 'kanaName', kind: 'unmatched', first: '' },
   { name: 'comma', kind: 'punctuation', first: '、,' },
   { name: 'dot', kind: 'punctuation', first: '・' },
   { name: 'opening', kind: 'punctuation', first: OPENING },
@@ -86,6 +90,7 @@ export const EDGE = 0;
 export const SPACE = 1;
 export const STRAY = 2;
 export const LONE_KANJI = 3;
+export const KANA_NAME = 4;
 
 const matchers = runs.map(({ first, rest }, key) => ({
   key,

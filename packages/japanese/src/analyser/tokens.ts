@@ -1,7 +1,7 @@
 /** Turns matches into tokens. */
 import type { Lexicon } from '../lexicon/lexicon';
 import { countedReadings } from '../numbers/counters';
-import { numeralReading } from '../numbers/numerals';
+import { KANJI_NUMERALS, numeralReading } from '../numbers/numerals';
 import { isKana, toHiragana } from '../text/script';
 import type { AnalysedToken } from '../token';
 import type { Match } from './match';
@@ -9,6 +9,7 @@ import type { Phrase } from './phrase';
 import { LONE_KANJI, runs } from './runs';
 
 const RUN_COUNT = runs.length;
+const numberWord = new RegExp(`^.[0-9０-９${KANJI_NUMERALS}]+$`);
 
 export function tokenOf(
   lexicon: Lexicon,
@@ -65,7 +66,7 @@ export function tokensOf(
   let previous: AnalysedToken | undefined;
   for (let i = 0; i < matches.length; i++) {
     const token = tokenOf(lexicon, phrase, matches[i]);
-    if (previous?.kind === 'numeral') {
+    if (previous && endsInNumber(previous)) {
       readAsCounter(previous, token);
     }
     tokens.push(token);
@@ -74,10 +75,19 @@ export function tokensOf(
   return tokens;
 }
 
+/** 第一, 数百 and 何 are words, but they meet a counter as numerals do. */
+function endsInNumber({ kind, surface, reading }: AnalysedToken): boolean {
+  return (
+    kind === 'numeral' ||
+    ('第数何'.includes(surface[0]) &&
+      (reading === 'なん' || numberWord.test(surface)))
+  );
+}
+
 function readAsCounter(number: AnalysedToken, counter: AnalysedToken): void {
   const counts =
     counter.wordClass === 'counter' ||
-    /^(.[間目生]?|世紀|種類)$/.test(counter.surface);
+    /^(.[間目生半前]?|世紀|種類)$/.test(counter.surface);
   if (
     counts &&
     number.reading &&

@@ -1,6 +1,6 @@
 /** Unfolds the conjugation rules into a tree of endings, one kana to a branch, as far as texts ask for it. */
 import type { FormName } from '../token';
-import { AFTER_CLIPPED, exits, rules, type Rule, type State } from './rules';
+import { exits, followers, rules, type Rule, type State } from './rules';
 
 /** All that follows a stem, such as させられなかった. */
 export interface Ending {
@@ -83,7 +83,7 @@ export class EndingTree {
         kana,
         forms,
         exit: exits.findIndex(exit => exit === next),
-        onlyBefore: next === 'CLIPPED' ? AFTER_CLIPPED : undefined,
+        onlyBefore: followers[next],
         cost: costOf(forms),
       }));
   }

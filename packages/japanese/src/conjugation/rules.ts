@@ -15,6 +15,7 @@ export const exits = [
   'PAST',
   'TE',
   'TEWA',
+  'UNLESS',
   'STEM',
   'IF',
   'LET_US',
@@ -30,8 +31,11 @@ export const exits = [
 ] as const;
 export type Exit = (typeof exits)[number];
 
-/** る is clipped to ん only before these: すんの, ふざけんな. Otherwise みん would be 見る. */
-export const AFTER_CLIPPED = 'のなだじでかねぞ';
+/** The characters that must follow some exits: すんの, 行かなあかん. Otherwise みん and みな would be 見る. */
+export const followers: Partial<Record<string, string>> = {
+  CLIPPED: 'のなだじでかねぞ',
+  UNLESS: 'あア',
+} satisfies Partial<Record<Exit, string>>;
 
 export type Rule = readonly [kana: string, next: string, ...forms: FormName[]];
 

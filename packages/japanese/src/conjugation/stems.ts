@@ -49,6 +49,7 @@ const verbs: Record<string, Change[]> = {
   vk: [
     ['くる', 'く', 'plainRu'],
     ['くる', 'き', 'ki'],
+    ['くる', 'け', 'ke'],
     ['くる', 'こ', 'ko'],
   ],
   'vs-i': suru,
@@ -99,6 +100,9 @@ function changesOf(pos: string, written: string): [Change[], WordClass] {
       return [copulas[written] ?? [], 'copula'];
     case 'adj-na':
       return [[['', '', 'naAdjective']], 'naAdjective'];
+    // っつう is a slurred と言う, and still conjugates: っつってんだろ.
+    case 'conj':
+      return [[['っつう', 'っつっ', 'te']], 'conjunction'];
     case 'exp':
       return [phrases, 'expression'];
     default:

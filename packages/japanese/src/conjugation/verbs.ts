@@ -13,6 +13,9 @@ function godan(row: string, beforeTe: string, te: 'te' | 'de'): Rule[] {
     [a + 'れ', 'derived', 'passive'],
     [a + 'せ', 'causative', 'causative'],
     [a, 'shortCausative', 'causative'],
+    [a + 'しめ', 'derived', 'causative', 'literary'],
+    [a + 'ば', 'IF', 'conditional', 'literary'],
+    [a + 'む', 'LET_US', 'volitional', 'literary'],
     [e, 'stative', 'potential'],
     [e + 'ば', 'IF', 'conditional'],
     [i + 'ゃ', 'IF', 'conditional', 'casual'],
@@ -89,6 +92,8 @@ export const verbs = {
     ['れ', 'stative', 'potential', 'casual'],
     ['させ', 'causative', 'causative'],
     ['さ', 'shortCausative', 'causative'],
+    ['いひん', 'hen', 'negative', 'kansai'],
+    ['えへん', 'hen', 'negative', 'kansai'],
   ],
   kureru: [
     ['', 'ichidan'],
@@ -116,7 +121,7 @@ export const verbs = {
   ],
   se: [
     ['', 'oldNegative'],
-    ['えへん', 'PLAIN', 'negative', 'kansai'],
+    ['えへん', 'hen', 'negative', 'kansai'],
     ['よ', 'ORDER', 'imperative'],
     ['られ', 'stative', 'passive', 'literary'],
     ['しめ', 'derived', 'causative', 'literary'],
@@ -125,9 +130,11 @@ export const verbs = {
   ki: [
     ['', 'continuative'],
     ['', 'te'],
-    ['いひん', 'PLAIN', 'negative', 'kansai'],
+    ['いひん', 'hen', 'negative', 'kansai'],
   ],
+  ke: [['えへん', 'hen', 'negative', 'kansai']],
   ko: [
+    ['おへん', 'hen', 'negative', 'kansai'],
     ['', 'irrealis'],
     ['い', 'ORDER', 'imperative'],
     ['よう', 'LET_US', 'volitional'],

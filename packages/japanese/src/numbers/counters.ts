@@ -3,10 +3,10 @@ import { semiVoiced, unvoiced, voiced } from '../text/script';
 
 /** A number's last sound, the counters that change it, and what it becomes. */
 const irregular: [sound: string, counters: RegExp, becomes: string][] = [
-  ['よん', /^(時間?|年[間生目代]?|円|人[前目]?)$/, 'よ'],
+  ['よん', /^(時[間半]?|年[間生目代半前]?|円|人[前目]?)$/, 'よ'],
   ['よん', /^月$/, 'し'],
-  ['なな', /^[時月]$/, 'しち'],
-  ['きゅう', /^(時間?|月)$/, 'く'],
+  ['なな', /^(時半?|月)$/, 'しち'],
+  ['きゅう', /^(時[間半]?|月)$/, 'く'],
 ];
 const voicedAfterN = /^[本匹杯軒階足]$/;
 

@@ -90,10 +90,15 @@ function lengthenWith(vowels: string): Rewrite[1] {
 }
 
 const lookAlikes = pairs(
-  '一ー ―ー —ー −ー －ー ─ー 〜ー ～ー 力カ 口ロ 工エ 二ニ 夕タ 卜ト へヘ べベ ぺペ',
+  '一ー ―ー —ー −ー －ー ─ー 〜ー ～ー 力カ 口ロ 工エ 二ニ 夕タ 卜ト 八ハ へヘ べベ ぺペ',
 );
 const lookAlike = `[${Object.keys(lookAlikes).join('')}]`;
-const oldKana = pairs('ゐい ゑえ ヰイ ヱエ ぢじ づず');
+const strayKatakana = pairs(
+  'ー一 カ力 ロ口 エ工 ニ二 タ夕 ハ八 ヘへ ベべ リり',
+);
+const oldKana = pairs(
+  'ゐい ゑえ ヰイ ヱエ ぢじ づず はわ ひい ふう へえ つっ やよ さそ らろ',
+);
 const stretch = new RegExp(`[ー〜～ぁぃぅぇぉ](?<=[${HIRAGANA}ー〜～].)`, 'g');
 
 const guesses: Rewrite[] = [
@@ -101,10 +106,10 @@ const guesses: Rewrite[] = [
   [stretch, lengthenWith('あいういう')],
   // おーきい, ねーさん
   [stretch, lengthenWith('あいうえお')],
-  // すごーい, 長〜い, ですぅ, 待てっ！
+  // すごーい, 長〜い, ですぅ, 待てっ！, ひっどい
   [
     new RegExp(
-      `[ー〜～ぁぃぅぇぉ](?<=[${HIRAGANA}一-鿿ー〜～].)|[っッ](?<=[${HIRAGANA}].)(?![${HIRAGANA}${KATAKANA}一-鿿])`,
+      `[ー〜～ぁぃぅぇぉ](?<=[${HIRAGANA}一-鿿ー〜～].)|(?:っ|ッ(?<=[${HIRAGANA}].))(?![かきくけこさしすせそたちつてとぱぴぷぺぽ${KATAKANA}一-鿿])`,
       'g',
     ),
     () => '',
@@ -123,9 +128,17 @@ const guesses: Rewrite[] = [
     ),
     found => lookAlikes[found],
   ],
-  // こゝろ, たゞ, ゐる, 民主々義
+  // And the other way round: 努カ, ー緒, 学校ヘ
   [
-    /[ゝゞヽヾ々ゐゑヰヱぢづ]/g,
+    new RegExp(
+      `[${Object.keys(strayKatakana).join('')}](?<![${KATAKANA}].)(?![${KATAKANA}ー])`,
+      'g',
+    ),
+    found => strayKatakana[found],
+  ],
+  // こゝろ, たゞ, 民主々義, and pre-war kana: ゐる, 思ふ, 言はれ, 考へる, 帰つて, さう, だらう
+  [
+    /[ゝゞヽヾ々ゐゑヰヱぢづ]|(?:ふ|ひ(?=[まなた]|[^ぁ-ん])|は(?=[れずぬ])|へ(?=[たてるば]))(?<=[一-鿿].)|つ(?=[たて])|さ(?=う)|や(?=う[になだでや])|ら(?=う)(?<=[だあ].)/g,
     (found, before) =>
       oldKana[found] ??
       ('ゞヾ'.includes(found) ? voiced(before) : unvoiced(before)),
