@@ -31,6 +31,16 @@ test('after a second start, the login holds each sample text once and whole', as
   );
 });
 
+test('the login knows some words, and has others due and to come', async () => {
+  const account = await openAccount(server.url, { email, password });
+  const standings = (await account.pull())
+    .filter(row => row.table === 'vocab')
+    .map(({ payload: { status, dueAt } }) =>
+      Date.parse(dueAt) <= Date.now() ? 'due' : status,
+    );
+  expect(new Set(standings)).toEqual(new Set(['known', 'learning', 'due']));
+});
+
 test('the mail catcher lists the verification code', async () => {
   await expect
     .poll(async () => (await fetch(inbox.url)).text(), { timeout: 10_000 })

@@ -18,7 +18,9 @@ test('a new learner signs up, verifies the address, changes the password and sig
   const email = 'hana@example.com';
   const page = await openDevice();
   await expectAccessible(page);
-  await button(page, 'Create account').click();
+  await submitForm(page, { 'E-mail': email }, 'Create account');
+  await expect(page.getByText('An account keeps')).toBeVisible();
+  await expect(formField(page, 'E-mail')).toHaveValue(email);
   await submitForm(
     page,
     { 'E-mail': 'hana', Password: 'short' },
@@ -114,11 +116,16 @@ test('a forgotten password is reset with a mailed code, which signs the other de
     'Set new password',
   );
   await expectAlert(page, 'That code is wrong or has expired');
-  await submitForm(page, { Code: code }, 'Set new password');
+  await submitForm(
+    page,
+    { Code: `${code.slice(0, 3)} ${code.slice(3)}` },
+    'Set new password',
+  );
   await expect(page.getByText('Add your first text')).toBeVisible();
 
   await openTab(other, 'Settings');
   await expectAlert(other, 'You were signed out');
+  await expect(formField(other, 'E-mail')).toHaveValue(account.email);
   await signIn(other, { email: account.email, password: 'a new password' });
   await expect(other.getByText('Add your first text')).toBeVisible();
 });

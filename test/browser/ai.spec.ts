@@ -57,6 +57,7 @@ test('check 6: offline, sending shows "Needs connection" and the draft stays', a
   await expectAccessible(page);
 
   await goOnline(page);
+  await expect(page.getByRole('alert')).toBeHidden();
   await launch(page);
   await startConversation(page);
   await expect(field(page)).toHaveValue('猫を好きです。');
@@ -216,4 +217,34 @@ test('a sentence is explained, saved to Notes and asked about', async ({
   await expect(page.getByTestId('learner-message')).toContainText(sentence);
   await expect(field(page)).toHaveValue('');
   expect(model.calls).toHaveLength(3);
+});
+
+test('a long reply leaves the message that it corrects in view', async ({
+  page,
+  model,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startConversation(page);
+  for (const animal of ['猫', '犬']) {
+    model.next(
+      answers({
+        corrections: [
+          {
+            before: animal,
+            original: 'を',
+            corrected: 'が',
+            reason: 'Use が.',
+          },
+        ],
+        reply: `私も${animal}が好きです。`.repeat(12),
+      }),
+    );
+    await field(page).fill(`${animal}を好きです。`);
+    await button(page, 'Send').click();
+
+    await expect(button(page, animal).nth(2)).toBeInViewport();
+    await expect(
+      page.getByTestId('learner-message').filter({ hasText: animal }),
+    ).toBeInViewport({ ratio: 1 });
+  }
 });

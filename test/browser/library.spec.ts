@@ -70,7 +70,7 @@ test('Library sorts, recommends, filters, searches, deletes and continues', asyn
 
   await expectTitles(page, ['難しい', '読了', 'カンタン', 'ちょうど']);
   await expect(textRows(page, '難しい')).toHaveText(
-    /10 words · 2\skanji.*40%\sread.*30\.0%/,
+    /10 words · 2 kanji.*40%\sread.*30\.0%/,
   );
   await expect(textRows(page, '読了')).toContainText('Finished');
   await expect(page.getByText('You know 1 word')).toBeVisible();

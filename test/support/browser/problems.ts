@@ -9,6 +9,7 @@ const notOurs = [
   /^Animated: `useNativeDriver` is not supported/,
   /^TouchableWithoutFeedback is deprecated/,
   /^BackHandler is not supported on web/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
   /^Blocked aria-hidden on an element because its descendant retained focus/,
 ];
 

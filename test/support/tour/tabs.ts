@@ -22,7 +22,7 @@ export async function study(tour: Tour): Promise<void> {
 }
 
 export async function headStart(tour: Tour): Promise<void> {
-  const { page, press, open, openTab, visitSheet, visitScreen } = tour;
+  const { page, press, look, open, openTab, visitSheet, visitScreen } = tour;
   await press('More');
   await open(/Already know/, 'Start from what you know');
   await open(/Take the level check/, 'Where shall we start?');
@@ -37,7 +37,7 @@ export async function headStart(tour: Tour): Promise<void> {
   await openTab('Unclear', 'until you choose');
   await visitSheet(wordRows(page, 'あめ'), 'Which word is');
   await visitScreen('Import 2 words', 'Go to Library');
-  await tour.look('Marked in one go');
+  await look('Marked in one go');
   await goBack(page);
 }
 

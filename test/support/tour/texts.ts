@@ -1,9 +1,12 @@
 /** The walk through Library and what is done with a text. Each leg starts and ends in Library. */
+import { expect } from '@playwright/test';
+
 import { pickFile } from '../browser/system';
 import { sampleMedia } from '../media/samples';
 import { button, formField, goBack, sheet } from '../steps/common';
 import { chooseFile, textRows } from '../steps/library';
 import { longPressPhrase, word } from '../steps/reader';
+import { answerCard } from '../steps/study';
 import { filmTitle, storyTitle } from './fullLibrary';
 import type { Tour } from './tour';
 
@@ -26,6 +29,10 @@ export async function library(tour: Tour): Promise<void> {
   await goBack(page);
 
   await open('Add', formField(page, 'Text'));
+  await page.getByLabel('Author: No author').click();
+  const author = sheet(page).getByText(/^楠山正雄/);
+  await expect(author).toBeInViewport({ ratio: 1 });
+  await author.click();
   await chooseFile(page, {
     name: `${filmTitle}.srt`,
     content:
@@ -45,7 +52,15 @@ export async function reading(tour: Tour): Promise<void> {
   await look('Explain');
   await visitSheet('Explain', 'Written by AI');
   await visitSheet('Text size and furigana', 'New words');
-  await visitScreen(/^Comprehension/, 'different');
+  await open(/^Comprehension/, 'different');
+  await press(/^Study these/);
+  const cards = parseInt(await page.getByText(/^\d+ left/).innerText(), 10);
+  for (let answered = 0; answered < cards; answered++) {
+    await answerCard(page, 'Good');
+  }
+  await look('cards reviewed');
+  await press('Done');
+  await goBack(page);
   await open('More', 'Words in this text');
   await visitSheet('Mark the rest as known', 'This text has');
   await press('More');

@@ -1,4 +1,5 @@
-/** An icon over its label, sharing a bottom bar equally with its neighbours. */
+/** An icon over its label, in a bottom bar. Tabs are equally wide, and buttons equally far apart. */
+import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
@@ -26,7 +27,10 @@ export function BarButton({
       role={selected === undefined ? 'button' : 'tab'}
       aria-selected={selected}
       onPress={() => onPress()}
-      className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
+      className={clsx(
+        'min-h-14 min-w-11 items-center justify-center gap-0.5 active:opacity-60',
+        selected === undefined ? 'shrink grow' : 'flex-1',
+      )}
     >
       <Glyph icon={icon} tone={tone} />
       <Text

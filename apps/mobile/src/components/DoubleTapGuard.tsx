@@ -30,6 +30,14 @@ export function guardDoubleTap(): void {
   cover(touched && { ...touched });
 }
 
+/** Makes a press handler that a double tap sets off only once. */
+export function guarded(onPress: () => void): () => void {
+  return () => {
+    guardDoubleTap();
+    onPress();
+  };
+}
+
 /** Also takes a second tap that a busy phone received before it had drawn the cover. */
 function noteTouch({ nativeEvent }: GestureResponderEvent): boolean {
   touched = { x: nativeEvent.pageX, y: nativeEvent.pageY };

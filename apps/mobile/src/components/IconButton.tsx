@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import type { Role } from '../theme/tokens';
-import { guardDoubleTap } from './DoubleTapGuard';
+import { guarded } from './DoubleTapGuard';
 import { Glyph } from './Glyph';
 
 interface Props {
@@ -26,19 +26,12 @@ export function IconButton({
   repeats,
   ...glyph
 }: Props): ReactNode {
-  function press(): void {
-    if (!repeats) {
-      guardDoubleTap();
-    }
-    onPress();
-  }
-
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={press}
+      onPress={repeats ? () => onPress() : guarded(onPress)}
       className={clsx(
         'size-11 items-center justify-center rounded-full active:bg-fill',
         disabled && 'opacity-30',

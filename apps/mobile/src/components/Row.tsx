@@ -6,7 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { guardDoubleTap } from './DoubleTapGuard';
+import { guarded } from './DoubleTapGuard';
 import { Glyph } from './Glyph';
 import { Text } from './Text';
 
@@ -48,6 +48,7 @@ export function Row({
           variant="subheading"
           weight="medium"
           tone={destructive ? 'danger' : 'ink'}
+          numberOfLines={3}
         >
           {title}
         </Text>
@@ -67,10 +68,7 @@ export function Row({
     <Pressable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
-      onPress={() => {
-        guardDoubleTap();
-        onPress();
-      }}
+      onPress={guarded(onPress)}
       className={clsx(rowLayout, 'active:opacity-60')}
     >
       {content}

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { guardDoubleTap } from './DoubleTapGuard';
+import { guarded } from './DoubleTapGuard';
 
 interface Props extends Omit<PressableProps, 'onPressIn' | 'onPressOut'> {
   onPress: () => void;
@@ -29,17 +29,10 @@ export function Springy({
     transform: [{ scale: scale.get() }],
   }));
 
-  function press(): void {
-    if (!repeats) {
-      guardDoubleTap();
-    }
-    onPress();
-  }
-
   return (
     <Pressable
       role="button"
-      onPress={press}
+      onPress={repeats ? () => onPress() : guarded(onPress)}
       onPressIn={() => scale.set(withTiming(0.97, { duration: 90 }))}
       onPressOut={() => scale.set(withSpring(1))}
       {...rest}

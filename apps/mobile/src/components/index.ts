@@ -3,7 +3,7 @@ export { BarButton } from './BarButton';
 export { Button } from './Button';
 export { Badge, Chip, ChipStrip } from './Chip';
 export { Divider } from './Divider';
-export { guardDoubleTap } from './DoubleTapGuard';
+export { guarded } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { Footer } from './Footer';
 export { FormFrame } from './FormFrame';

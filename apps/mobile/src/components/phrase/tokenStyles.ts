@@ -11,7 +11,7 @@ type Lettering = Status | 'reading' | 'unseen' | 'emphasised';
 export type TokenStyles = Record<Box | Lettering, TextStyle> & { size: number };
 
 /** Just enough to part two tinted words. */
-const WORD_GAP = 3;
+const WORD_GAP = 2.5;
 
 const made = new Map<string, TokenStyles>();
 
@@ -67,7 +67,11 @@ function make(
     unknown: text(1, palette['info-line'], palette['info-tint']),
     learning: text(3, palette['amber-line'], palette['amber-tint']),
     known: text(0, 'transparent', 'transparent'),
-    emphasised: { color: palette.accent, fontFamily: fonts['ja-bold'] },
+    emphasised: {
+      color: palette.accent,
+      fontFamily: fonts['ja-bold'],
+      backgroundColor: 'transparent',
+    },
   });
   return { ...styles, size };
 }

@@ -34,7 +34,7 @@ export const library = {
   },
   bestWords: {
     title: 'Best words to learn next',
-    subtitle: 'They open up the most of your library',
+    subtitle: 'They unlock the most reading',
   },
   tabs: { all: 'Texts', recommended: 'Recommended' },
   sort: {
@@ -46,7 +46,7 @@ export const library = {
   search: { open: 'Search', label: 'Title, author or tag' },
   row: {
     comprehension: '{{figure}} comprehension',
-    kanji: '{{count, number}}\u00a0kanji',
+    kanji: '{{count, number}} kanji',
     analysing: 'Analysing…',
     read: '{{percent}}%\u00a0read',
     finished: 'Finished',

@@ -52,7 +52,7 @@ function Timing({
         player={player}
         className={short ? 'h-24' : 'h-1/4'}
       />
-      <ScrollView contentContainerClassName="grow gap-2 px-4 py-3">
+      <ScrollView tabIndex={0} contentContainerClassName="grow gap-2 px-4 py-3">
         {current ? (
           <>
             <View className="flex-row flex-wrap justify-between gap-x-4">

@@ -1,23 +1,14 @@
 /** The messages of a conversation, with those that still wait for a reply at the end. */
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ChatMessage } from '../../../hooks/chat';
 import { Waiting } from '../../assistant/components/Waiting';
 import { LearnerMessage } from './LearnerMessage';
 import { Reply } from './Reply';
+import { useLatestExchange } from './useLatestExchange';
 
 type Item = Pick<ChatMessage, 'role' | 'content' | 'corrections'>;
 
@@ -38,7 +29,6 @@ interface Props {
 
 export function MessageList({ messages, waiting }: Props): ReactNode {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<Item>>(null);
   const items = useMemo(
     () => [
       ...messages,
@@ -50,27 +40,14 @@ export function MessageList({ messages, waiting }: Props): ReactNode {
     ],
     [messages, waiting],
   );
-
-  const countAtFirst = useRef(messages.length);
-  useEffect(() => {
-    if (waiting.length > 0) {
-      list.current?.scrollToEnd();
-    } else if (messages.length > countAtFirst.current) {
-      // To the message that was answered, since a long reply would push its corrections out of view.
-      list.current?.scrollToIndex({ index: Math.max(0, messages.length - 2) });
-    }
-  }, [messages.length, waiting.length]);
-
-  useEffect(() => {
-    const listening = Keyboard.addListener('keyboardDidShow', () =>
-      list.current?.scrollToEnd(),
-    );
-    return () => listening.remove();
-  }, []);
+  const following = useLatestExchange<Item>(
+    items.map(item => item.role).lastIndexOf('user'),
+    waiting.length,
+  );
 
   return (
     <FlashList
-      ref={list}
+      {...following}
       testID="messages"
       data={items}
       getItemType={item => item.role}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
-import { EmptyState, Glyph, Text } from '../../../components';
+import { EmptyState, Glyph, guarded, Text } from '../../../components';
 
 interface Props {
   subject: 'practice' | 'sentence';
@@ -30,7 +30,7 @@ export function Starters({ subject, offered, onPick }: Props): ReactNode {
           <Pressable
             key={starter}
             role="button"
-            onPress={() => onPick(starter)}
+            onPress={guarded(() => onPick(starter))}
             className="min-h-12 flex-row items-center gap-3 border-t-hairline border-line py-2 pl-4 pr-6 active:opacity-60"
           >
             <Text variant="label" weight="regular" className="flex-1">

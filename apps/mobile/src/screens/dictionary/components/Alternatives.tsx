@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import {
   Button,
   Loaded,
+  guarded,
   Segments,
   SheetBody,
   Text,
@@ -96,7 +97,7 @@ function AlternativeRow({
   return (
     <Pressable
       role="button"
-      onPress={onPress}
+      onPress={guarded(onPress)}
       className="min-h-14 justify-center border-b-hairline border-line py-2 active:opacity-60"
     >
       <View className="flex-row flex-wrap items-baseline gap-x-2">

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarButton, useShowToast } from '../../../components';
+import { BarButton, guarded, useShowToast } from '../../../components';
 import { tidyDraft } from '../../../lib/editing/tidy';
 import {
   mergeWithNext,
@@ -81,7 +81,11 @@ export function EditorToolbar({
         label={t('editor.toolbar.merge')}
         onPress={merge}
       />
-      <BarButton icon={Trash} label={t('common.delete')} onPress={remove} />
+      <BarButton
+        icon={Trash}
+        label={t('common.delete')}
+        onPress={guarded(remove)}
+      />
       <BarButton
         icon={Timer}
         label={t('editor.toolbar.timings')}

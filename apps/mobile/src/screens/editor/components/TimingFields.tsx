@@ -47,8 +47,8 @@ function TimeField({
     <Input
       label={t(`editor.edges.${edge}.label`, { phrase: index + 1 })}
       placeholder={t(`editor.edges.${edge}.placeholder`)}
-      // The numeric pads have no colon.
       latin
+      // The numeric pads have no colon.
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
       defaultValue={shownTime(phrase, edge)}

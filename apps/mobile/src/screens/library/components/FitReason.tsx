@@ -3,20 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Text } from '../../../components';
+import { Text } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading';
-import { fitOf } from '../../../lib/library/recommendation';
-
-const tones = {
-  justRight: 'accent',
-  stretch: 'info',
-  easy: 'ink-soft',
-} as const;
+import { FitBadge } from './FitBadge';
 
 export function FitReason({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();
   const { comprehension, knownCount, wordCount } = text;
-  const fit = fitOf(comprehension ?? 0);
   const toLearn = wordCount - knownCount;
 
   function reason(): string {
@@ -30,7 +23,7 @@ export function FitReason({ text }: { text: TextSummary }): ReactNode {
 
   return (
     <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <Badge label={t(`library.fit.${fit}`)} tone={tones[fit]} />
+      <FitBadge percent={comprehension ?? 0} />
       <Text variant="caption" tone="ink-soft">
         {reason()}
       </Text>

@@ -33,7 +33,7 @@ export function TextPickerSheet({
   const offered = [undefined, ...search(query).slice(0, TEXTS_OFFERED)];
   const items = offered.map(text => ({
     title: text?.title ?? noneLabel,
-    value: text?.authorName ?? undefined,
+    subtitle: text?.authorName ?? undefined,
     chosen: text?.id === chosenId,
     onPress: () => onChoose(text?.id),
   }));

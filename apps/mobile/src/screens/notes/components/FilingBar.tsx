@@ -62,7 +62,7 @@ export function FilingBar({ filing, onChange, onCover }: Props): ReactNode {
   }
 
   return (
-    <View className="flex-row items-center border-b-hairline border-line pl-2 pr-1.5">
+    <View className="flex-row items-center border-b-hairline border-line pr-1.5">
       <Place
         icon={Folder}
         name={filing.folder ?? t('notes.folders.none')}
@@ -116,7 +116,7 @@ function Place({
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-h-11 min-w-11 max-w-[50%] shrink flex-row items-center gap-1.5 px-2 active:opacity-60"
+      className="min-h-11 min-w-11 max-w-[50%] shrink flex-row items-center gap-1.5 pl-4 active:opacity-60"
     >
       <Glyph icon={icon} tone={tone} size={16} />
       <Text variant="footnote" tone={tone} numberOfLines={1} className="shrink">

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Text } from '../../../components';
+import { Text } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading';
 import { sharesOf } from '../../../lib/level/shares';
-import { fitOf } from '../../../lib/library/recommendation';
 import { formatComprehension } from '../../../lib/reading/comprehension';
+import { FitBadge } from '../../library/components/FitBadge';
 
 const parts = [
   { status: 'known', colour: 'bg-accent' },
@@ -19,7 +19,6 @@ const parts = [
 export function Shares({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();
   const shares = sharesOf(text);
-  const fit = fitOf(shares.known);
   return (
     <View className="gap-3 border-b-hairline border-line px-4 pb-5 pt-1">
       <View className="flex-row items-center gap-3">
@@ -29,10 +28,7 @@ export function Shares({ text }: { text: TextSummary }): ReactNode {
             different: text.uniqueWords,
           })}
         </Text>
-        <Badge
-          label={t(`library.fit.${fit}`)}
-          tone={fit === 'justRight' ? 'accent' : 'ink-soft'}
-        />
+        <FitBadge percent={shares.known} />
       </View>
       <View aria-hidden className="h-3 flex-row overflow-hidden rounded-full">
         {parts.map(({ status, colour }) => (

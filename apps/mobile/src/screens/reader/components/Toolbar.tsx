@@ -32,7 +32,7 @@ export const Toolbar = memo(function Toolbar({
   }
 
   return (
-    <View role="toolbar" className="flex-row">
+    <View role="toolbar" className="flex-row px-1.5">
       <BarButton
         icon={Pencil}
         label={t('reader.toolbar.edit')}

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import { Badge, guardDoubleTap, Text } from '../../../components';
+import { Badge, guarded, Text } from '../../../components';
 import { ListenPill } from './ListenPill';
 
 /** The largest size at which the word still fits across a small phone. */
@@ -52,10 +52,7 @@ export function Front({
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => {
-        guardDoubleTap();
-        onPress();
-      }}
+      onPress={guarded(onPress)}
       className="flex-1 items-center justify-center gap-4 px-4"
     >
       <View className="min-h-5">{note ? <Badge label={note} /> : null}</View>

@@ -9,7 +9,7 @@ import { Standing } from './Standing';
 
 export function KanjiWordRow({ word }: { word: KanjiWord }): ReactNode {
   const navigation = useNavigation();
-  const { lemma, reading, entry, spelling, card } = word;
+  const { lemma, reading, entry, spelling } = word;
   return (
     <WordRow
       {...describeWord(word, entry && { ...entry, headword: spelling })}

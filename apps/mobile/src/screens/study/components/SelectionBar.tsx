@@ -58,7 +58,7 @@ export function SelectionBar({ selection, filter, found }: Props): ReactNode {
           onPress={selectAll}
         />
       </View>
-      <View className="flex-row gap-2 px-4">
+      <View className="flex-row gap-1.5 px-4">
         {statuses.map(status => (
           <Button
             key={status}
@@ -68,7 +68,7 @@ export function SelectionBar({ selection, filter, found }: Props): ReactNode {
             disabled={count === 0}
             busy={pending === status}
             onPress={() => markAs(status)}
-            className="grow"
+            className="shrink grow"
           />
         ))}
       </View>

@@ -4,7 +4,12 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { PhraseText, Text, useIsShortScreen } from '../../../components';
+import {
+  guarded,
+  PhraseText,
+  Text,
+  useIsShortScreen,
+} from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
 import { isTimed } from '../../../lib/media/time';
 import type { ShownToken } from '../../../lib/reading/shownToken';
@@ -88,7 +93,7 @@ function Wording({ phrase, inRange, hidden, onLookUp }: Props): ReactNode {
     return (
       <Pressable
         role="button"
-        onPress={() => setRevealedId(phrase.id)}
+        onPress={guarded(() => setRevealedId(phrase.id))}
         className="min-h-11 justify-center active:opacity-60"
       >
         <Text tone="ink-faint">{t('media.training.reveal')}</Text>
