@@ -3,7 +3,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useContext, useLayoutEffect, type ReactNode } from 'react';
+import { memo, useContext, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -66,7 +66,7 @@ export function Screen({ title, actions, children }: Props): ReactNode {
   );
 }
 
-function BackButton(): ReactNode {
+const BackButton = memo(function BackButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -77,4 +77,4 @@ function BackButton(): ReactNode {
       onPress={navigation.goBack}
     />
   );
-}
+});

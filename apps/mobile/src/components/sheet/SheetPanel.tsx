@@ -7,11 +7,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -19,12 +15,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
+
+import { SheetHandle } from './SheetHandle';
 
 export const SLIDE_MS = 180;
 const SLIDE_DISTANCE = 160;
-const CLOSING_DRAG = 80;
-const CLOSING_VELOCITY = 800;
 const slide = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 
 interface Props {
@@ -45,21 +40,6 @@ export function SheetPanel({ open, onClose, children }: Props): ReactNode {
     drop.set(withTiming(open ? 0 : drop.get() + SLIDE_DISTANCE, slide));
   }, [drop, open]);
 
-  const drag = usePanGesture({
-    onUpdate: ({ translationY }) => {
-      'worklet';
-      drop.set(Math.max(0, translationY));
-    },
-    onDeactivate: ({ translationY, velocityY }) => {
-      'worklet';
-      if (translationY > CLOSING_DRAG || velocityY > CLOSING_VELOCITY) {
-        scheduleOnRN(onClose);
-      } else {
-        drop.set(withTiming(0));
-      }
-    },
-  });
-
   return (
     <GestureHandlerRootView>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
@@ -76,11 +56,7 @@ export function SheetPanel({ open, onClose, children }: Props): ReactNode {
             className="shrink rounded-t-sheet bg-surface"
             style={{ paddingBottom: Math.max(insets.bottom, 16) }}
           >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false} className="items-center pb-4 pt-2.5">
-                <View className="h-1 w-10 rounded-full bg-line-strong" />
-              </View>
-            </GestureDetector>
+            <SheetHandle drop={drop} onClose={onClose} />
             {children}
           </View>
         </Animated.View>

@@ -1,5 +1,5 @@
 /** Words and kanji. Deleting one's synced row takes back the learner's act, and the word itself stays. */
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import { newCard } from '../../lib/review/card';
 import { isAnyOf, upsertAll } from '../bulk';
@@ -13,7 +13,7 @@ import { splitChanges, type SyncedTable } from './syncedTable';
 /** Adds these words' tokens to the known and learning counts of their texts, or takes them away. */
 async function shiftStatusCounts(
   db: Db,
-  wordKeys: number[],
+  which: SQL,
   sign: 1 | -1,
 ): Promise<void> {
   await db.run(sql`
@@ -22,8 +22,8 @@ async function shiftStatusCounts(
       learning_count = learning_count + ${sign} * shift.learning
     from (
       select text_id, sum(count * (status = 'known')) as known, sum(count * (status = 'learning')) as learning
-      from words join text_words on word_key = words.key
-      where ${isAnyOf(words.key, wordKeys)} and status != 'unknown'
+      from words cross join text_words on word_key = words.key
+      where ${which} and status != 'unknown'
       group by +text_id
     ) as shift
     where text_stats.text_id = shift.text_id`);
@@ -33,19 +33,9 @@ export const vocabTable: SyncedTable<'vocab'> = {
   read: plainTable('vocab', words).read,
   async write(db, changes) {
     const { stored, deletedIds } = splitChanges(changes);
-    const changed = await db
-      .select({ key: words.key })
-      .from(words)
-      .where(isAnyWordOf(stored))
-      .union(
-        db
-          .select({ key: words.key })
-          .from(words)
-          .where(isAnyOf(words.id, deletedIds)),
-      );
-    const keys = changed.map(word => word.key);
+    const changed = sql`(${isAnyWordOf(stored)} or ${isAnyOf(words.id, deletedIds)})`;
 
-    await shiftStatusCounts(db, keys, -1);
+    await shiftStatusCounts(db, changed, -1);
     await upsertAll(db, words, await asMostRecent(db, stored));
     if (deletedIds.length > 0) {
       await db
@@ -59,7 +49,7 @@ export const vocabTable: SyncedTable<'vocab'> = {
         })
         .where(isAnyOf(words.id, deletedIds));
     }
-    await shiftStatusCounts(db, keys, 1);
+    await shiftStatusCounts(db, changed, 1);
   },
 };
 

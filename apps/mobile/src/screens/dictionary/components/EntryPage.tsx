@@ -2,9 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Token, Word } from '@surayomi/japanese';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Chip, SheetBody, Text, useSheets } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading';
@@ -33,10 +34,13 @@ export function EntryPage({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheets = useSheets();
-  const met: MetWord = {
-    ...word,
-    source: phrase && { textId: phrase.textId, phraseId: phrase.id },
-  };
+  const met = useMemo<MetWord>(
+    () => ({
+      ...word,
+      source: phrase && { textId: phrase.textId, phraseId: phrase.id },
+    }),
+    [word, phrase],
+  );
   const uncounted =
     token && !token.counted
       ? token.kind === 'numeral'
@@ -49,10 +53,10 @@ export function EntryPage({
     navigation.navigate('Word', { lemma: word.lemma, reading: word.reading });
   }
 
-  function openKanji(char: string): void {
+  const openKanji = useLatestCallback((char: string) => {
     sheets.close();
     navigation.navigate('Kanji', { char });
-  }
+  });
 
   const footer = uncounted ? (
     <Text tone="ink-faint" className="text-center">

@@ -2,7 +2,7 @@
 import { toHiragana, type Token } from '@surayomi/japanese';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,11 @@ interface Props {
   token?: Token;
 }
 
-export function Headword({ word, entry, token }: Props): ReactNode {
+export const Headword = memo(function Headword({
+  word,
+  entry,
+  token,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
   const headword = entry?.headword ?? word.lemma;
@@ -86,4 +90,4 @@ export function Headword({ word, entry, token }: Props): ReactNode {
       ) : null}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 /** The kanji of a word with their meanings. Each opens its own page. */
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, Text } from '../../../components';
@@ -11,7 +11,10 @@ interface Props {
   onOpen: (char: string) => void;
 }
 
-export function KanjiLines({ kanji, onOpen }: Props): ReactNode {
+export const KanjiLines = memo(function KanjiLines({
+  kanji,
+  onOpen,
+}: Props): ReactNode {
   if (kanji.length === 0) {
     return null;
   }
@@ -37,4 +40,4 @@ export function KanjiLines({ kanji, onOpen }: Props): ReactNode {
       ))}
     </View>
   );
-}
+});
