@@ -6,8 +6,8 @@ import { useImperativeHandle, type ReactNode } from 'react';
 
 import type {
   EditorCommands,
-  EditorState,
   RichEditorProps,
+  RichEditorState,
 } from '../../apps/mobile/src/device/richEditor';
 
 const extensions = [
@@ -48,7 +48,7 @@ function commandsOf(editor: Editor): EditorCommands {
   };
 }
 
-function stateOf(editor: Editor): EditorState {
+function stateOf(editor: Editor): RichEditorState {
   return {
     formats: {
       bold: editor.isActive('bold'),

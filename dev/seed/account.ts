@@ -5,7 +5,7 @@ import type { ApiClient } from '../../apps/mobile/src/api/apiClient';
 import { hasErrorCode } from '../../apps/mobile/src/api/apiError';
 import { createHttpClient } from '../../apps/mobile/src/api/httpClient';
 import { createSessionStore } from '../../apps/mobile/src/api/sessionStore';
-import { chunks } from '../../apps/mobile/src/lib/async/chunks';
+import { chunks } from '../../apps/mobile/src/lib/lists/chunks';
 import { memoryKeyStore } from '../device/memoryKeyStore';
 
 export interface Account extends Credentials {

@@ -1,7 +1,7 @@
 /** Media never comes from the server, so the test login's sound is put on the device as its library first opens. */
 import { createSessionStore } from '../../apps/mobile/src/api/sessionStore';
 import { openDatabase } from '../../apps/mobile/src/db/database';
-import { saveMedia } from '../../apps/mobile/src/db/media';
+import { saveMedia } from '../../apps/mobile/src/db/media/attachments';
 import type { Device } from '../../apps/mobile/src/device/device';
 import type { SqlConnection } from '../../apps/mobile/src/device/sql';
 import { store } from '../device/media/folder';

@@ -2,7 +2,7 @@
 import type { Payload, SyncRow, TableName } from '@surayomi/contract';
 import { expect } from 'vitest';
 
-import { groupBy } from '../../apps/mobile/src/lib/groupBy';
+import { groupBy } from '../../apps/mobile/src/lib/lists/groupBy';
 import type { Phone } from './phone';
 
 interface Edit {

@@ -13,7 +13,7 @@ async function brokenRules(filePath, code) {
 test.each([
   [`${app}/lib/a.ts`, '../api/apiError'],
   [`${app}/components/A.tsx`, '../api/apiError'],
-  [`${app}/services/a.ts`, '../components/Button'],
+  [`${app}/services/a.ts`, '../components/buttons/Button'],
   [`${app}/store/a.ts`, '../device/native/sqlite'],
   [`${app}/device/a.ts`, './native/sqlite'],
   [`${app}/services/a.ts`, '../../../../dev/ports'],

@@ -8,7 +8,7 @@ import {
 import type { KeyStore } from '../device/storage';
 import { createListeners } from '../lib/async/listeners';
 import { createQueue } from '../lib/async/queue';
-import { parseJson } from './parseJson';
+import { parseJson } from '../lib/text/parseJson';
 
 export type { Session };
 

@@ -3,8 +3,8 @@ import { errorReply, serverTimeHeader } from '@surayomi/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
+import { parseJson } from '../lib/text/parseJson';
 import { ApiError } from './apiError';
-import { parseJson } from './parseJson';
 
 export type Call = Pick<
   AxiosRequestConfig<unknown>,

@@ -12,7 +12,7 @@ export type Format =
 
 export type EditorCommand = Format | 'undo' | 'redo' | 'focus' | 'blur';
 
-export interface EditorState {
+export interface RichEditorState {
   /** The formats at the caret. */
   formats: Partial<Record<Format, boolean>>;
   focused: boolean;
@@ -32,7 +32,7 @@ export interface RichEditorProps {
   css: string;
   /** Called for the learner's edits only. */
   onChange: (html: string) => void;
-  onStateChange: (state: EditorState) => void;
+  onStateChange: (state: RichEditorState) => void;
 }
 
 export type RichEditor = ComponentType<RichEditorProps>;

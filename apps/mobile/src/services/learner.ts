@@ -2,7 +2,7 @@
 import { openDatabase, type Database } from '../db/database';
 import { createSync, type Sync } from '../sync/sync';
 import { createAnalysis, type Analysis } from './analysis';
-import { createMediaStore, type MediaStore } from './mediaStore';
+import { createMediaStore, type MediaStore } from './media/mediaStore';
 import type { Services } from './services';
 
 export interface Learner extends Services {

@@ -5,8 +5,8 @@ import { AppState } from 'react-native';
 
 import { createQueue } from '../lib/async/queue';
 import { useRequiredContext } from '../react/useRequiredContext';
-import { refreshAccount } from '../services/account';
-import { wipeDeletedAccounts } from '../services/deletedAccounts';
+import { refreshAccount } from '../services/account/account';
+import { wipeDeletedAccounts } from '../services/account/deletedAccounts';
 import { openLearner, type Learner } from '../services/learner';
 import { refreshQueriesOf } from './queries';
 import { useServices } from './services';

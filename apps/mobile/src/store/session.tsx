@@ -10,11 +10,11 @@ import {
 } from 'react';
 
 import { useRequiredContext } from '../react/useRequiredContext';
-import { signOut } from '../services/account';
+import { signOut } from '../services/account/account';
 import {
   noteDeletedAccount,
   wipeDeletedAccounts,
-} from '../services/deletedAccounts';
+} from '../services/account/deletedAccounts';
 import { useServices } from './services';
 
 export interface SessionState {

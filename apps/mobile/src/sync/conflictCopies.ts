@@ -12,9 +12,9 @@ import { syncedTables } from '../db/synced/syncedTables';
 import { readStates, type RowState } from '../db/synced/syncQueue';
 import type { Transaction } from '../db/transaction';
 import { i18n } from '../i18n/i18n';
-import { fingerprint } from '../lib/fingerprint';
 import { derivedId } from '../lib/ids';
 import { firstCharacters } from '../lib/text/characters';
+import { fingerprint } from '../lib/text/fingerprint';
 
 interface Copy<T extends TableName> {
   originalId: string;

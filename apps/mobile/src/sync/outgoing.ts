@@ -2,15 +2,15 @@
 import type { SyncRow } from '@surayomi/contract';
 
 import type { Db } from '../db/orm';
+import { syncedTables } from '../db/synced/syncedTables';
 import {
   listWaitingIds,
   readWaiting,
   writeStates,
   type RowState,
 } from '../db/synced/syncQueue';
-import { syncedTables } from '../db/synced/syncedTables';
-import { chunks } from '../lib/async/chunks';
-import { groupBy } from '../lib/groupBy';
+import { chunks } from '../lib/lists/chunks';
+import { groupBy } from '../lib/lists/groupBy';
 import { keepsCopies, printOf } from './conflictCopies';
 
 /**

@@ -2,8 +2,8 @@
 import type { PushResult } from '@surayomi/contract';
 
 import { ApiError, hasErrorCode } from '../api/apiError';
-import { chunks } from '../lib/async/chunks';
 import { yieldNow } from '../lib/async/yielding';
+import { chunks } from '../lib/lists/chunks';
 import type { Link } from './link';
 import { planReads, takeParcels, type Parcel } from './outgoing';
 import { recordResults } from './results';

@@ -1,11 +1,11 @@
 /** Takes in rows from the server, each settled against what this device holds. */
 import type { SyncRow, TableName } from '@surayomi/contract';
 
-import { readStates, writeStates, type RowState } from '../db/synced/syncQueue';
 import type { Change } from '../db/synced/syncedTable';
 import { syncedTables } from '../db/synced/syncedTables';
+import { readStates, writeStates, type RowState } from '../db/synced/syncQueue';
 import type { Transaction } from '../db/transaction';
-import { groupBy } from '../lib/groupBy';
+import { groupBy } from '../lib/lists/groupBy';
 import { keepLoser } from './conflictCopies';
 import { judge } from './verdict';
 

@@ -3,7 +3,7 @@ import type { PushResult, SyncRow } from '@surayomi/contract';
 
 import { readStates, writeStates, type RowState } from '../db/synced/syncQueue';
 import type { Transaction } from '../db/transaction';
-import { groupBy } from '../lib/groupBy';
+import { groupBy } from '../lib/lists/groupBy';
 import { receiveRows, settledState } from './receive';
 
 export async function recordResults(

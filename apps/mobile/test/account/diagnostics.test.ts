@@ -5,8 +5,11 @@ import { expect, test } from 'vitest';
 
 import { openFakeLearner } from '../../../../test/sync/fakeLearner';
 import { describeCrash } from '../../src/lib/describeCrash';
-import { chooseDiagnostics, refreshAccount } from '../../src/services/account';
-import { createDiagnostics } from '../../src/services/diagnostics';
+import {
+  chooseDiagnostics,
+  refreshAccount,
+} from '../../src/services/account/account';
+import { createDiagnostics } from '../../src/services/account/diagnostics';
 
 const crashes = {
   platform: 'ios',

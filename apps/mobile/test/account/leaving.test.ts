@@ -4,11 +4,11 @@ import { expect, test, vi } from 'vitest';
 import { openFakeLearner } from '../../../../test/sync/fakeLearner';
 import { word } from '../../../../test/sync/support';
 import { measureQueue } from '../../src/db/synced/syncQueue';
-import { exportAccount, signOut } from '../../src/services/account';
+import { exportAccount, signOut } from '../../src/services/account/account';
 import {
   noteDeletedAccount,
   wipeDeletedAccounts,
-} from '../../src/services/deletedAccounts';
+} from '../../src/services/account/deletedAccounts';
 import { openLearner, type Learner } from '../../src/services/learner';
 
 async function withUnsentEdit(overrides: object = {}) {

@@ -6,13 +6,13 @@ import { row } from '../../../../dev/seed/rows';
 import { openFakeLearner } from '../../../../test/sync/fakeLearner';
 import { word } from '../../../../test/sync/support';
 import { readGrowth, readProgress } from '../../src/db/achievements/progress';
-import { recordStudyDay } from '../../src/db/studyDays';
+import { recordStudyDay } from '../../src/db/achievements/studyDays';
 import { setWordStatus } from '../../src/db/words/vocab';
 import { derivedId } from '../../src/lib/ids';
 import {
   UNLOCK_AFTER_MS,
   watchAchievements,
-} from '../../src/services/achievements';
+} from '../../src/services/study/achievements';
 
 const DAY = 86_400_000;
 const [textA, textB] = [crypto.randomUUID(), crypto.randomUUID()];

@@ -21,12 +21,16 @@ import {
   startTestServer,
   type TestServer,
 } from '../../../../test/support/testServer';
-import { listThreads, readConversation, renameThread } from '../../src/db/chat';
+import {
+  listThreads,
+  readConversation,
+  renameThread,
+} from '../../src/db/ai/chat';
 import {
   deleteConversation,
   outboxOf,
   startingThreadId,
-} from '../../src/services/chat/conversations';
+} from '../../src/services/ai/conversations';
 import { openLearner } from '../../src/services/learner';
 import { createServices } from '../../src/services/services';
 

@@ -2,9 +2,9 @@
 import { expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
-import { markMistakes } from '../../src/lib/chat/markedMessage';
-import { japaneseOf, replyLines } from '../../src/lib/chat/replyLines';
-import { threadTitle } from '../../src/lib/chat/threadTitle';
+import { markMistakes } from '../../src/lib/ai/markedMessage';
+import { japaneseOf, replyLines } from '../../src/lib/ai/replyLines';
+import { threadTitle } from '../../src/lib/ai/threadTitle';
 
 function mistake(offset: number, original: string) {
   return { offset, original, corrected: 'が', reason: 'Because.' };

@@ -5,12 +5,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { row } from '../../../../dev/seed/rows';
 import { openTestLearner } from '../../../../test/support/testLearner';
+import { deleteText } from '../../src/db/library/deleteText';
 import {
   isBookmarked,
   readBookmarks,
   setBookmarked,
-} from '../../src/db/bookmarks';
-import { deleteText } from '../../src/db/library/deleteText';
+} from '../../src/db/notebook/bookmarks';
 import { syncedTables } from '../../src/db/synced/syncedTables';
 import { readPhrases } from '../../src/db/texts/phrases';
 import { savePosition } from '../../src/db/texts/reading';
@@ -31,7 +31,10 @@ import {
 import { vocabId } from '../../src/lib/ids';
 import { wholeText } from '../../src/lib/reading/wholeText';
 import { defaultSettings } from '../../src/lib/training/settings';
-import { openForEditing, saveDraft } from '../../src/services/editPhrases';
+import {
+  openForEditing,
+  saveDraft,
+} from '../../src/services/library/editPhrases';
 import { receiveRows } from '../../src/sync/receive';
 
 const fish = { lemma: '魚', reading: 'さかな' };

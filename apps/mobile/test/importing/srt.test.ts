@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { readCueText } from '../../src/lib/importing/cueText';
-import { readCues } from '../../src/lib/importing/srt';
+import { readSrtCues } from '../../src/lib/importing/srt';
 import { cleanText } from '../../src/lib/text/clean';
 
 const first = '00:00:01,000 --> 00:00:02,000';
 const second = '00:00:03,000 --> 00:00:04,000';
 const contents = (source: string) =>
-  [...readCues(source)].map(cue => cue?.content ?? null);
+  [...readSrtCues(source)].map(cue => cue?.content ?? null);
 
 test.each([
   ['00:00:01.500 --> 00:00:02.250', 1500, 2250],
@@ -19,7 +19,7 @@ test.each([
   ['00:00:01,5009 -> 00:00:02,250 X1:40 X2:600 Y1:20 Y2:50', 1500, 2250],
   ['7 01:02:03,004 --> 100:00:00,000', 3_723_004, 360_000_000],
 ])('reads the timing %s', (timing, startMs, endMs) => {
-  expect([...readCues(`${timing}\nはい`)]).toEqual([
+  expect([...readSrtCues(`${timing}\nはい`)]).toEqual([
     { content: 'はい', startMs, endMs, ruby: [] },
   ]);
 });
@@ -124,7 +124,7 @@ describe('for any file', () => {
           ? `${shape.numbered ? `${shape.index}\n` : ''}${start} --> ${end}\n${content}`
           : `${shape.index}\n${broken[shape.damage]}`;
       });
-      expect([...readCues(blocks.join('\n\n'))]).toEqual(
+      expect([...readSrtCues(blocks.join('\n\n'))]).toEqual(
         cues.map(({ startMs, lasts, content, damage }) =>
           damage === null
             ? { content, startMs, endMs: startMs + lasts, ruby: [] }
@@ -153,7 +153,7 @@ describe('for any file', () => {
     const property = fc.property(
       fc.array(scrap, { size: 'medium' }),
       scraps => {
-        for (const found of readCues(cleanText(scraps.join('')))) {
+        for (const found of readSrtCues(cleanText(scraps.join('')))) {
           if (found) {
             expect(found.endMs).toBeGreaterThan(found.startMs);
             expect(found.content).toMatch(/\S/);

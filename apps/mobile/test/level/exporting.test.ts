@@ -6,11 +6,14 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { toAnkiText } from '../../src/lib/exporting/anki';
 import { toSrtCue } from '../../src/lib/exporting/srt';
-import { readCues } from '../../src/lib/importing/srt';
+import { readSrtCues } from '../../src/lib/importing/srt';
 import { findColumns } from '../../src/lib/wordList/columns';
 import { readTable } from '../../src/lib/wordList/table';
-import { exportAsSrt, exportForAnki } from '../../src/services/exporting';
-import { matchWordList } from '../../src/services/wordList';
+import { matchWordList } from '../../src/services/level/wordList';
+import {
+  exportAsSrt,
+  exportForAnki,
+} from '../../src/services/library/exporting';
 
 let learner, saved;
 beforeEach(async () => {
@@ -157,7 +160,7 @@ describe('as SRT', () => {
     fc.assert(
       fc.property(fc.array(cue, { maxLength: 4 }), cues => {
         expect([
-          ...readCues(cues.map((one, at) => toSrtCue(one, at + 1)).join('')),
+          ...readSrtCues(cues.map((one, at) => toSrtCue(one, at + 1)).join('')),
         ]).toEqual(cues);
       }),
       { seed: 9, numRuns: 500 },

@@ -5,7 +5,7 @@ import { median } from '../../../../test/bench/runner/suite';
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { setWordStatus } from '../../src/db/words/vocab';
 import { levelOf, QUESTIONS, startingPoints } from '../../src/lib/level/check';
-import { drawQuestion, makeOffer } from '../../src/services/levelCheck';
+import { drawQuestion, makeOffer } from '../../src/services/level/levelCheck';
 import { models, seededRandom, simulateLearner } from './learners';
 
 const SIZES = [300, 1000, 3000, 6000, 12_000];

@@ -7,7 +7,7 @@ import { openTestLearner } from '../../../../test/support/testLearner';
 import { readText } from '../../src/lib/importing/readText';
 import { findColumns } from '../../src/lib/wordList/columns';
 import { readTable, WordListRefusal } from '../../src/lib/wordList/table';
-import { matchWordList } from '../../src/services/wordList';
+import { matchWordList } from '../../src/services/level/wordList';
 
 let learner;
 beforeAll(async () => {

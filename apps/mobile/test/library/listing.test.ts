@@ -9,8 +9,8 @@ import {
   textToContinue,
   type ListedText,
 } from '../../src/lib/library/listing';
-import { parseTags } from '../../src/lib/library/names';
 import { fitOf, recommend } from '../../src/lib/library/recommendation';
+import { parseTags } from '../../src/lib/library/tags';
 
 const day = (number: number) => `2027-01-0${number}T00:00:00.000Z`;
 const titles = (texts: ListedText[]) => texts.map(({ title }) => title);

@@ -13,7 +13,7 @@ import { savePosition, setFinished } from '../../src/db/texts/reading';
 import { readTextSummaries } from '../../src/db/texts/textSummaries';
 import { chooseWord } from '../../src/db/texts/wordChoices';
 import { importPaste } from '../../src/lib/importing/importText';
-import { addText, editDetails } from '../../src/services/saveText';
+import { addText, editDetails } from '../../src/services/library/saveText';
 
 const details = { title: '猫', authorName: '夏目漱石', tags: ['小説'] };
 const textTables = [

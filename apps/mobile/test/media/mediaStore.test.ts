@@ -4,10 +4,10 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { sampleMedia } from '../../../../test/support/media/samples';
 import { openTestLearner } from '../../../../test/support/testLearner';
-import { readMedia, saveMedia } from '../../src/db/media';
+import { readMedia, saveMedia } from '../../src/db/media/attachments';
 import { syncedTables } from '../../src/db/synced/syncedTables';
-import { importMedia } from '../../src/services/importMedia';
-import { createMediaStore } from '../../src/services/mediaStore';
+import { importMedia } from '../../src/services/media/importMedia';
+import { createMediaStore } from '../../src/services/media/mediaStore';
 import { asSource } from './support';
 
 function memoryFiles(freeBytes = 2 ** 40) {

@@ -1,7 +1,7 @@
 /** The rules of the phrase range. */
 import { expect, test } from 'vitest';
 
-import { formatTime } from '../../src/lib/media/time';
+import { formatMediaTime } from '../../src/lib/media/time';
 import {
   cuesInRange,
   fitRange,
@@ -38,7 +38,7 @@ test('a remembered range fits a text that has become shorter', () => {
 });
 
 test('times read as a player shows them', () => {
-  expect([0, 65_900, 7_265_000].map(formatTime)).toEqual([
+  expect([0, 65_900, 7_265_000].map(formatMediaTime)).toEqual([
     '0:00',
     '1:05',
     '2:01:05',

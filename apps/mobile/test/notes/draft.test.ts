@@ -7,8 +7,8 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { notes } from '../../src/db/schema/notebook';
 import { measureQueue } from '../../src/db/synced/syncQueue';
-import { blankNote } from '../../src/lib/notes/note';
-import { createDraft } from '../../src/services/notes/draft';
+import { blankNote } from '../../src/lib/notebook/note';
+import { createNoteDraft } from '../../src/services/notebook/noteDraft';
 import { receiveRows } from '../../src/sync/receive';
 
 const noteId = randomUUID();
@@ -34,7 +34,7 @@ async function open(note = first, isNew = false) {
   if (!isNew) {
     await arrive(note);
   }
-  const draft = createDraft(learner, { noteId, note, isNew });
+  const draft = createNoteDraft(learner, { noteId, note, isNew });
   draft.subscribe(() => {});
   return draft;
 }

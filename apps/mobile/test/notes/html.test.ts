@@ -6,7 +6,7 @@ import {
   cleanNoteHtml,
   htmlToText,
   textToHtml,
-} from '../../src/lib/notes/html';
+} from '../../src/lib/notebook/html';
 
 test('keeps the five formats as they are', () => {
   const html =

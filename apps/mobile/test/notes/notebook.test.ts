@@ -5,13 +5,13 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
 import { deleteText } from '../../src/db/library/deleteText';
-import { createNote } from '../../src/db/notes/createNote';
+import { createNote } from '../../src/db/notebook/createNote';
 import {
   deleteFolder,
   listFolders,
   nameFolder,
-} from '../../src/db/notes/folders';
-import { listNotes, readNote } from '../../src/db/notes/notes';
+} from '../../src/db/notebook/folders';
+import { listNotes, readNote } from '../../src/db/notebook/notes';
 import { syncState } from '../../src/db/schema/bookkeeping';
 import { readWaiting } from '../../src/db/synced/syncQueue';
 

@@ -5,7 +5,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { newCard } from '../../src/lib/review/card';
 import { answers, daysUntil, schedule } from '../../src/lib/review/schedule';
-import { progressOf } from '../../src/lib/review/sitting';
+import { sittingAfter } from '../../src/lib/review/sitting';
 
 const noon = new Date(2027, 0, 8, 12);
 
@@ -66,12 +66,12 @@ describe('the review rule', () => {
 
 describe('a sitting', () => {
   test('brings a card answered Again back after the others, and keeps that answer', () => {
-    expect(progressOf(2, ['again']).current).toBe(1);
-    expect(progressOf(2, ['again', 'good'])).toMatchObject({
+    expect(sittingAfter(2, ['again']).current).toBe(1);
+    expect(sittingAfter(2, ['again', 'good'])).toMatchObject({
       current: 0,
       done: [false, true],
     });
-    expect(progressOf(2, ['again', 'good', 'again', 'good'])).toEqual({
+    expect(sittingAfter(2, ['again', 'good', 'again', 'good'])).toEqual({
       current: undefined,
       outcomes: ['again', 'good'],
       done: [true, true],
@@ -83,7 +83,7 @@ describe('a sitting', () => {
     const property = fc.property(fc.nat(5), presses, (size, buttons) => {
       const replies = [];
       for (const button of buttons) {
-        const { current, done } = progressOf(size, replies);
+        const { current, done } = sittingAfter(size, replies);
         expect(current === undefined).toBe(done.every(Boolean));
         if (current !== undefined) {
           expect(done[current]).toBe(false);

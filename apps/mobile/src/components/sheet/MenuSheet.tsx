@@ -1,7 +1,7 @@
 /** A sheet of actions or choices. It closes when one is picked. */
 import type { ComponentProps, ReactNode } from 'react';
 
-import { Row } from '../Row';
+import { Row } from '../rows/Row';
 import { SheetBody } from './SheetBody';
 import { useSheets } from './SheetHost';
 

@@ -1,7 +1,7 @@
 /** Says something that must not be missed, and asks for nothing. */
 import type { ReactNode } from 'react';
 
-import { Button } from '../Button';
+import { Button } from '../buttons/Button';
 import { Text } from '../Text';
 import { SheetBody } from './SheetBody';
 import { useSheets } from './SheetHost';

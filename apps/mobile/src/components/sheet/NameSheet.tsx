@@ -4,8 +4,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cleanLine } from '../../lib/text/clean';
-import type { InputHandle } from '../Input';
-import { TextField } from '../TextField';
+import type { InputHandle } from '../forms/Input';
+import { TextField } from '../forms/TextField';
 import { SheetBody } from './SheetBody';
 import { SheetButtons } from './SheetButtons';
 import { useSheets } from './SheetHost';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../Button';
+import { Button } from '../buttons/Button';
 import { useSheets } from './SheetHost';
 
 interface Props {

@@ -5,8 +5,8 @@ import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Trail } from '../../lib/editing/trail';
 import { vocabId, wordName } from '../../lib/ids';
-import { bookmarkId, toSnippet } from '../bookmarks';
 import { isAnyOf } from '../bulk';
+import { bookmarkId, toSnippet } from '../notebook/bookmarks';
 import type { Db } from '../orm';
 import { phrases } from '../schema/library';
 import { bookmarks } from '../schema/notebook';

@@ -3,8 +3,8 @@ import type { Word } from '@surayomi/japanese';
 import { and, desc, eq, gte, lte, or } from 'drizzle-orm';
 
 import { tiersOf } from '../../lib/achievements/tiers';
-import { chunks } from '../../lib/async/chunks';
 import { yieldNow } from '../../lib/async/yielding';
+import { chunks } from '../../lib/lists/chunks';
 import { withStatus } from '../../lib/review/card';
 import { isKnown } from '../achievements/progress';
 import { isAnyOf } from '../bulk';

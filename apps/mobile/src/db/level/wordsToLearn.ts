@@ -16,7 +16,7 @@ export interface WordToLearn extends Word {
   textCount?: number;
 }
 
-export interface Plan {
+export interface WordPlan {
   words: WordToLearn[];
   /** Comprehension once the words are known. */
   figure: number;
@@ -42,7 +42,7 @@ async function readWords(db: Db, query: SQL): Promise<WordToLearn[]> {
 }
 
 /** Of equally frequent words it takes those being learned, then those that help most in other texts. */
-export async function readPlan(db: Db, text: TextSummary): Promise<Plan> {
+export async function readPlan(db: Db, text: TextSummary): Promise<WordPlan> {
   const notKnown = sql`from text_words cross join words on words.key = word_key
     where text_id = ${text.id} and status != 'known'`;
   const [counts] = await db.get<[string]>(
@@ -71,7 +71,7 @@ function readBestAmong(db: Db, candidates: SQL): Promise<WordToLearn[]> {
   );
 }
 
-export interface LibraryPlan extends Plan {
+export interface LibraryPlan extends WordPlan {
   textCount: number;
   /** Comprehension of the unfinished texts taken as one. */
   current: number;

@@ -7,7 +7,7 @@ import type { Db } from '../orm';
 import type { PhraseRef } from '../words/vocab';
 import { isAnyWordOf } from '../words/wordKeys';
 
-export interface Source extends PhraseRef {
+export interface WordSource extends PhraseRef {
   textTitle: string;
   content: string;
   startMs: number | null;
@@ -47,7 +47,7 @@ export async function withSources<T extends Word>(
   db: Db,
   list: readonly T[],
   preferredTextId?: string,
-): Promise<(T & { source?: Source })[]> {
+): Promise<(T & { source?: WordSource })[]> {
   const rows = await db.values<SourceRow>(sql`
     select lemma, reading, texts.id, phrases.id, title, content, start_ms, end_ms from words
     cross join phrases on phrases.key = coalesce(${markedPlace}, ${firstPlace(preferredTextId)})

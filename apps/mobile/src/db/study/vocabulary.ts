@@ -1,12 +1,12 @@
 /** The words of a Vocabulary filter, with their dictionary entries. */
 import type { Word } from '@surayomi/japanese';
 
-import { chunks } from '../../lib/async/chunks';
+import { chunks } from '../../lib/lists/chunks';
 import type { VocabularyFilter } from '../../lib/review/scope';
 import type { DictEntry, Dictionary } from '../dictionary/dictionary';
 import type { Db } from '../orm';
 import { readCards, type ListedCard } from './cards';
-import { withSources, type Source } from './sources';
+import { withSources, type WordSource } from './sources';
 
 export interface ListedWord extends ListedCard {
   /** Null for a word that the dictionary lacks. */
@@ -14,7 +14,7 @@ export interface ListedWord extends ListedCard {
 }
 
 export interface SourcedWord extends ListedWord {
-  source?: Source;
+  source?: WordSource;
 }
 
 export async function withEntries<T extends Word>(

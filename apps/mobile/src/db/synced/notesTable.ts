@@ -1,5 +1,5 @@
 /** Notes. Whether typed here or pulled, each is stored clean and with its digest. */
-import { cleanNoteHtml, htmlToText } from '../../lib/notes/html';
+import { cleanNoteHtml, htmlToText } from '../../lib/notebook/html';
 import { firstCharacters } from '../../lib/text/characters';
 import { searchKey } from '../../lib/text/matching';
 import { isAnyOf, upsertAll } from '../bulk';

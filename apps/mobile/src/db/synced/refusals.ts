@@ -6,14 +6,14 @@ import { syncState } from '../schema/bookkeeping';
 import { texts } from '../schema/library';
 import { notes } from '../schema/notebook';
 
-export interface Refusal {
+export interface RefusedRow {
   rowId: string;
   /** Of the text or note that the row belongs to. */
   title: string | null;
   reason: string | null;
 }
 
-export function listRefusals(db: Db): Promise<Refusal[]> {
+export function listRefusals(db: Db): Promise<RefusedRow[]> {
   return db
     .select({
       rowId: syncState.rowId,

@@ -2,7 +2,7 @@
 import type { Phrase } from '@surayomi/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { chunks } from '../../lib/async/chunks';
+import { chunks } from '../../lib/lists/chunks';
 import { diffPhrases } from '../../lib/reading/diffPhrases';
 import { isAnyOf, jsonValues, upsertAll } from '../bulk';
 import type { Db } from '../orm';

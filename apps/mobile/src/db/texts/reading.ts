@@ -1,9 +1,9 @@
 /** The learner's way through a text: finding phrases, their place, and finishing. */
 import { and, eq, sql } from 'drizzle-orm';
 
+import { recordStudyDay } from '../achievements/studyDays';
 import type { Db } from '../orm';
 import { phrases } from '../schema/library';
-import { recordStudyDay } from '../studyDays';
 import type { Transaction } from '../transaction';
 import type { PhraseRef } from '../words/vocab';
 

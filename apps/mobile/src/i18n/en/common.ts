@@ -1,3 +1,4 @@
+/** The wording of the kit, and what several screens say alike. */
 export const common = {
   appName: 'Surayomi',
   add: 'Add',
@@ -26,6 +27,15 @@ export const common = {
   status: { unknown: 'Unknown', learning: 'Learning', known: 'Known' },
   words_one: '{{count, number}} word',
   words_other: '{{count, number}} words',
+  noEntry: 'Not in the dictionary',
+  redo: 'Redo',
+  actionsFor: 'Actions for {{name}}',
+  texts_one: '{{count, number}} text',
+  texts_other: '{{count, number}} texts',
+  textGone: {
+    title: 'This text has been deleted',
+    message: 'Your words, notes and bookmarks from it are kept.',
+  },
   discard: {
     title: 'Discard changes?',
     message: "What you changed here hasn't been saved.",

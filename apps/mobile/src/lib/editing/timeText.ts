@@ -1,9 +1,9 @@
 /** Times as the editor shows them and as people type them. */
-import { formatTime } from '../media/time';
+import { formatMediaTime } from '../media/time';
 
 /** To the millisecond: 1:05.250. */
 export function formatExactTime(ms: number): string {
-  return `${formatTime(ms)}.${`${ms % 1000}`.padStart(3, '0')}`;
+  return `${formatMediaTime(ms)}.${`${ms % 1000}`.padStart(3, '0')}`;
 }
 
 /** A Japanese keyboard gives 。 for the point, and subtitle files have a comma. */

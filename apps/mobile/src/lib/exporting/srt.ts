@@ -1,6 +1,6 @@
 /** Writes a timed phrase as an SRT cue that imports again as the same phrase. */
 import type { Wording } from '../importing/ruby';
-import { readCues, type Cue } from '../importing/srt';
+import { readSrtCues, type SrtCue } from '../importing/srt';
 import { withReferences } from './escape';
 
 function toTimestamp(ms: number): string {
@@ -60,10 +60,10 @@ function outline(wording: Wording): string {
 }
 
 /** `number` counts from 1. A file is its cues one after another. */
-export function toSrtCue(cue: Cue, number: number): string {
+export function toSrtCue(cue: SrtCue, number: number): string {
   const head = `${number}\n${toTimestamp(cue.startMs)} --> ${toTimestamp(cue.endMs)}\n`;
   const plain = `${head}${plainly(cue)}\n\n`;
-  const [read] = readCues(plain);
+  const [read] = readSrtCues(plain);
   return read && outline(read) === outline(cue)
     ? plain
     : `${head}${withMarkup(cue)}\n\n`;

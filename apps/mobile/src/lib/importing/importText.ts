@@ -9,7 +9,7 @@ import { refuseUnlessText } from './binary';
 import { cuePhrases, prosePhrases, type NewPhrase } from './phrases';
 import { readText } from './readText';
 import { ImportRefusal } from './refusal';
-import { opensWithCue, readCues, type Cue } from './srt';
+import { opensWithCue, readSrtCues, type SrtCue } from './srt';
 
 export interface ImportedText extends Heading {
   sourceType: Payload<'texts'>['sourceType'];
@@ -36,8 +36,8 @@ async function withinLimit(source: Iterable<NewPhrase>): Promise<NewPhrase[]> {
 }
 
 async function importSubtitles(text: string): Promise<ImportedText> {
-  const read: (Cue | null)[] = [];
-  await forEachYielding(readCues(text), cue => read.push(cue));
+  const read: (SrtCue | null)[] = [];
+  await forEachYielding(readSrtCues(text), cue => read.push(cue));
   const cues = read
     .filter(cue => cue !== null)
     .sort((a, b) => a.startMs - b.startMs);

@@ -4,7 +4,7 @@ import type { Phrase } from '@surayomi/contract';
 import { annotateLine } from './aozora';
 import { liftRuby, type Wording } from './ruby';
 import { LONGEST_PHRASE, sentenceSpans } from './sentences';
-import type { Cue } from './srt';
+import type { SrtCue } from './srt';
 
 export type NewPhrase = Omit<Phrase, 'id'>;
 
@@ -51,7 +51,7 @@ export function* prosePhrases(
   }
 }
 
-export function* cuePhrases(cues: readonly Cue[]): Generator<NewPhrase> {
+export function* cuePhrases(cues: readonly SrtCue[]): Generator<NewPhrase> {
   let lead = '';
   for (const cue of cues) {
     if (cue.content.length <= LONGEST_CUE) {

@@ -2,7 +2,7 @@
 import { readCueText } from './cueText';
 import type { Wording } from './ruby';
 
-export interface Cue extends Wording {
+export interface SrtCue extends Wording {
   startMs: number;
   endMs: number;
 }
@@ -94,7 +94,7 @@ function toMs([hours, minutes, seconds, fraction = '']: string[]): number {
   return whole * 1000 + Number(fraction.padEnd(3, '0').slice(0, 3));
 }
 
-function toCue(block: Block): Cue | null {
+function toCue(block: Block): SrtCue | null {
   const times = timing.exec(block.timing ?? '');
   if (!times) {
     return null;
@@ -108,7 +108,7 @@ function toCue(block: Block): Cue | null {
 }
 
 /** The cues of clean text in the file's order, with null for each malformed one. */
-export function* readCues(source: string): Generator<Cue | null> {
+export function* readSrtCues(source: string): Generator<SrtCue | null> {
   for (const block of blocksOf(source)) {
     yield toCue(block);
   }

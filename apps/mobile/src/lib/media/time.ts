@@ -16,7 +16,7 @@ export function isTimed<T extends Timings>(phrase: T): phrase is T & Span {
 }
 
 /** As a player shows it: 1:05, or 2:01:05. */
-export function formatTime(ms: number): string {
+export function formatMediaTime(ms: number): string {
   const seconds = Math.floor(ms / 1000);
   const minutes = Math.floor(seconds / 60);
   const hours = Math.floor(minutes / 60);

@@ -3,7 +3,7 @@ import type { Answer } from './schedule';
 
 export const SITTING_SIZE = 20;
 
-export interface Progress {
+export interface SittingState {
   /** The index of the card to show. Missing when the sitting is over. */
   current?: number;
   /** How each card went. Good on a second look still counts as Again. */
@@ -12,9 +12,12 @@ export interface Progress {
   done: boolean[];
 }
 
-export function progressOf(size: number, given: readonly Answer[]): Progress {
+export function sittingAfter(
+  size: number,
+  given: readonly Answer[],
+): SittingState {
   const order = Array.from({ length: size }, (_, card) => card);
-  const outcomes: Progress['outcomes'] = order.map(() => undefined);
+  const outcomes: SittingState['outcomes'] = order.map(() => undefined);
   const done = order.map(() => false);
   given.forEach((answer, turn) => {
     const card = order[turn];

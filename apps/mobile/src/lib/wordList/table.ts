@@ -1,7 +1,7 @@
 /** Reads a word list into rows and columns: plain lines, CSV, TSV or Anki's text export. */
 import Papa from 'papaparse';
 
-import { groupBy } from '../groupBy';
+import { groupBy } from '../lists/groupBy';
 import { hasJapanese } from '../text/script';
 
 export type Cells = readonly string[];

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components';
-import { useChangePassword } from '../../hooks/account';
+import { useChangePassword } from '../../hooks/account/account';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from './components/AccountField';
 import { FormPage } from './components/FormPage';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { useCrashReports } from '../../hooks/diagnostics';
+import { useCrashReports } from '../../hooks/account/diagnostics';
 import { Stopped } from './components/Stopped';
 
 export function CrashBoundary({

@@ -3,7 +3,7 @@ import { registerRequest } from '@surayomi/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateAccount } from '../../hooks/account';
+import { useCreateAccount } from '../../hooks/account/account';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from './components/AccountField';
 import { FormPage } from './components/FormPage';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../components';
-import { useSyncStatus } from '../../hooks/sync';
+import { useSyncStatus } from '../../hooks/account/sync';
 import { useLearner } from '../../store/learner';
 
 export function FirstSyncProgress(): ReactNode {

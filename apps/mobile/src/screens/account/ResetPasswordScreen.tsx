@@ -7,7 +7,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
-import { useResetPassword, useSendResetCode } from '../../hooks/account';
+import {
+  useResetPassword,
+  useSendResetCode,
+} from '../../hooks/account/account';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from './components/AccountField';
 import { FormPage } from './components/FormPage';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Divider, Notice, Text } from '../../components';
-import { useSignIn } from '../../hooks/account';
+import { useSignIn } from '../../hooks/account/account';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/services';
 import { useSession } from '../../store/session';

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components';
-import { useSendVerificationCode, useVerifyEmail } from '../../hooks/account';
+import {
+  useSendVerificationCode,
+  useVerifyEmail,
+} from '../../hooks/account/account';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../store/session';
 import { AccountField } from './components/AccountField';

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentToast, useShowToast } from '../../components';
-import { useUnlocking } from '../../hooks/achievements';
+import { useUnlocking } from '../../hooks/study/achievements';
 import type { Tier } from '../../lib/achievements/tiers';
 
 export function AchievementAnnouncer(): null {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Loaded, Screen, Text } from '../../components';
-import { useProgress, type Progress } from '../../hooks/achievements';
+import { useProgress, type Progress } from '../../hooks/study/achievements';
 import { useToday } from '../../hooks/today';
 import { currentStreak, longestStreak } from '../../lib/achievements/streaks';
 import { studyDayOf } from '../../lib/achievements/studyDay';

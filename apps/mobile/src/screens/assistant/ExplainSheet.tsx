@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Loaded, Notice, SheetBody } from '../../components';
-import { useExplanation, useFindings } from '../../hooks/assistant';
-import type { ShownPhrase } from '../../hooks/reading';
+import { useExplanation, useFindings } from '../../hooks/ai/assistant';
+import type { ShownPhrase } from '../../hooks/reading/reading';
 import { ExplainActions } from './components/ExplainActions';
 import { GrammarPoints } from './components/GrammarPoints';
 import { Parts } from './components/Parts';

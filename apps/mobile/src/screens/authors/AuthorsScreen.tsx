@@ -12,7 +12,7 @@ import {
   Screen,
   useSheets,
 } from '../../components';
-import { useAuthors } from '../../hooks/authors';
+import { useAuthors } from '../../hooks/library/authors';
 import { AuthorNameSheet } from './components/AuthorNameSheet';
 import { AuthorRow } from './components/AuthorRow';
 
@@ -22,13 +22,13 @@ export function AuthorsScreen(): ReactNode {
   const query = useAuthors();
   const add = {
     icon: Plus,
-    label: t('library.authors.add'),
+    label: t('authors.add'),
     onPress: () => sheets.show(<AuthorNameSheet />),
   };
 
   return (
     <Screen
-      title={t('library.authors.title')}
+      title={t('authors.title')}
       actions={query.data?.length ? <IconButton tone="ink" {...add} /> : null}
     >
       <Loaded query={query}>
@@ -36,8 +36,8 @@ export function AuthorsScreen(): ReactNode {
           authors.length === 0 ? (
             <EmptyState
               icon={Users}
-              title={t('library.authors.empty.title')}
-              message={t('library.authors.empty.message')}
+              title={t('authors.empty.title')}
+              message={t('authors.empty.message')}
               action={add}
             />
           ) : (

@@ -1,7 +1,7 @@
 /** Bookmarks: the words, sentences and texts kept for later. */
 import { useState, type ReactNode } from 'react';
 
-import type { BookmarkKind } from '../../hooks/bookmarks';
+import type { BookmarkKind } from '../../hooks/notebook/bookmarks';
 import { BookmarkList } from './components/BookmarkList';
 import { KindTabs } from './components/KindTabs';
 

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, Loaded, Screen } from '../../components';
-import { useThreads } from '../../hooks/chat';
+import { useThreads } from '../../hooks/ai/chat';
 import { ThreadRow } from './components/ThreadRow';
 
 export function ChatScreen(): ReactNode {
@@ -16,13 +16,13 @@ export function ChatScreen(): ReactNode {
   const query = useThreads();
   const start = {
     icon: SquarePen,
-    label: t('ai.chat.new'),
+    label: t('chat.new'),
     onPress: () => navigation.navigate('ChatThread', {}),
   };
 
   return (
     <Screen
-      title={t('ai.chat.title')}
+      title={t('chat.title')}
       actions={query.data?.length ? <IconButton tone="ink" {...start} /> : null}
     >
       <Loaded query={query}>
@@ -30,8 +30,8 @@ export function ChatScreen(): ReactNode {
           threads.length === 0 ? (
             <EmptyState
               icon={MessagesSquare}
-              title={t('ai.chat.emptyTitle')}
-              message={t('ai.chat.emptyMessage')}
+              title={t('chat.emptyTitle')}
+              message={t('chat.emptyMessage')}
               action={start}
             />
           ) : (

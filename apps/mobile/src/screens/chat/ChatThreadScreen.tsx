@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Loaded, Screen, useSheets } from '../../components';
-import { useConversation } from '../../hooks/chat';
+import { useConversation } from '../../hooks/ai/chat';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
@@ -42,7 +42,7 @@ function Thread({ threadId, sentence }: Routes['ChatThread']): ReactNode {
 
   return (
     <Screen
-      title={saved.data ? (thread?.title ?? t('ai.chat.new')) : ''}
+      title={saved.data ? (thread?.title ?? t('chat.new')) : ''}
       actions={menu}
     >
       <Loaded query={saved}>

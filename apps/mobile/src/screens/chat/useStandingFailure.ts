@@ -1,7 +1,7 @@
 /** Gives a conversation's failure, but not "Needs connection" from before the phone was last seen to be online. */
 import { useEffect, useState } from 'react';
 
-import type { Outbox, OutboxState } from '../../hooks/chat';
+import type { Outbox, OutboxState } from '../../hooks/ai/chat';
 import { useServices } from '../../store/services';
 
 export function useStandingFailure(

@@ -3,8 +3,8 @@ import type { Token, Word } from '@surayomi/japanese';
 import { useState, type ReactNode } from 'react';
 
 import { Loaded } from '../../components';
-import type { ShownPhrase } from '../../hooks/reading';
-import { useWordLookup } from '../../hooks/words';
+import type { ShownPhrase } from '../../hooks/reading/reading';
+import { useWordLookup } from '../../hooks/reading/words';
 import { wordOf } from '../../lib/reading/shownToken';
 import { Alternatives } from './components/Alternatives';
 import { EntryPage } from './components/EntryPage';

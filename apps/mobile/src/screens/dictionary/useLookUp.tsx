@@ -3,8 +3,8 @@ import type { Token } from '@surayomi/japanese';
 import useLatestCallback from 'use-latest-callback';
 
 import { useSheets } from '../../components';
-import type { ShownPhrase } from '../../hooks/reading';
-import { usePrefetchLookup } from '../../hooks/words';
+import type { ShownPhrase } from '../../hooks/reading/reading';
+import { usePrefetchLookup } from '../../hooks/reading/words';
 import { wordOf } from '../../lib/reading/shownToken';
 import { DictionarySheet } from './DictionarySheet';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Loaded, Screen, TextGone } from '../../components';
-import { useOpenedText } from '../../hooks/editing';
+import { useOpenedText } from '../../hooks/library/editing';
 import type { ScreenProps } from '../../navigation/routes';
 import { Editor } from './components/Editor';
 

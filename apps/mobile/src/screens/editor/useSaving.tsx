@@ -15,7 +15,7 @@ import {
   useSaveDraft,
   type OpenedText,
   type SaveOutcome,
-} from '../../hooks/editing';
+} from '../../hooks/library/editing';
 import type { Draft } from '../../lib/editing/draft';
 import { draftProblem } from '../../lib/editing/problems';
 import { samePhrases } from '../../lib/reading/diffPhrases';

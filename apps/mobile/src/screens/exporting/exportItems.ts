@@ -8,9 +8,9 @@ import {
   useExportAsSrt,
   useExportForAnki,
   type Exported,
-} from '../../hooks/exporting';
-import type { TextSummary } from '../../hooks/reading';
-import { useCues } from '../../hooks/training';
+} from '../../hooks/library/exporting';
+import { useCues } from '../../hooks/media/training';
+import type { TextSummary } from '../../hooks/reading/reading';
 import type { VocabularyFilter } from '../../lib/review/scope';
 
 function useExporting(
@@ -22,7 +22,7 @@ function useExporting(
   const showToast = useShowToast();
   return async () => {
     await sheets.close();
-    showToast(t('level.exporting.preparing'));
+    showToast(t('exporting.preparing'));
     // A failure shows its own toast.
     const exported = await save().catch(() => null);
     if (exported) {
@@ -39,16 +39,16 @@ export function useSrtExportItem(text: TextSummary): MenuItem | false {
   const onPress = useExporting(
     () => mutateAsync(text),
     ({ count, leftOut }) => {
-      const exported = t('level.exporting.phrases', { count });
+      const exported = t('exporting.phrases', { count });
       return leftOut === 0
         ? exported
-        : t('level.exporting.untimed', { exported, count: leftOut });
+        : t('exporting.untimed', { exported, count: leftOut });
     },
   );
   return (
     cues.length > 0 && {
       icon: Captions,
-      title: t('level.exporting.srt'),
+      title: t('exporting.srt'),
       onPress,
     }
   );
@@ -63,13 +63,13 @@ export function useAnkiExportItem(
   const { mutateAsync } = useExportForAnki();
   const onPress = useExporting(
     () => mutateAsync(filter),
-    ({ count }) => t('level.exporting.words', { count }),
+    ({ count }) => t('exporting.words', { count }),
   );
   return (
     wordCount > 0 && {
       icon: Download,
-      title: t('level.exporting.anki'),
-      subtitle: t('level.exporting.ankiHint', { count: wordCount }),
+      title: t('exporting.anki'),
+      subtitle: t('exporting.ankiHint', { count: wordCount }),
       onPress,
     }
   );

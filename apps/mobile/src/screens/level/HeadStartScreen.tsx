@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { RowGroup, Screen } from '../../components';
-import { useMarkings } from '../../hooks/markings';
+import { useMarkings } from '../../hooks/level/markings';
 import { QUESTIONS } from '../../lib/level/check';
 import type { ScreenProps } from '../../navigation/routes';
 import { MarkingRow } from './components/MarkingRow';

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, useLeaveGuard } from '../../components';
-import type { Answer } from '../../hooks/levelCheck';
-import { useMarker } from '../../hooks/markings';
+import type { CheckAnswer } from '../../hooks/level/levelCheck';
+import { useMarker } from '../../hooks/level/markings';
 import { QUESTIONS, type StartingPoint } from '../../lib/level/check';
 import type { ScreenProps } from '../../navigation/routes';
 import { CheckQuestion } from './components/CheckQuestion';
@@ -17,7 +17,7 @@ export function LevelCheckScreen({
 }: ScreenProps<'LevelCheck'>): ReactNode {
   const { t } = useTranslation();
   const [start, setStart] = useState<StartingPoint>();
-  const [answers, setAnswers] = useState<Answer[]>([]);
+  const [answers, setAnswers] = useState<CheckAnswer[]>([]);
   const marker = useMarker();
   const liftGuard = useLeaveGuard(answers.length > 0 && !marker.isSuccess, {
     wording: t('level.check.leave', { returnObjects: true }),

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, useLeaveGuard } from '../../components';
-import { useMarker } from '../../hooks/markings';
-import type { WordList } from '../../hooks/wordList';
+import { useMarker } from '../../hooks/level/markings';
+import type { WordList } from '../../hooks/level/wordList';
 import type { ScreenProps } from '../../navigation/routes';
 import { ListPreview } from './components/ListPreview';
 import { ListSource } from './components/ListSource';
@@ -21,13 +21,13 @@ export function WordListImportScreen({
   const canChange = list && !marker.isPending && !marker.isSuccess;
   return (
     <Screen
-      title={t('level.list.title')}
+      title={t('wordList.title')}
       actions={
         canChange && (
           <Button
             look="bare"
             size="small"
-            label={t('level.list.change')}
+            label={t('wordList.change')}
             onPress={() => setList(null)}
           />
         )

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components';
-import { useUndoMarking, type Marking } from '../../hooks/markings';
+import { useUndoMarking, type Marking } from '../../hooks/level/markings';
 
 interface TakeBack {
   /** Gives whether it was undone. */

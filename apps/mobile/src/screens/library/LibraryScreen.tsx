@@ -15,10 +15,10 @@ import {
   Screen,
   SearchField,
 } from '../../components';
-import { useTexts } from '../../hooks/library';
-import { useWordsKnownAndDue } from '../../hooks/tallies';
+import { useTexts } from '../../hooks/library/texts';
+import { useWordsKnownAndDue } from '../../hooks/study/tallies';
 import { FirstSyncProgress } from '../account/FirstSyncProgress';
-import { Overview } from './components/Overview';
+import { LibraryOverview } from './components/LibraryOverview';
 import { TextList } from './components/TextList';
 
 export function LibraryScreen(): ReactNode {
@@ -61,7 +61,7 @@ export function LibraryScreen(): ReactNode {
           <TextList
             texts={texts}
             query={query}
-            overview={<Overview texts={texts} words={words} />}
+            overview={<LibraryOverview texts={texts} words={words} />}
           />
         )}
       </Loaded>
@@ -88,7 +88,7 @@ function Actions({ hasTexts, onSearch }: ActionsProps): ReactNode {
       )}
       <IconButton
         icon={Users}
-        label={t('library.authors.title')}
+        label={t('authors.title')}
         onPress={() => navigation.navigate('Authors')}
       />
       <IconButton

@@ -1,7 +1,7 @@
 /** Which of the library's texts are showing, and in what order. */
 import { useMemo, useState } from 'react';
 
-import type { TextSummary } from '../../hooks/reading';
+import type { TextSummary } from '../../hooks/reading/reading';
 import { createSearch, sortTexts, tagsOf } from '../../lib/library/listing';
 import { recommend } from '../../lib/library/recommendation';
 import { usePreferences } from '../../store/preferences';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Field, Glyph, IconButton, Text } from '../../components';
-import type { Attachment, MediaDraft } from '../../hooks/media';
+import type { Attachment, MediaDraft } from '../../hooks/media/media';
 import { CopyProgress } from './components/CopyProgress';
 
 const MEGABYTE = 1024 * 1024;

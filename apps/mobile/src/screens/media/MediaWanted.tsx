@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { EmptyState, Notice } from '../../components';
-import { useLinkMedia } from '../../hooks/media';
+import { useLinkMedia } from '../../hooks/media/media';
 import { CopyProgress } from './components/CopyProgress';
 
 interface Props {
@@ -30,7 +30,7 @@ export function MediaWanted({ textId, why, invitation }: Props): ReactNode {
         }
       : {
           icon: AudioLines,
-          title: t('media.training.noMedia.title'),
+          title: t('training.noMedia.title'),
           message: invitation,
           label: t('media.attach'),
         };

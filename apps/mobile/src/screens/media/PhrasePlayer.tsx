@@ -7,10 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, Notice, Ring, Text } from '../../components';
-import { useLinkMedia, useTextMedia, type Attachment } from '../../hooks/media';
-import { usePlayer } from '../../hooks/player';
 import {
-  formatTime,
+  useLinkMedia,
+  useTextMedia,
+  type Attachment,
+} from '../../hooks/media/media';
+import { usePlayer } from '../../hooks/media/player';
+import {
+  formatMediaTime,
   isTimed,
   type Span,
   type Timings,
@@ -80,8 +84,8 @@ function PlayRow({ file, ...span }: Span & { file: Attachment }): ReactNode {
           <Text variant="label">{label}</Text>
           <Text variant="caption" tone="ink-faint">
             {t('media.phrase.span', {
-              start: formatTime(span.startMs),
-              end: formatTime(span.endMs),
+              start: formatMediaTime(span.startMs),
+              end: formatMediaTime(span.endMs),
             })}
           </Text>
         </View>

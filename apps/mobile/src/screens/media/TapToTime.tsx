@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { EmptyState, Loaded, Text, useIsShortScreen } from '../../components';
-import { useTextMedia, type Attachment } from '../../hooks/media';
-import { formatTime } from '../../lib/media/time';
+import { useTextMedia, type Attachment } from '../../hooks/media/media';
+import { formatMediaTime } from '../../lib/media/time';
 import { TimingControls } from './components/TimingControls';
 import { MediaDeck } from './MediaDeck';
 import { MediaWanted } from './MediaWanted';
@@ -63,7 +63,7 @@ function Timing({
                 })}
               </Text>
               <Text variant="footnote" tone="ink-faint">
-                {t('media.timing.startsAt', { time: formatTime(startMs) })}
+                {t('media.timing.startsAt', { time: formatMediaTime(startMs) })}
               </Text>
             </View>
             <Text variant={short ? 'heading' : 'title'} weight="regular">

@@ -1,7 +1,7 @@
 /** Turns taps into timings: each tap ends one phrase and starts the next. */
 import { useState } from 'react';
 
-import { usePlayer } from '../../hooks/player';
+import { usePlayer } from '../../hooks/media/player';
 import { isTimed, type Span, type Timings } from '../../lib/media/time';
 import type { Player, PlayFailure } from '../../lib/training/player';
 

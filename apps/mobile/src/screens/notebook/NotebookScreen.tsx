@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Tabs } from '../../components';
-import { useFolders } from '../../hooks/notes';
+import { useFolders } from '../../hooks/notebook/notes';
 import { BookmarksPane } from '../bookmarks/BookmarksPane';
 import { NewNoteButton } from '../notes/components/NewNoteButton';
 import { NotesPane } from '../notes/NotesPane';

@@ -4,8 +4,8 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded, Screen, useShowToast } from '../../components';
-import { useNote } from '../../hooks/notes';
-import { blankNote, type Note } from '../../lib/notes/note';
+import { useNote } from '../../hooks/notebook/notes';
+import { blankNote, type Note } from '../../lib/notebook/note';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/services';
 import { NoteEditor } from './components/NoteEditor';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SearchField } from '../../components';
-import { useNotes } from '../../hooks/notes';
+import { useNotes } from '../../hooks/notebook/notes';
 import { FolderBar, type FolderChoice } from './components/FolderBar';
 import { NoteList } from './components/NoteList';
 

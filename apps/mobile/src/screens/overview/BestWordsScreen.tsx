@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded, Screen } from '../../components';
-import { useBestWords } from '../../hooks/overview';
+import { useBestWords } from '../../hooks/level/overview';
 import { formatComprehension } from '../../lib/reading/comprehension';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanList } from './components/PlanList';
@@ -21,7 +21,7 @@ export function BestWordsScreen({
           plan.words.length > 0 ? (
             <PlanList
               plan={plan}
-              reason={t('level.best.why', {
+              reason={t('bestWords.why', {
                 count: plan.textCount,
                 figure: formatComprehension(plan.current),
               })}
@@ -29,10 +29,10 @@ export function BestWordsScreen({
           ) : (
             <EmptyState
               icon={TrendingUp}
-              title={t('level.best.empty')}
-              message={t('level.best.emptyMessage')}
+              title={t('bestWords.empty')}
+              message={t('bestWords.emptyMessage')}
               action={{
-                label: t('level.best.add'),
+                label: t('bestWords.add'),
                 onPress: () => navigation.navigate('TextForm', {}),
               }}
             />

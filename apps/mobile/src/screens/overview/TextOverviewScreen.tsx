@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { EmptyState, Loaded, Screen, TextGone } from '../../components';
-import { useOverview, type Overview } from '../../hooks/overview';
+import { useOverview, type Overview } from '../../hooks/level/overview';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanList } from './components/PlanList';
 import { Shares } from './components/Shares';
@@ -49,28 +49,28 @@ function Body({
     return (
       <EmptyState
         icon={Hourglass}
-        title={t('level.overview.analysing')}
-        message={t('level.overview.analysingMessage')}
+        title={t('overview.analysing')}
+        message={t('overview.analysingMessage')}
       />
     );
   }
   if (text.wordCount === 0) {
-    return <EmptyState icon={FileX} title={t('level.overview.noWords')} />;
+    return <EmptyState icon={FileX} title={t('overview.noWords')} />;
   }
   return plan.words.length === 0 ? (
     <ScrollView contentContainerClassName="grow">
       <Shares text={text} />
       <EmptyState
         icon={CircleCheck}
-        title={t('level.overview.allKnown')}
-        message={t('level.overview.allKnownMessage')}
+        title={t('overview.allKnown')}
+        message={t('overview.allKnownMessage')}
       />
     </ScrollView>
   ) : (
     <PlanList
       plan={plan}
       textId={text.id}
-      reason={t('level.overview.why')}
+      reason={t('overview.why')}
       onEndReached={onEndReached}
     >
       <Shares text={text} />

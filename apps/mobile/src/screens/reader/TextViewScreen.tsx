@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 
 import { Loaded, Screen, TextGone } from '../../components';
-import { usePhraseIndex, useText } from '../../hooks/reading';
+import { usePhraseIndex, useText } from '../../hooks/reading/reading';
 import type { ScreenProps } from '../../navigation/routes';
 import { Reader } from './components/Reader';
 

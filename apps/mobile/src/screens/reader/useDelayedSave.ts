@@ -1,7 +1,7 @@
 /** Saves the reading position once scrolling rests, or at once on leaving. */
 import { useCallback, useEffect, useRef } from 'react';
 
-import { useSavePosition } from '../../hooks/reading';
+import { useSavePosition } from '../../hooks/reading/reading';
 
 const SAVE_AFTER_MS = 500;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { useShowToast } from '../../components';
-import type { TextSummary } from '../../hooks/reading';
+import type { TextSummary } from '../../hooks/reading/reading';
 import { afterScroll, type Visit } from '../../lib/reading/readingPlace';
 import { useDelayedSave } from './useDelayedSave';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Loaded, Screen } from '../../components';
-import { useSitting, useSittingCards } from '../../hooks/review';
+import { useSitting, useSittingCards } from '../../hooks/study/review';
 import { scopeAfter } from '../../lib/review/scope';
 import type { ScreenProps } from '../../navigation/routes';
 import { Flashcard } from './components/Flashcard';
@@ -22,14 +22,12 @@ export function ReviewScreen({
 
   return (
     <Screen
-      title={t(
-        scope.deck === 'kanji' ? 'study.review.kanji' : 'study.review.words',
-      )}
+      title={t(scope.deck === 'kanji' ? 'review.kanji' : 'review.words')}
       actions={
         <IconButton
           repeats
           icon={Undo2}
-          label={t('study.review.undo')}
+          label={t('review.undo')}
           disabled={turn === 0}
           onPress={sitting.undo}
         />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Row, RowGroup, Screen, Text } from '../../components';
-import { useFreshAccount } from '../../hooks/account';
+import { useFreshAccount } from '../../hooks/account/account';
 import { appVersion } from '../../lib/appVersion';
 import { useSession } from '../../store/session';
 import { AccountGroup } from './components/AccountGroup';

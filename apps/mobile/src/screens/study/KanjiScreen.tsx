@@ -11,7 +11,7 @@ import {
   useSetKanjiStatus,
   type KanjiText,
   type KanjiWord,
-} from '../../hooks/kanji';
+} from '../../hooks/study/kanji';
 import { wordName } from '../../lib/ids';
 import type { ScreenProps } from '../../navigation/routes';
 import { KanjiEntryView } from './components/KanjiEntryView';

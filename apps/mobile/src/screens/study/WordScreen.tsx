@@ -7,17 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Loaded, Screen, Text } from '../../components';
-import { useSentencesWith, useWordCard } from '../../hooks/vocabulary';
 import {
   useSetWordStatus,
   useWordLookup,
   type WordLookup,
-} from '../../hooks/words';
+} from '../../hooks/reading/words';
+import { useSentencesWith, useWordCard } from '../../hooks/study/vocabulary';
 import type { ScreenProps } from '../../navigation/routes';
 import { Headword } from '../dictionary/components/Headword';
 import { KanjiLines } from '../dictionary/components/KanjiLines';
 import { Senses } from '../dictionary/components/Senses';
-import { SectionLabel } from './components/SectionLabel';
+import { ListHeading } from './components/ListHeading';
 import { SentenceRow } from './components/SentenceRow';
 import { StatusFooter } from './components/StatusFooter';
 
@@ -90,7 +90,7 @@ function Entry({ word, entry, kanji, count }: EntryProps): ReactNode {
         onOpen={char => navigation.navigate('Kanji', { char })}
       />
       <View className="border-t-hairline border-line">
-        <SectionLabel
+        <ListHeading
           label={t('study.word.sentences')}
           value={count ? t('study.times', { count }) : undefined}
         />

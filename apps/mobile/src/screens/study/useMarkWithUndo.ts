@@ -4,8 +4,8 @@ import type { Word } from '@surayomi/japanese';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components';
-import { useMarkWords } from '../../hooks/vocabulary';
-import { useUndoVocab } from '../../hooks/words';
+import { useUndoVocab } from '../../hooks/reading/words';
+import { useMarkWords } from '../../hooks/study/vocabulary';
 
 interface Marking {
   /** Gives whether the change was saved. */

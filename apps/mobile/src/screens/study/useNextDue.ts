@@ -1,7 +1,7 @@
 /** Says when more cards are due, if none is today. */
 import { useTranslation } from 'react-i18next';
 
-import type { Tally } from '../../hooks/tallies';
+import type { Tally } from '../../hooks/study/tallies';
 import { useToday } from '../../hooks/today';
 import { daysUntil } from '../../lib/review/schedule';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Loaded, Screen, TextGone } from '../../components';
-import { useText } from '../../hooks/reading';
+import { useText } from '../../hooks/reading/reading';
 import type { ScreenProps } from '../../navigation/routes';
 import { AddForm } from './components/AddForm';
 import { EditForm } from './components/EditForm';

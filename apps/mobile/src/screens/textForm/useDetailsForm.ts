@@ -7,8 +7,8 @@ import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useTags, type TextDetails } from '../../hooks/library';
-import { parseTags } from '../../lib/library/names';
+import { useTags, type TextDetails } from '../../hooks/library/texts';
+import { parseTags } from '../../lib/library/tags';
 import { cleanLine } from '../../lib/text/clean';
 
 export interface TypedDetails extends TextDetails {
@@ -36,14 +36,14 @@ function detailsSchema(
 
   return z
     .object({
-      title: line(limits.titleLength).min(1, t('library.form.titleMissing')),
+      title: line(limits.titleLength).min(1, t('textForm.titleMissing')),
       authorName: line(limits.authorNameLength),
       tags: z.array(z.string()),
       newTags: z
         .string()
         .refine(
           tagsAreShort,
-          t('library.form.tagTooLong', { count: limits.tagLength }),
+          t('textForm.tagTooLong', { count: limits.tagLength }),
         ),
     })
     .transform(({ tags, newTags, ...details }) => ({
@@ -52,7 +52,7 @@ function detailsSchema(
     }))
     .refine(({ tags }) => tags.length <= limits.tagsPerText, {
       path: ['newTags'],
-      error: t('library.form.tooManyTags', { count: limits.tagsPerText }),
+      error: t('textForm.tooManyTags', { count: limits.tagsPerText }),
     });
 }
 

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePickTextFile, type ImportedFile } from '../../hooks/adding';
+import { usePickTextFile, type ImportedFile } from '../../hooks/library/adding';
 import { refusalMessage } from '../../i18n/refusalMessage';
 import { unwrapWork, type Heading } from '../../lib/importing/aozora';
 import { importPaste, type ImportedText } from '../../lib/importing/importText';
@@ -74,7 +74,7 @@ export function useSource(onHeading: (heading: Heading) => void): Source {
       if (kind === 'paste') {
         return importPaste(pasted).catch(refuse);
       }
-      setError(file ? undefined : t('library.form.fileMissing'));
+      setError(file ? undefined : t('textForm.fileMissing'));
       return file;
     },
   };

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded, Screen, TextGone } from '../../components';
-import { useTextMedia } from '../../hooks/media';
-import { useText } from '../../hooks/reading';
-import { useCues, useTrainingSettings } from '../../hooks/training';
+import { useTextMedia } from '../../hooks/media/media';
+import { useCues, useTrainingSettings } from '../../hooks/media/training';
+import { useText } from '../../hooks/reading/reading';
 import type { ScreenProps } from '../../navigation/routes';
 import { MediaWanted } from '../media/MediaWanted';
 import { Trainer } from './components/Trainer';
@@ -40,10 +40,10 @@ export function TrainingScreen({
     lacking = (
       <EmptyState
         icon={Timer}
-        title={t('media.training.untimed.title')}
-        message={t('media.training.untimed.message')}
+        title={t('training.untimed.title')}
+        message={t('training.untimed.message')}
         action={{
-          label: t('media.training.untimed.action'),
+          label: t('training.untimed.action'),
           onPress: () => navigation.navigate('TextEditor', { textId }),
         }}
       />
@@ -53,7 +53,7 @@ export function TrainingScreen({
       <MediaWanted
         textId={textId}
         why={media}
-        invitation={t('media.training.noMedia.message')}
+        invitation={t('training.noMedia.message')}
       />
     );
   } else {
@@ -65,5 +65,5 @@ export function TrainingScreen({
       />
     );
   }
-  return <Screen title={t('media.training.title')}>{lacking}</Screen>;
+  return <Screen title={t('training.title')}>{lacking}</Screen>;
 }

@@ -2,12 +2,12 @@
 import { useEffect, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { usePlayer } from '../../hooks/player';
-import type { TextSummary } from '../../hooks/reading';
+import { usePlayer } from '../../hooks/media/player';
 import {
   useRecordTraining,
   useSaveTrainingSettings,
-} from '../../hooks/training';
+} from '../../hooks/media/training';
+import type { TextSummary } from '../../hooks/reading/reading';
 import type { Player, PlayerState } from '../../lib/training/player';
 import type { Cue, Plan } from '../../lib/training/sequence';
 import {

@@ -1,7 +1,7 @@
 /** Translates between the toolbar's terms and tentap's. */
 import type { BridgeState, EditorBridge } from '@10play/tentap-editor';
 
-import type { EditorCommands, EditorState } from '../../richEditor';
+import type { EditorCommands, RichEditorState } from '../../richEditor';
 
 /** The style sheet colours a highlight, so that it suits both light and dark. */
 const NO_COLOUR = '';
@@ -29,7 +29,7 @@ export function commandsOf(editor: EditorBridge): EditorCommands {
   };
 }
 
-export function stateOf(state: BridgeState): EditorState {
+export function stateOf(state: BridgeState): RichEditorState {
   return {
     formats: {
       bold: state.isBoldActive,

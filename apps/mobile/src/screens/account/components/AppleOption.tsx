@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Notice } from '../../../components';
 import type { AppleSignIn } from '../../../device/appleSignIn';
-import { useAppleSignIn } from '../../../hooks/account';
+import { useAppleSignIn } from '../../../hooks/account/account';
 import { useScheme } from '../../../theme/palette';
 import { describeFailure } from '../describeFailure';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Loaded, Segments, Text } from '../../../components';
-import { useGrowth } from '../../../hooks/achievements';
+import { useGrowth } from '../../../hooks/study/achievements';
 import { formatDay } from '../../../lib/dates';
 import { GrowthChart } from './GrowthChart';
 

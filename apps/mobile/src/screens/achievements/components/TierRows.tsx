@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Meter, Text } from '../../../components';
-import { useText } from '../../../hooks/reading';
+import { useText } from '../../../hooks/reading/reading';
 import type { Achievement, Tier } from '../../../lib/achievements/tiers';
 import { formatDay } from '../../../lib/dates';
 import { Medal } from './Medal';
@@ -53,7 +53,7 @@ export function EarnedTier({ tier }: { tier: Tier & Achievement }): ReactNode {
   const details = [
     t('achievements.earned', { date: formatDay(unlockedAt) }),
     textIds.length > 1
-      ? t('achievements.texts', { count: textIds.length })
+      ? t('common.texts', { count: textIds.length })
       : onlyText?.title,
   ];
   return (

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, useSheets, useShowToast } from '../../../components';
-import { useSaveExplanation } from '../../../hooks/assistant';
-import type { ShownPhrase } from '../../../hooks/reading';
-import type { Findings } from '../../../lib/assistant/breakdown';
+import { useSaveExplanation } from '../../../hooks/ai/assistant';
+import type { ShownPhrase } from '../../../hooks/reading/reading';
+import type { Findings } from '../../../lib/ai/breakdown';
 
 interface Props {
   phrase: ShownPhrase;

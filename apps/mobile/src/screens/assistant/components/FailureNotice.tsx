@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
-import type { AiFailure } from '../../../services/aiFailure';
+import type { AiFailure } from '../../../services/ai/failure';
 
 interface Props {
   failure: AiFailure;

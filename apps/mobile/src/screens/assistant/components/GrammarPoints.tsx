@@ -4,8 +4,8 @@ import type { FoundPattern } from '@surayomi/japanese';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BreakdownSection, Item, Term } from './BreakdownSection';
 import { ByAi } from './ByAi';
-import { Item, Section, Term } from './Section';
 
 interface Props {
   patterns: readonly FoundPattern[];
@@ -19,7 +19,7 @@ export function GrammarPoints({ patterns, answer }: Props): ReactNode {
     return null;
   }
   return (
-    <Section title={t('ai.explain.grammar')}>
+    <BreakdownSection title={t('ai.explain.grammar')}>
       {points.map(({ pattern, explanation }, at) => (
         <Item key={at}>
           <ByAi>
@@ -32,6 +32,6 @@ export function GrammarPoints({ patterns, answer }: Props): ReactNode {
           <Term term={name} beside={surface} meaning={explanation} />
         </Item>
       ))}
-    </Section>
+    </BreakdownSection>
   );
 }

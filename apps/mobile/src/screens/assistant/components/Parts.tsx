@@ -9,10 +9,10 @@ import {
   readingWorthShowing,
   wordsByPart,
   type SentenceWord,
-} from '../../../lib/assistant/breakdown';
+} from '../../../lib/ai/breakdown';
 import { meaningWithForm } from '../meaningWithForm';
+import { BreakdownSection, Item, Term } from './BreakdownSection';
 import { ByAi } from './ByAi';
-import { Item, Section, Term } from './Section';
 
 interface Props {
   words: readonly SentenceWord[];
@@ -25,7 +25,7 @@ export function Parts({ words, answer }: Props): ReactNode {
     return null;
   }
   return (
-    <Section title={t('ai.explain.parts')}>
+    <BreakdownSection title={t('ai.explain.parts')}>
       {answer
         ? wordsByPart(words, answer.parts).map((part, at) => (
             <Item key={at}>
@@ -48,7 +48,7 @@ export function Parts({ words, answer }: Props): ReactNode {
               />
             </Item>
           ))}
-    </Section>
+    </BreakdownSection>
   );
 }
 

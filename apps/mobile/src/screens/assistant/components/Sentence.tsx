@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, PhraseText } from '../../../components';
-import type { ShownPhrase } from '../../../hooks/reading';
+import type { ShownPhrase } from '../../../hooks/reading/reading';
 import { usePreferences } from '../../../store/preferences';
 import { useServices } from '../../../store/services';
 

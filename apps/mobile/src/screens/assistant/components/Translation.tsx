@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../../components';
-import type { Explanation } from '../../../hooks/assistant';
+import type { Explanation } from '../../../hooks/ai/assistant';
+import { BreakdownSection } from './BreakdownSection';
 import { AiLegend } from './ByAi';
 import { FailureNotice } from './FailureNotice';
-import { Section } from './Section';
 import { Waiting } from './Waiting';
 
 export function Translation({
@@ -19,11 +19,11 @@ export function Translation({
     return <FailureNotice failure={failure} onRetry={retry} />;
   }
   return answer ? (
-    <Section title={t('ai.explain.translation')} aside={<AiLegend />}>
+    <BreakdownSection title={t('ai.explain.translation')} aside={<AiLegend />}>
       <Text selectable variant="prose">
         {answer.translation}
       </Text>
-    </Section>
+    </BreakdownSection>
   ) : (
     <Waiting label={t('ai.explain.asking')} />
   );

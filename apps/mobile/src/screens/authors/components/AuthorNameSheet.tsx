@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '../../../components';
-import { useNameAuthor, type Author } from '../../../hooks/authors';
+import { useNameAuthor, type Author } from '../../../hooks/library/authors';
 
 export function AuthorNameSheet({ author }: { author?: Author }): ReactNode {
   const { t } = useTranslation();
@@ -12,12 +12,12 @@ export function AuthorNameSheet({ author }: { author?: Author }): ReactNode {
 
   async function save(name: string): Promise<string | undefined> {
     const saved = await nameAuthor.mutateAsync(name);
-    return saved ? undefined : t('library.authors.taken');
+    return saved ? undefined : t('authors.taken');
   }
 
   return (
     <NameSheet
-      title={t(author ? 'library.authors.rename' : 'library.authors.add')}
+      title={t(author ? 'authors.rename' : 'authors.add')}
       initialName={author?.name}
       maxLength={limits.authorNameLength}
       onSave={save}

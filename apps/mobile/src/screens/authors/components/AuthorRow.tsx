@@ -12,7 +12,10 @@ import {
   useConfirmDeletion,
   useSheets,
 } from '../../../components';
-import { useDeleteAuthor, type ListedAuthor } from '../../../hooks/authors';
+import {
+  useDeleteAuthor,
+  type ListedAuthor,
+} from '../../../hooks/library/authors';
 import { AuthorNameSheet } from './AuthorNameSheet';
 
 export function AuthorRow({ author }: { author: ListedAuthor }): ReactNode {
@@ -26,9 +29,9 @@ export function AuthorRow({ author }: { author: ListedAuthor }): ReactNode {
     if (uses > 0) {
       sheets.show(
         <MessageSheet
-          title={t('library.authors.inUse.title', { name })}
-          message={t('library.authors.inUse.message', { count: uses })}
-          closeLabel={t('library.authors.inUse.dismiss')}
+          title={t('authors.inUse.title', { name })}
+          message={t('authors.inUse.message', { count: uses })}
+          closeLabel={t('authors.inUse.dismiss')}
         />,
       );
     }
@@ -36,8 +39,8 @@ export function AuthorRow({ author }: { author: ListedAuthor }): ReactNode {
 
   async function askToDelete(): Promise<void> {
     const confirmed = await confirmDeletion({
-      title: t('library.authors.confirmDelete.title', { name }),
-      message: t('library.authors.confirmDelete.message'),
+      title: t('authors.confirmDelete.title', { name }),
+      message: t('authors.confirmDelete.message'),
     });
     if (confirmed) {
       // A text of theirs may have synced while the question was open.
@@ -49,19 +52,19 @@ export function AuthorRow({ author }: { author: ListedAuthor }): ReactNode {
     <View className="border-b-hairline border-line">
       <Row
         title={name}
-        subtitle={t('library.authors.texts', { count: textCount })}
+        subtitle={t('authors.texts', { count: textCount })}
         trailing={
           <View className="-mr-2.5 flex-row">
             <IconButton
               icon={Pencil}
               tone="ink-faint"
-              label={t('library.authors.renameOne', { name })}
+              label={t('authors.renameOne', { name })}
               onPress={() => sheets.show(<AuthorNameSheet author={author} />)}
             />
             <IconButton
               icon={Trash}
               tone="ink-faint"
-              label={t('library.authors.deleteOne', { name })}
+              label={t('authors.deleteOne', { name })}
               onPress={
                 textCount > 0 ? () => explainIfUsed(textCount) : askToDelete
               }

@@ -12,9 +12,9 @@ import {
   useRestoreBookmark,
   type Bookmark,
   type BookmarkKind,
-} from '../../../hooks/bookmarks';
+} from '../../../hooks/notebook/bookmarks';
 import { DRAW_DISTANCE } from '../../../react/drawDistance';
-import { BookmarkRow } from './BookmarkRow';
+import { BookmarkedRow } from './BookmarkedRow';
 
 export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
             drawDistance={DRAW_DISTANCE}
             keyExtractor={item => item.bookmark.id}
             renderItem={({ item }) => (
-              <BookmarkRow
+              <BookmarkedRow
                 // A row that was swiped away comes back if removing it fails.
                 key={`${item.bookmark.id} ${failed}`}
                 item={item}

@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '../../../components';
-import { useBookmarkCounts, type BookmarkKind } from '../../../hooks/bookmarks';
+import {
+  useBookmarkCounts,
+  type BookmarkKind,
+} from '../../../hooks/notebook/bookmarks';
 
 const kinds = ['word', 'sentence', 'text'] as const;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { ListedBookmark } from '../../../hooks/bookmarks';
+import type { ListedBookmark } from '../../../hooks/notebook/bookmarks';
 
 interface Props {
   item: ListedBookmark;

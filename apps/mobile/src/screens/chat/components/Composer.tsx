@@ -13,7 +13,7 @@ import {
   Springy,
   type InputHandle,
 } from '../../../components';
-import type { Outbox, OutboxState } from '../../../hooks/chat';
+import type { Outbox, OutboxState } from '../../../hooks/ai/chat';
 import { FailureNotice } from '../../assistant/components/FailureNotice';
 
 interface Props extends Pick<OutboxState, 'failure'> {
@@ -56,17 +56,13 @@ export function Composer({ outbox, opening, failure }: Props): ReactNode {
         <Input
           ref={input}
           multiline
-          label={t('ai.chat.message')}
-          placeholder={t('ai.chat.placeholder')}
+          label={t('chat.message')}
+          placeholder={t('chat.placeholder')}
           defaultValue={typed}
           onChangeText={type}
           className="max-h-36 min-h-11 flex-1 rounded-[22px] bg-fill px-4 py-2.5"
         />
-        <Springy
-          aria-label={t('ai.chat.send')}
-          disabled={!canSend}
-          onPress={send}
-        >
+        <Springy aria-label={t('chat.send')} disabled={!canSend} onPress={send}>
           <View
             className={clsx(
               'size-11 items-center justify-center rounded-full',

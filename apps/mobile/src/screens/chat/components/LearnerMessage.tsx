@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { ChatMessage } from '../../../hooks/chat';
-import { markMistakes } from '../../../lib/chat/markedMessage';
+import type { ChatMessage } from '../../../hooks/ai/chat';
+import { markMistakes } from '../../../lib/ai/markedMessage';
 
 export function LearnerMessage({
   content,
@@ -68,7 +68,7 @@ function Reason({ original, corrected, reason }: ChatCorrection): ReactNode {
   return (
     <View className="border-t-hairline border-line-strong pt-2">
       <Text weight="semibold">
-        {t(corrected ? 'ai.chat.correction' : 'ai.chat.removal', {
+        {t(corrected ? 'chat.correction' : 'chat.removal', {
           original,
           corrected,
         })}

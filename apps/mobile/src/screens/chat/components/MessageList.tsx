@@ -4,7 +4,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ChatMessage } from '../../../hooks/chat';
+import type { ChatMessage } from '../../../hooks/ai/chat';
 import { Waiting } from '../../assistant/components/Waiting';
 import { LearnerMessage } from './LearnerMessage';
 import { Reply } from './Reply';
@@ -56,7 +56,7 @@ export function MessageList({ messages, waiting }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       ListFooterComponent={
         <View className="min-h-2 px-4">
-          {waiting.length > 0 && <Waiting label={t('ai.chat.replying')} />}
+          {waiting.length > 0 && <Waiting label={t('chat.replying')} />}
         </View>
       }
     />

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, PhraseText, useShowToast } from '../../../components';
-import { useShownTokens } from '../../../hooks/words';
-import { japaneseOf, replyLines } from '../../../lib/chat/replyLines';
+import { useShownTokens } from '../../../hooks/reading/words';
+import { japaneseOf, replyLines } from '../../../lib/ai/replyLines';
 import { usePreferences } from '../../../store/preferences';
 import { useServices } from '../../../store/services';
 import { useLookUp } from '../../dictionary/useLookUp';
@@ -53,14 +53,14 @@ export function Reply({ content }: { content: string }): ReactNode {
           <IconButton
             icon={Volume2}
             tone="ink-faint"
-            label={t('ai.chat.listen')}
+            label={t('chat.listen')}
             onPress={() => device.speak(spoken)}
           />
         )}
         <IconButton
           icon={Copy}
           tone="ink-faint"
-          label={t('ai.chat.copyReply')}
+          label={t('chat.copyReply')}
           onPress={copy}
         />
       </View>

@@ -16,7 +16,7 @@ interface Props {
 
 export function Starters({ subject, offered, onPick }: Props): ReactNode {
   const { t } = useTranslation();
-  const { starters, ...invitation } = t(`ai.chat.opening.${subject}`, {
+  const { starters, ...invitation } = t(`chat.opening.${subject}`, {
     returnObjects: true,
   });
   return (

@@ -11,7 +11,7 @@ import {
   useConfirmDeletion,
   useSheets,
 } from '../../../components';
-import { useDeleteThread, useRenameThread } from '../../../hooks/chat';
+import { useDeleteThread, useRenameThread } from '../../../hooks/ai/chat';
 
 interface Props {
   thread: { id: string; title: string };
@@ -28,7 +28,7 @@ export function ThreadMenu({ thread, onDelete }: Props): ReactNode {
   function rename(): void {
     sheets.show(
       <NameSheet
-        title={t('ai.chat.renameTitle')}
+        title={t('chat.renameTitle')}
         initialName={thread.title}
         maxLength={limits.titleLength}
         onSave={renaming.mutateAsync}
@@ -38,8 +38,8 @@ export function ThreadMenu({ thread, onDelete }: Props): ReactNode {
 
   async function remove(): Promise<void> {
     const confirmed = await confirmDeletion({
-      title: t('ai.chat.deleteTitle'),
-      message: t('ai.chat.deleteMessage'),
+      title: t('chat.deleteTitle'),
+      message: t('chat.deleteMessage'),
     });
     if (confirmed) {
       deleting.mutate();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { IconButton, Text, useSheets } from '../../../components';
-import type { ThreadSummary } from '../../../hooks/chat';
+import type { ThreadSummary } from '../../../hooks/ai/chat';
 import { shortTime } from '../../../lib/dates';
 import { useServices } from '../../../store/services';
 import { ThreadMenu } from './ThreadMenu';
@@ -41,7 +41,7 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }): ReactNode {
       </Pressable>
       <IconButton
         icon={Ellipsis}
-        label={t('ai.chat.actionsFor', { title })}
+        label={t('chat.actionsFor', { title })}
         onPress={openMenu}
       />
     </View>

@@ -6,19 +6,19 @@ import { Pressable, View } from 'react-native';
 
 import {
   Button,
-  Loaded,
   guarded,
+  Loaded,
   Segments,
   SheetBody,
   Text,
   useShowToast,
 } from '../../../components';
-import type { ShownPhrase } from '../../../hooks/reading';
+import type { ShownPhrase } from '../../../hooks/reading/reading';
 import {
   useAlternatives,
   useChooseWord,
   type Alternative,
-} from '../../../hooks/words';
+} from '../../../hooks/reading/wordChoices';
 
 interface Props {
   phrase: ShownPhrase;

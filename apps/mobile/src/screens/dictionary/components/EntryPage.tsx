@@ -8,8 +8,8 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { Chip, SheetBody, Text, useSheets } from '../../../components';
-import type { ShownPhrase } from '../../../hooks/reading';
-import type { MetWord, WordLookup } from '../../../hooks/words';
+import type { ShownPhrase } from '../../../hooks/reading/reading';
+import type { MetWord, WordLookup } from '../../../hooks/reading/words';
 import { Headword } from './Headword';
 import { KanjiLines } from './KanjiLines';
 import { Senses } from './Senses';

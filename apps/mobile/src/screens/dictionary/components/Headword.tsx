@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, IconButton, Text } from '../../../components';
-import { useBookmark } from '../../../hooks/bookmarks';
-import type { DictEntry, MetWord } from '../../../hooks/words';
+import { useBookmark } from '../../../hooks/notebook/bookmarks';
+import type { DictEntry, MetWord } from '../../../hooks/reading/words';
 import { describeForms } from '../../../i18n/describeForms';
 import { vocabId } from '../../../lib/ids';
 import { frequencyBand } from '../../../lib/reading/commonness';

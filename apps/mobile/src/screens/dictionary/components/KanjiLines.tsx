@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, Text } from '../../../components';
-import type { KanjiEntry } from '../../../hooks/words';
+import type { KanjiEntry } from '../../../hooks/reading/words';
 
 interface Props {
   kanji: KanjiEntry[];

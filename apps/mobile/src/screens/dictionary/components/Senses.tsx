@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { DictEntry } from '../../../hooks/words';
+import type { DictEntry } from '../../../hooks/reading/words';
 
 const FIRST_SENSES = 4;
 

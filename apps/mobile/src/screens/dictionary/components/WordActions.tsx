@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { Button, StatusPicker } from '../../../components';
-import { useSetWordStatus, type MetWord } from '../../../hooks/words';
+import { useSetWordStatus, type MetWord } from '../../../hooks/reading/words';
 
 interface Props {
   word: MetWord;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Notice, Screen, useSheets } from '../../../components';
-import type { OpenedText } from '../../../hooks/editing';
+import type { OpenedText } from '../../../hooks/library/editing';
 import type { Spot } from '../../../lib/editing/moves';
 import { phraseLimit } from '../../../lib/editing/problems';
 import { shiftTimings, timePhrase } from '../../../lib/editing/timings';

@@ -31,7 +31,7 @@ export function HistoryButtons({
       <IconButton
         repeats
         icon={Redo}
-        label={t('editor.redo')}
+        label={t('common.redo')}
         disabled={disabled || history.future.length === 0}
         onPress={() => onPress('redo')}
       />

@@ -10,8 +10,8 @@ import {
   useSheets,
   WordRow,
 } from '../../../components';
-import type { Ambiguity } from '../../../hooks/wordList';
-import type { DictEntry } from '../../../hooks/words';
+import type { Ambiguity } from '../../../hooks/level/wordList';
+import type { DictEntry } from '../../../hooks/reading/words';
 import {
   describeWord,
   type WordInBrief,
@@ -76,7 +76,7 @@ export function AmbiguousList({
           <Button
             look="bare"
             size="small"
-            label={t('level.list.commonest')}
+            label={t('wordList.commonest')}
             disabled={ambiguous.every(({ key }) => settled.has(key))}
             onPress={settleRest}
           />
@@ -90,7 +90,7 @@ export function AmbiguousList({
             ticked={Boolean(entry)}
             trailing={
               entry === undefined && (
-                <Badge label={t('level.list.choose')} tone="amber-ink" />
+                <Badge label={t('wordList.choose')} tone="amber-ink" />
               )
             }
             onPress={() => ask(item)}
@@ -116,11 +116,11 @@ function CandidatesSheet({
   return (
     <SheetBody
       flush
-      title={t('level.list.whichWord', { written })}
+      title={t('wordList.whichWord', { written })}
       footer={
         <Button
           look="quiet"
-          label={t('level.list.leaveOut')}
+          label={t('wordList.leaveOut')}
           onPress={() => onChoose(null)}
         />
       }

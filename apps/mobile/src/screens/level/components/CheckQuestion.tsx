@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Loaded, StepMeter } from '../../../components';
-import { useQuestion, type Answer } from '../../../hooks/levelCheck';
+import { useQuestion, type CheckAnswer } from '../../../hooks/level/levelCheck';
 import { QUESTIONS, type StartingPoint } from '../../../lib/level/check';
 import { QuestionCard } from './QuestionCard';
 
 interface Props {
   start: StartingPoint;
-  answers: readonly Answer[];
-  onAnswer: (answer: Answer) => void;
+  answers: readonly CheckAnswer[];
+  onAnswer: (answer: CheckAnswer) => void;
 }
 
 export function CheckQuestion({ start, answers, onAnswer }: Props): ReactNode {

@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, EmptyState, Loaded, Text } from '../../../components';
-import { useOffer, type Answer, type Offer } from '../../../hooks/levelCheck';
+import {
+  useOffer,
+  type CheckAnswer,
+  type Offer,
+} from '../../../hooks/level/levelCheck';
 import type { StartingPoint } from '../../../lib/level/check';
 import { useTicks, type Ticks } from '../useTicks';
 import { Marked, type MarkedProps } from './Marked';
@@ -14,7 +18,7 @@ import { TickList } from './TickList';
 
 interface Props extends MarkedProps {
   start: StartingPoint;
-  answers: readonly Answer[];
+  answers: readonly CheckAnswer[];
 }
 
 export function CheckResult({ start, answers, ...rest }: Props): ReactNode {

@@ -21,10 +21,10 @@ export function ColumnChips({ table, columns, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
   const described = useMemo(() => describeColumns(table), [table]);
-  const none = { column: null, title: t('level.list.columns.none') };
+  const none = { column: null, title: t('wordList.columns.none') };
   const choices = described.map(({ column, name, examples }) => ({
     column,
-    title: name || t('level.list.columns.numbered', { number: column + 1 }),
+    title: name || t('wordList.columns.numbered', { number: column + 1 }),
     subtitle: firstCharacters(examples.join(' · '), LONGEST_EXAMPLES),
   }));
 
@@ -38,7 +38,7 @@ export function ColumnChips({ table, columns, onChange }: Props): ReactNode {
     );
     sheets.show(
       <MenuSheet
-        title={t(`level.list.columns.question.${role}`)}
+        title={t(`wordList.columns.question.${role}`)}
         items={items}
       />,
     );
@@ -53,7 +53,7 @@ export function ColumnChips({ table, columns, onChange }: Props): ReactNode {
           return (
             <Chip
               key={role}
-              label={t(`level.list.columns.${role}`, { name: title })}
+              label={t(`wordList.columns.${role}`, { name: title })}
               trailingIcon={ChevronDown}
               onPress={() => ask(role)}
             />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { Matches } from '../../../hooks/wordList';
+import type { Matches } from '../../../hooks/level/wordList';
 
 interface Props {
   tab: keyof Matches;
@@ -16,7 +16,7 @@ export function ListNote({ tab, children }: Props): ReactNode {
   return (
     <View className="flex-row items-center">
       <Text tone="ink-faint" className="flex-1 px-4 py-3">
-        {t(`level.list.about.${tab}`)}
+        {t(`wordList.about.${tab}`)}
       </Text>
       {children}
     </View>

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, LabelledMeter, Loaded, Segments } from '../../../components';
-import type { Marking } from '../../../hooks/markings';
+import type { Marking } from '../../../hooks/level/markings';
 import {
   useMatches,
   type Matches,
   type WordList,
-} from '../../../hooks/wordList';
-import type { DictEntry } from '../../../hooks/words';
+} from '../../../hooks/level/wordList';
+import type { DictEntry } from '../../../hooks/reading/words';
 import { findColumns } from '../../../lib/wordList/columns';
 import { useTicks, type Ticks } from '../useTicks';
 import type { Settled } from './AmbiguousList';
@@ -58,7 +58,7 @@ export function ListPreview({
       <ColumnChips table={table} columns={columns} onChange={setColumns} />
       {matches.isPending ? (
         <View className="flex-1 justify-center px-8">
-          <LabelledMeter label={t('level.list.matching')} share={share} />
+          <LabelledMeter label={t('wordList.matching')} share={share} />
         </View>
       ) : (
         <Loaded query={matches}>
@@ -74,16 +74,16 @@ export function ListPreview({
       )}
       <MarkFooter marker={marker}>
         <Segments
-          label={t('level.list.importAs')}
+          label={t('wordList.importAs')}
           options={statuses.map(value => ({
             value,
-            label: t(`level.list.as.${value}`),
+            label: t(`wordList.as.${value}`),
           }))}
           value={status}
           onChange={setStatus}
         />
         <Button
-          label={t('level.list.import', { count: words.length })}
+          label={t('wordList.import', { count: words.length })}
           disabled={words.length === 0}
           onPress={() =>
             marker.mutate({

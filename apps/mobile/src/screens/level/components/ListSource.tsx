@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormFrame, Notice, TextField } from '../../../components';
-import { usePickWordList, type WordList } from '../../../hooks/wordList';
+import { usePickWordList, type WordList } from '../../../hooks/level/wordList';
 import { refusalMessage } from '../../../i18n/refusalMessage';
 import { ImportRefusal } from '../../../lib/importing/refusal';
 import { cleanText } from '../../../lib/text/clean';
@@ -18,13 +18,13 @@ import { Option } from './Options';
 
 function describeRefusal(t: TFunction, error: unknown): string {
   if (error instanceof WordListRefusal) {
-    return t(`level.list.refused.${error.reason}`, { limit: MOST_ROWS });
+    return t(`wordList.refused.${error.reason}`, { limit: MOST_ROWS });
   }
   if (
     error instanceof ImportRefusal &&
     (error.reason === 'fileTooLarge' || error.reason === 'notText')
   ) {
-    return t(`level.list.refused.${error.reason}`, error.figures);
+    return t(`wordList.refused.${error.reason}`, error.figures);
   }
   return refusalMessage(error);
 }
@@ -52,7 +52,7 @@ export function ListSource({ pasted, onPaste, onList }: Props): ReactNode {
       setError(
         pasted.trim()
           ? describeRefusal(t, refusal)
-          : t('level.list.refused.noText'),
+          : t('wordList.refused.noText'),
       );
     }
   }
@@ -62,7 +62,7 @@ export function ListSource({ pasted, onPaste, onList }: Props): ReactNode {
       locked={picker.isPending}
       footer={
         <Button
-          label={t('level.list.preview')}
+          label={t('wordList.preview')}
           busy={picker.isPending}
           onPress={preview}
         />
@@ -70,8 +70,8 @@ export function ListSource({ pasted, onPaste, onList }: Props): ReactNode {
     >
       <Option
         icon={FileUp}
-        title={t('level.list.chooseFile')}
-        hint={t('level.list.chooseFileHint')}
+        title={t('wordList.chooseFile')}
+        hint={t('wordList.chooseFileHint')}
         onPress={() =>
           picker.mutate(undefined, { onSuccess: list => onList(list) })
         }
@@ -81,9 +81,9 @@ export function ListSource({ pasted, onPaste, onList }: Props): ReactNode {
       )}
       <TextField
         multiline
-        label={t('level.list.words')}
-        placeholder={t('level.list.placeholder')}
-        hint={t('level.list.hint')}
+        label={t('wordList.words')}
+        placeholder={t('wordList.placeholder')}
+        hint={t('wordList.hint')}
         error={error}
         defaultValue={pasted}
         spellCheck={false}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footer, LabelledMeter } from '../../../components';
-import type { Marker } from '../../../hooks/markings';
+import type { Marker } from '../../../hooks/level/markings';
 
 interface Props {
   marker: Marker;

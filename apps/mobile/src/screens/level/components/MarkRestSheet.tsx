@@ -16,7 +16,7 @@ import {
   useMarker,
   useRestOfText,
   type RestOfText,
-} from '../../../hooks/markings';
+} from '../../../hooks/level/markings';
 import { useTakeBack } from '../useTakeBack';
 
 interface Props {
@@ -93,7 +93,7 @@ function Words({
   if (!rest?.words.length) {
     return (
       <Text variant="prose" tone="ink-soft">
-        {t(rest ? 'level.rest.none' : 'level.overview.analysing')}
+        {t(rest ? 'level.rest.none' : 'overview.analysing')}
       </Text>
     );
   }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button, EmptyState } from '../../../components';
-import type { Marker } from '../../../hooks/markings';
+import type { Marker } from '../../../hooks/level/markings';
 import { useTakeBack } from '../useTakeBack';
 
 export interface MarkedProps {

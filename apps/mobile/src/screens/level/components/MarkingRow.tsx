@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row, useConfirm } from '../../../components';
-import type { Marking } from '../../../hooks/markings';
+import type { Marking } from '../../../hooks/level/markings';
 import { useToday } from '../../../hooks/today';
 import { shortTime } from '../../../lib/dates';
 import { useTakeBack } from '../useTakeBack';

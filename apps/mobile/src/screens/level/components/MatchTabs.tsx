@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tabs, Text } from '../../../components';
-import type { Matches } from '../../../hooks/wordList';
+import type { Matches } from '../../../hooks/level/wordList';
 import type { Ticks } from '../useTicks';
 import { AmbiguousList, type Settling } from './AmbiguousList';
 import { ListNote } from './ListNote';
@@ -37,7 +37,7 @@ export function MatchTabs({ matches, ticks, ...settling }: Props): ReactNode {
       <Tabs
         options={tabs.map(value => ({
           value,
-          label: t(`level.list.tabs.${value}`),
+          label: t(`wordList.tabs.${value}`),
         }))}
         captionOf={value => t('common.words', { count: matches[value].length })}
         value={tab}
@@ -47,7 +47,7 @@ export function MatchTabs({ matches, ticks, ...settling }: Props): ReactNode {
         lists[tab]
       ) : (
         <Text tone="ink-soft" className="px-8 py-12 text-center">
-          {t(`level.list.empty.${tab}`)}
+          {t(`wordList.empty.${tab}`)}
         </Text>
       )}
     </View>

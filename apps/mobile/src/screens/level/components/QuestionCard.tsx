@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Springy, Text } from '../../../components';
-import type { DictEntry } from '../../../hooks/words';
+import type { DictEntry } from '../../../hooks/reading/words';
 import { describeWord } from '../../../lib/words/describeWord';
 import { Headword } from '../../review/components/Faces';
 import { ListenPill } from '../../review/components/ListenPill';

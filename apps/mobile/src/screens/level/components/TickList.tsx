@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { WordRow } from '../../../components';
-import type { DictEntry } from '../../../hooks/words';
+import type { DictEntry } from '../../../hooks/reading/words';
 import { describeWord } from '../../../lib/words/describeWord';
 import type { Ticks } from '../useTicks';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph, Ring, Text } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { settledComprehension } from '../../../lib/library/listing';
 import { fitOf } from '../../../lib/library/recommendation';
 import { formatComprehension } from '../../../lib/reading/comprehension';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph, Springy, Text, useIsShortScreen } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { percentRead } from '../../../lib/library/listing';
 
 export function ContinueCard({ text }: { text: TextSummary }): ReactNode {

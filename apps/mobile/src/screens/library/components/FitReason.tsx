@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { FitBadge } from './FitBadge';
 
 export function FitReason({ text }: { text: TextSummary }): ReactNode {

@@ -9,8 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loading } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
-import { useIsFirstSync } from '../../../hooks/sync';
+import { useIsFirstSync } from '../../../hooks/account/sync';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import type { Listing } from '../useListing';
 
 const icons = {

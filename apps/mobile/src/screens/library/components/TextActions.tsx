@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, useConfirmDeletion } from '../../../components';
-import { useDeleteText } from '../../../hooks/library';
-import type { TextSummary } from '../../../hooks/reading';
+import { useDeleteText } from '../../../hooks/library/texts';
+import type { TextSummary } from '../../../hooks/reading/reading';
 
 export function TextActions({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();

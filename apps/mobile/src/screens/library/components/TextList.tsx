@@ -5,7 +5,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RowGroup, useIsShortScreen } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { drawingFor } from '../../../react/drawDistance';
 import { useListing } from '../useListing';
 import { Filters } from './Filters';

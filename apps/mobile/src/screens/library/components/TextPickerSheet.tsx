@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Loaded, MenuSheet, SearchField } from '../../../components';
-import { useTexts } from '../../../hooks/library';
+import { useTexts } from '../../../hooks/library/texts';
 import { createSearch, sortTexts } from '../../../lib/library/listing';
 
 /** The latest texts. A larger library gets a search for the rest. */

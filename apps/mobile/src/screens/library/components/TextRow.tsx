@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, IconButton, Text, useSheets } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { percentRead } from '../../../lib/library/listing';
 import { ComprehensionRing } from './ComprehensionRing';
 import { FitReason } from './FitReason';
@@ -58,7 +58,7 @@ export const TextRow = memo(function TextRow({
       <IconButton
         icon={Ellipsis}
         tone="ink-faint"
-        label={t('library.row.actions', { name: text.title })}
+        label={t('common.actionsFor', { name: text.title })}
         onPress={showActions}
       />
     </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Meter, Text } from '../../../components';
-import type { MediaPicker } from '../../../hooks/mediaPicker';
+import type { MediaPicker } from '../../../hooks/media/picker';
 import { useServices } from '../../../store/services';
 
 export function CopyProgress({ progress, trial }: MediaPicker): ReactNode {

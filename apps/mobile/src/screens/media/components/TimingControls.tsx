@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Footer, IconButton, Notice, Text } from '../../../components';
-import { formatTime } from '../../../lib/media/time';
+import { formatMediaTime } from '../../../lib/media/time';
 import { useTicking } from '../../../react/useTicking';
 import { PlayButton } from '../PlayButton';
 import type { Tapping } from '../useTapToTime';
@@ -96,7 +96,7 @@ function Position({ playing, positionMs }: Tapping): ReactNode {
       maxFontSizeMultiplier={1.2}
       className="flex-1"
     >
-      {formatTime(positionMs())}
+      {formatMediaTime(positionMs())}
     </Text>
   );
 }

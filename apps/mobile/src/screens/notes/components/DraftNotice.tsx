@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../../components';
-import type { Draft, DraftState } from '../../../hooks/notes';
+import type { DraftState, NoteDraft } from '../../../hooks/notebook/notes';
 
 interface Props {
-  draft: Draft;
+  draft: NoteDraft;
   state: DraftState;
 }
 

@@ -13,13 +13,13 @@ import {
 } from '../../../components';
 import {
   useDeleteDraft,
-  type Draft,
   type DraftState,
-} from '../../../hooks/notes';
+  type NoteDraft,
+} from '../../../hooks/notebook/notes';
 import type { EditorControls } from './FormatBar';
 
 interface Props extends EditorControls {
-  draft: Draft;
+  draft: NoteDraft;
   state: DraftState;
 }
 
@@ -54,7 +54,7 @@ export function EditorActions({ draft, state, editor, run }: Props): ReactNode {
       <IconButton
         repeats
         icon={Redo}
-        label={t('notes.editor.redo')}
+        label={t('common.redo')}
         disabled={!editor.canRedo}
         onPress={() => run('redo')}
       />

@@ -16,8 +16,8 @@ import {
   useSheets,
   type Tone,
 } from '../../../components';
-import { useText } from '../../../hooks/reading';
-import type { Filing } from '../../../lib/notes/note';
+import { useText } from '../../../hooks/reading/reading';
+import type { Filing } from '../../../lib/notebook/note';
 import { TextPickerSheet } from '../../library/components/TextPickerSheet';
 import { FolderPickerSheet } from './FolderPickerSheet';
 

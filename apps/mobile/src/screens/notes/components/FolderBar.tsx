@@ -14,7 +14,7 @@ import {
   useConfirmDeletion,
   useSheets,
 } from '../../../components';
-import { useDeleteFolder, type Folder } from '../../../hooks/notes';
+import { useDeleteFolder, type Folder } from '../../../hooks/notebook/notes';
 import { FolderNameSheet } from './FolderNameSheet';
 
 export interface FolderChoice {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '../../../components';
-import { useNameFolder } from '../../../hooks/notes';
+import { useNameFolder } from '../../../hooks/notebook/notes';
 
 interface Props {
   oldName?: string;

@@ -11,7 +11,7 @@ import {
   useSheets,
   type MenuItem,
 } from '../../../components';
-import { useFolders } from '../../../hooks/notes';
+import { useFolders } from '../../../hooks/notebook/notes';
 import { FolderNameSheet } from './FolderNameSheet';
 
 interface Props {

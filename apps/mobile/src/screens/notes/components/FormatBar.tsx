@@ -16,12 +16,12 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Glyph, IconButton } from '../../../components';
 import type {
   EditorCommand,
-  EditorState,
   Format,
+  RichEditorState,
 } from '../../../device/richEditor';
 
 export interface EditorControls {
-  editor: EditorState;
+  editor: RichEditorState;
   run: (command: EditorCommand) => void;
 }
 

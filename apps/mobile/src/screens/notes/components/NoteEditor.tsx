@@ -13,10 +13,10 @@ import { Screen } from '../../../components';
 import type {
   EditorCommand,
   EditorCommands,
-  EditorState,
+  RichEditorState,
 } from '../../../device/richEditor';
-import { useDraft, type OpenedNote } from '../../../hooks/notes';
-import type { Note } from '../../../lib/notes/note';
+import { useNoteDraft, type OpenedNote } from '../../../hooks/notebook/notes';
+import type { Note } from '../../../lib/notebook/note';
 import { useServices } from '../../../store/services';
 import { noteCss } from '../../../theme/noteCss';
 import { usePalette } from '../../../theme/palette';
@@ -31,7 +31,7 @@ interface Props {
   onOutdated: (successor: Note) => void;
 }
 
-const untouched: EditorState = {
+const untouched: RichEditorState = {
   formats: {},
   focused: false,
   canUndo: false,
@@ -43,7 +43,7 @@ export function NoteEditor({ opened, onOutdated }: Props): ReactNode {
   const { RichEditor } = useServices().device;
   const { fontScale } = useWindowDimensions();
   const css = noteCss(usePalette(), t('notes.editor.placeholder'), fontScale);
-  const [draft, state] = useDraft(opened);
+  const [draft, state] = useNoteDraft(opened);
   const [editor, setEditor] = useState(untouched);
   const commands = useRef<EditorCommands>(null);
   const run = (command: EditorCommand): void => commands.current?.[command]();

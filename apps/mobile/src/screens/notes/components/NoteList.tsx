@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { EmptyState, Loaded } from '../../../components';
-import { useNotes, type NoteFilter } from '../../../hooks/notes';
+import { useNotes, type NoteFilter } from '../../../hooks/notebook/notes';
 import { drawingFor } from '../../../react/drawDistance';
 import { NoteRow } from './NoteRow';
 

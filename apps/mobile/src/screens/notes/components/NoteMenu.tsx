@@ -9,7 +9,7 @@ import {
   useDeleteNote,
   useMoveNote,
   type NoteSummary,
-} from '../../../hooks/notes';
+} from '../../../hooks/notebook/notes';
 import { FolderPickerSheet } from './FolderPickerSheet';
 
 export function NoteMenu({

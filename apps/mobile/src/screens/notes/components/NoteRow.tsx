@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, IconButton, Text, useSheets } from '../../../components';
-import type { NoteFilter, NoteSummary } from '../../../hooks/notes';
+import type { NoteFilter, NoteSummary } from '../../../hooks/notebook/notes';
 import { shortTime } from '../../../lib/dates';
-import { headline } from '../../../lib/notes/note';
+import { headline } from '../../../lib/notebook/note';
 import { useServices } from '../../../store/services';
 import { NoteMenu } from './NoteMenu';
 
@@ -62,7 +62,7 @@ export const NoteRow = memo(function NoteRow({
       </Pressable>
       <IconButton
         icon={Ellipsis}
-        label={t('notes.actionsFor', { name })}
+        label={t('common.actionsFor', { name })}
         onPress={openMenu}
       />
     </View>

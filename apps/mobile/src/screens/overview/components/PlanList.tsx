@@ -5,7 +5,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Footer, Text } from '../../../components';
-import type { ShownPlan } from '../../../hooks/overview';
+import type { ShownPlan } from '../../../hooks/level/overview';
 import { wordName } from '../../../lib/ids';
 import { formatComprehension } from '../../../lib/reading/comprehension';
 import { CardList } from '../../study/components/CardList';
@@ -42,7 +42,7 @@ export function PlanList({
       <View className="gap-1 px-4 pb-2 pt-5">
         <Text role="heading" variant="heading">
           <Trans
-            i18nKey="level.overview.goal"
+            i18nKey="overview.goal"
             count={count}
             values={{ figure: formatComprehension(plan.figure) }}
             components={{ figure: <Text variant="heading" tone="accent" /> }}
@@ -62,7 +62,7 @@ export function PlanList({
         onEndReached={onEndReached}
       />
       <Footer>
-        <Button label={t('level.overview.study', { count })} onPress={study} />
+        <Button label={t('overview.study', { count })} onPress={study} />
       </Footer>
     </>
   );

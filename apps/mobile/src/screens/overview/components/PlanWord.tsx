@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Text, WordRow } from '../../../components';
-import type { PlanRow } from '../../../hooks/overview';
+import type { PlanRow } from '../../../hooks/level/overview';
 import { useMarkWithUndo } from '../../study/useMarkWithUndo';
 
 export function PlanWord({
@@ -20,7 +20,7 @@ export function PlanWord({
   const notes = [
     status === 'learning' && t('common.status.learning'),
     t('study.timesInBrief', { count }),
-    textCount !== undefined && t('level.best.texts', { count: textCount }),
+    textCount !== undefined && t('common.texts', { count: textCount }),
   ];
   return (
     <WordRow
@@ -34,7 +34,7 @@ export function PlanWord({
         <IconButton
           icon={Circle}
           tone="ink-faint"
-          label={t('level.overview.know', { word: inBrief.headword })}
+          label={t('overview.know', { word: inBrief.headword })}
           onPress={() => mark([word], 'known')}
         />
       }

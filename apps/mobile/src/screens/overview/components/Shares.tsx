@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { sharesOf } from '../../../lib/level/shares';
 import { formatComprehension } from '../../../lib/reading/comprehension';
 import { FitBadge } from '../../library/components/FitBadge';
@@ -23,7 +23,7 @@ export function Shares({ text }: { text: TextSummary }): ReactNode {
     <View className="gap-3 border-b-hairline border-line px-4 pb-5 pt-1">
       <View className="flex-row items-center gap-3">
         <Text tone="ink-soft" className="flex-1">
-          {t('level.overview.size', {
+          {t('overview.size', {
             count: text.wordCount,
             different: text.uniqueWords,
           })}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Ring, Text } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { formatComprehension } from '../../../lib/reading/comprehension';
 import { ringTone } from '../../library/components/ComprehensionRing';
 

@@ -13,7 +13,7 @@ import {
   SheetBody,
   Text,
 } from '../../../components';
-import { useShownTokens } from '../../../hooks/words';
+import { useShownTokens } from '../../../hooks/reading/words';
 import { furiganaModes, textSizes } from '../../../lib/preferences';
 import { usePreferences } from '../../../store/preferences';
 

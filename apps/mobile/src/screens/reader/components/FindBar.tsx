@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton, SearchField, Text } from '../../../components';
-import { usePhraseSearch } from '../../../hooks/reading';
+import { usePhraseSearch } from '../../../hooks/reading/reading';
 import type { ReadingPlace } from '../useReadingPlace';
 
 interface Props {

@@ -4,7 +4,10 @@ import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Loading } from '../../../components';
-import { PHRASES_PER_PAGE, usePhraseWindow } from '../../../hooks/reading';
+import {
+  PHRASES_PER_PAGE,
+  usePhraseWindow,
+} from '../../../hooks/reading/reading';
 import { useOpeningLayout } from '../useOpeningLayout';
 import type { ReadingPlace } from '../useReadingPlace';
 import { PhraseRow } from './PhraseRow';

@@ -8,8 +8,8 @@ import {
 } from 'react-native-gesture-handler';
 
 import { PhraseText, useSheets } from '../../../components';
-import type { ShownPhrase } from '../../../hooks/reading';
-import { usePrefetchLookup } from '../../../hooks/words';
+import type { ShownPhrase } from '../../../hooks/reading/reading';
+import { usePrefetchLookup } from '../../../hooks/reading/words';
 import type { ShownToken } from '../../../lib/reading/shownToken';
 import { soughtIn } from '../../../lib/reading/soughtTokens';
 import { usePreferences } from '../../../store/preferences';

@@ -7,7 +7,10 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { IconButton, Screen, useSheets } from '../../../components';
-import { useAnalyseFirst, type TextSummary } from '../../../hooks/reading';
+import {
+  useAnalyseFirst,
+  type TextSummary,
+} from '../../../hooks/reading/reading';
 import { useReadingPlace } from '../useReadingPlace';
 import { ComprehensionFigure } from './ComprehensionFigure';
 import { FindBar } from './FindBar';

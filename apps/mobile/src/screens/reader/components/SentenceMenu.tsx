@@ -8,13 +8,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, Text, useSheets, useShowToast } from '../../../components';
-import type { ShownPhrase } from '../../../hooks/reading';
+import type { ShownPhrase } from '../../../hooks/reading/reading';
 import { isTimed } from '../../../lib/media/time';
 import { useServices } from '../../../store/services';
 import { ExplainSheet } from '../../assistant/ExplainSheet';
 import { useMarkRestItem } from '../../level/useMarkRestItem';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
-import { useBookmarkItem } from './useBookmarkItem';
+import { useBookmarkItem } from '../useBookmarkItem';
 
 export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
   const { t } = useTranslation();

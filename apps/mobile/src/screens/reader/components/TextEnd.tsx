@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Divider, Text } from '../../../components';
-import { useSetFinished } from '../../../hooks/reading';
+import { useSetFinished } from '../../../hooks/reading/reading';
 
 interface Props {
   textId: string;

@@ -8,10 +8,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../../components';
-import { useSetFinished, type TextSummary } from '../../../hooks/reading';
+import {
+  useSetFinished,
+  type TextSummary,
+} from '../../../hooks/reading/reading';
 import { useSrtExportItem } from '../../exporting/exportItems';
 import { useMarkRestItem } from '../../level/useMarkRestItem';
-import { useBookmarkItem } from './useBookmarkItem';
+import { useBookmarkItem } from '../useBookmarkItem';
 
 export function TextMenu({ text }: { text: TextSummary }): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BarButton, useShowToast } from '../../../components';
-import { useCopyText } from '../../../hooks/reading';
+import { useCopyText } from '../../../hooks/reading/reading';
 
 interface Props {
   textId: string;

@@ -25,8 +25,8 @@ export function AnswerButton({ card, answer, onPress }: Props): ReactNode {
   const { face, tone } = looks[answer];
   const wait =
     answer === 'known'
-      ? t('study.review.never')
-      : t('study.review.days', {
+      ? t('review.never')
+      : t('review.days', {
           count: intervalAfter(card, answer),
         });
   return (
@@ -40,7 +40,7 @@ export function AnswerButton({ card, answer, onPress }: Props): ReactNode {
           tone={tone}
           className="text-center"
         >
-          {t(`study.review.answers.${answer}`)}
+          {t(`review.answers.${answer}`)}
         </Text>
         <Text
           variant="caption"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components';
-import type { ReviewCard } from '../../../hooks/review';
+import type { ReviewCard } from '../../../hooks/study/review';
 import { answers, lapsed, type Answer } from '../../../lib/review/schedule';
 import { describeKanji, describeWord } from '../../../lib/words/describeWord';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
@@ -36,7 +36,7 @@ export function Flashcard({ drawn, secondLook, onAnswer }: Props): ReactNode {
     <Front
       headword={headword}
       spoken={spoken}
-      note={note ? t(`study.review.${note}`) : undefined}
+      note={note ? t(`review.${note}`) : undefined}
       onPress={() => setTurned(true)}
     />
   );
@@ -67,7 +67,7 @@ export function Flashcard({ drawn, secondLook, onAnswer }: Props): ReactNode {
         ) : (
           <Button
             size="large"
-            label={t('study.review.reveal')}
+            label={t('review.reveal')}
             onPress={() => setTurned(true)}
           />
         )}

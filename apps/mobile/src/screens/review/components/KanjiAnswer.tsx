@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import { useKanjiWords, type ListedKanji } from '../../../hooks/kanji';
+import { useKanjiWords, type ListedKanji } from '../../../hooks/study/kanji';
 import { wordName } from '../../../lib/ids';
 import { describeKanji } from '../../../lib/words/describeWord';
 import { KanjiReadings } from '../../study/components/KanjiReadings';
@@ -19,7 +19,7 @@ export function KanjiAnswer({ drawn }: { drawn: ListedKanji }): ReactNode {
   return (
     <>
       <Text variant="heading" weight="medium" className="text-center">
-        {describeKanji(lemma, kanji).meaning || t('study.noEntry')}
+        {describeKanji(lemma, kanji).meaning || t('common.noEntry')}
       </Text>
       {kanji && <KanjiReadings kanji={kanji} />}
       <View className="-mx-4">

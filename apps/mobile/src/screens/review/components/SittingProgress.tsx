@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StepMeter, type StepState } from '../../../components';
-import type { Progress } from '../../../lib/review/sitting';
+import type { SittingState } from '../../../lib/review/sitting';
 
 export function SittingProgress({
   current,
   outcomes,
   done,
-}: Progress): ReactNode {
+}: SittingState): ReactNode {
   const { t } = useTranslation();
   const left = done.filter(isDone => !isDone).length;
 
@@ -25,9 +25,9 @@ export function SittingProgress({
 
   return (
     <StepMeter
-      label={t('study.review.progress')}
+      label={t('review.progress')}
       steps={done.map(stateOf)}
-      figure={t('study.review.left', { count: left })}
+      figure={t('review.left', { count: left })}
     />
   );
 }

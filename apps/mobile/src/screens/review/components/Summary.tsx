@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button, EmptyState, Text } from '../../../components';
-import { useTally } from '../../../hooks/tallies';
+import { useTally } from '../../../hooks/study/tallies';
 import { answers } from '../../../lib/review/schedule';
 import { learningIn, type ReviewScope } from '../../../lib/review/scope';
-import type { Progress } from '../../../lib/review/sitting';
+import type { SittingState } from '../../../lib/review/sitting';
 import { useNextDue } from '../../study/useNextDue';
 
-interface Props extends Pick<Progress, 'outcomes'> {
+interface Props extends Pick<SittingState, 'outcomes'> {
   /** What this sitting left of its scope. */
   rest: ReviewScope;
   onContinue: (scope: ReviewScope) => void;
@@ -34,8 +34,8 @@ export function Summary({
   const next = waiting || left?.unknown ? rest : deck?.due && learningIn(rest);
   const onlyNew = next === rest && !waiting;
   const outlook = deck?.due
-    ? t('study.review.stillDue', { count: deck.due })
-    : (nextDue ?? t('study.review.nothingPlanned'));
+    ? t('review.stillDue', { count: deck.due })
+    : (nextDue ?? t('review.nothingPlanned'));
 
   return (
     <>
@@ -43,7 +43,7 @@ export function Summary({
         <View>
           <EmptyState
             icon={CalendarCheck}
-            title={t('study.review.finished', { count: outcomes.length })}
+            title={t('review.finished', { count: outcomes.length })}
             message={deck && outlook}
           />
         </View>
@@ -53,7 +53,7 @@ export function Summary({
         {next ? (
           <Button
             look="quiet"
-            label={t(onlyNew ? 'study.review.learnMore' : 'study.review.more')}
+            label={t(onlyNew ? 'review.learnMore' : 'review.more')}
             onPress={() => onContinue(next)}
           />
         ) : null}
@@ -63,7 +63,7 @@ export function Summary({
   );
 }
 
-function Figures({ outcomes }: Pick<Progress, 'outcomes'>): ReactNode {
+function Figures({ outcomes }: Pick<SittingState, 'outcomes'>): ReactNode {
   const { t } = useTranslation();
   return (
     <View
@@ -75,7 +75,7 @@ function Figures({ outcomes }: Pick<Progress, 'outcomes'>): ReactNode {
           <Text variant="title">
             {outcomes.filter(outcome => outcome === answer).length}
           </Text>
-          <Text tone="ink-faint">{t(`study.review.answers.${answer}`)}</Text>
+          <Text tone="ink-faint">{t(`review.answers.${answer}`)}</Text>
         </View>
       ))}
     </View>

@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PhraseText, Text } from '../../../components';
-import { useCardSentences, type SourcedWord } from '../../../hooks/review';
-import type { Sentence } from '../../../hooks/vocabulary';
+import {
+  useCardSentences,
+  type SourcedWord,
+} from '../../../hooks/study/review';
+import type { Sentence } from '../../../hooks/study/vocabulary';
 import { isTokenOf } from '../../../lib/words/isTokenOf';
 import { usePreferences } from '../../../store/preferences';
 import { Senses } from '../../dictionary/components/Senses';
@@ -21,7 +24,7 @@ export function WordAnswer({ drawn }: { drawn: SourcedWord }): ReactNode {
         <Senses senses={drawn.entry.senses} />
       ) : (
         <Text tone="ink-soft" className="text-center">
-          {t('study.noEntry')}
+          {t('common.noEntry')}
         </Text>
       )}
       {source && <Example kind="source" word={drawn} sentence={source} />}
@@ -47,7 +50,7 @@ function Example({ kind, word, sentence }: ExampleProps): ReactNode {
       className="border-t-hairline border-line pt-3"
     >
       <Text variant="caption" tone="ink-faint" numberOfLines={1}>
-        {t(`study.review.${kind}`, { title: sentence.textTitle })}
+        {t(`review.${kind}`, { title: sentence.textTitle })}
       </Text>
       <PhraseText
         tokens={sentence.tokens}

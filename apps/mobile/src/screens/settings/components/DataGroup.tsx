@@ -14,7 +14,10 @@ import {
   useSheets,
   useShowToast,
 } from '../../../components';
-import { useChooseDiagnostics, useExportAccount } from '../../../hooks/account';
+import {
+  useChooseDiagnostics,
+  useExportAccount,
+} from '../../../hooks/account/account';
 import { usePalette } from '../../../theme/palette';
 import { describeFailure } from '../../account/describeFailure';
 import { DeleteAccountSheet } from './DeleteAccountSheet';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, SheetBody, SheetButtons, Text } from '../../../components';
-import { useDeleteAccount } from '../../../hooks/account';
+import { useDeleteAccount } from '../../../hooks/account/account';
 import { describeFailure } from '../../account/describeFailure';
 
 export function DeleteAccountSheet(): ReactNode {

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SheetBody, SheetButtons, Text, useSheets } from '../../../components';
-import { useSyncRecord } from '../../../hooks/sync';
+import { useSyncRecord } from '../../../hooks/account/sync';
 import { useLearner } from '../../../store/learner';
 import { useSession } from '../../../store/session';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row, RowGroup } from '../../../components';
-import { useSyncRecord, useSyncStatus } from '../../../hooks/sync';
+import { useSyncRecord, useSyncStatus } from '../../../hooks/account/sync';
 import { shortTime } from '../../../lib/dates';
 import { useLearner } from '../../../store/learner';
 import type { SyncStatus } from '../../../sync/sync';

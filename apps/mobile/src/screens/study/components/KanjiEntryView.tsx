@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { ListedKanji } from '../../../hooks/kanji';
+import type { ListedKanji } from '../../../hooks/study/kanji';
 import { describeKanji } from '../../../lib/words/describeWord';
 import { KanjiReadings } from './KanjiReadings';
 
@@ -36,7 +36,7 @@ export function KanjiEntryView({ listed }: { listed: ListedKanji }): ReactNode {
         </View>
         <View className="flex-1 gap-1">
           <Text variant="heading" weight="semibold">
-            {describeKanji(lemma, kanji).meaning || t('study.noEntry')}
+            {describeKanji(lemma, kanji).meaning || t('common.noEntry')}
           </Text>
           <Text variant="caption" tone="ink-faint">
             {facts.filter(Boolean).join(' · ')}

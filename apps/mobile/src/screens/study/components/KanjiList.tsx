@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChipStrip, Loaded } from '../../../components';
-import { useKanjiList } from '../../../hooks/kanji';
-import { useTally } from '../../../hooks/tallies';
+import { useKanjiList } from '../../../hooks/study/kanji';
+import { useTally } from '../../../hooks/study/tallies';
 import type { ListView } from '../useListView';
 import { CardList } from './CardList';
 import { KanjiRow } from './KanjiRow';

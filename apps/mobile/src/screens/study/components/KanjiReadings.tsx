@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { KanjiEntry } from '../../../hooks/words';
+import type { KanjiEntry } from '../../../hooks/reading/words';
 
 export function KanjiReadings({ kanji }: { kanji: KanjiEntry }): ReactNode {
   const { t } = useTranslation();

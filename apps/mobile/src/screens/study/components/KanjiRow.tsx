@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text, Tile } from '../../../components';
-import type { KanjiInList } from '../../../hooks/kanji';
+import type { KanjiInList } from '../../../hooks/study/kanji';
 import { describeKanji } from '../../../lib/words/describeWord';
-import { Standing } from './Standing';
+import { CardStanding } from './CardStanding';
 
 export const KanjiRow = memo(function KanjiRow({
   listed,
@@ -34,13 +34,13 @@ export const KanjiRow = memo(function KanjiRow({
       <Tile char={char} status={card.status} announced />
       <View className="flex-1">
         <Text variant="subheading" numberOfLines={1}>
-          {meaning || t('study.noEntry')}
+          {meaning || t('common.noEntry')}
         </Text>
         <Text tone="ink-faint" numberOfLines={1}>
           {reading}
         </Text>
       </View>
-      <Standing
+      <CardStanding
         listed={listed}
         place={t('study.kanjiList.texts', { count, title })}
       />

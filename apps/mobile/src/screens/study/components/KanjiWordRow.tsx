@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { WordRow } from '../../../components';
-import type { KanjiWord } from '../../../hooks/kanji';
+import type { KanjiWord } from '../../../hooks/study/kanji';
 import { describeWord } from '../../../lib/words/describeWord';
-import { Standing } from './Standing';
+import { CardStanding } from './CardStanding';
 
 export function KanjiWordRow({ word }: { word: KanjiWord }): ReactNode {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ export function KanjiWordRow({ word }: { word: KanjiWord }): ReactNode {
   return (
     <WordRow
       {...describeWord(word, entry && { ...entry, headword: spelling })}
-      trailing={<Standing listed={word} />}
+      trailing={<CardStanding listed={word} />}
       onPress={() => navigation.navigate('Word', { lemma, reading })}
     />
   );

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipStrip, MenuSheet, useSheets } from '../../../components';
-import type { Tally } from '../../../hooks/tallies';
+import type { Tally } from '../../../hooks/study/tallies';
 import { cardSorts } from '../../../lib/review/scope';
 import type { ListView } from '../useListView';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Text } from '../../../components';
-import type { Tally } from '../../../hooks/tallies';
+import type { Tally } from '../../../hooks/study/tallies';
 import type { ReviewScope } from '../../../lib/review/scope';
 import { useNextDue } from '../useNextDue';
 

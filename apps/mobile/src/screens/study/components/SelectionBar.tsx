@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton, Text } from '../../../components';
-import { useReadAllWords } from '../../../hooks/vocabulary';
+import { useReadAllWords } from '../../../hooks/study/vocabulary';
 import type { VocabularyFilter } from '../../../lib/review/scope';
 import { useMarkWithUndo } from '../useMarkWithUndo';
 import type { Selection } from '../useSelection';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, Text } from '../../../components';
-import type { Sentence } from '../../../hooks/vocabulary';
+import type { Sentence } from '../../../hooks/study/vocabulary';
 import { isTokenOf } from '../../../lib/words/isTokenOf';
 
 export function SentenceRow({

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, useSheets } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { TextPickerSheet } from '../../library/components/TextPickerSheet';
 
 interface Props {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, useSheets } from '../../../components';
-import { useText } from '../../../hooks/reading';
-import { useTally } from '../../../hooks/tallies';
+import { useText } from '../../../hooks/reading/reading';
+import { useTally } from '../../../hooks/study/tallies';
 import type { ListView } from '../useListView';
 import { useSelection } from '../useSelection';
 import { SelectionBar } from './SelectionBar';

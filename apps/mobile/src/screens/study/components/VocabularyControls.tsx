@@ -2,8 +2,8 @@
 import { memo, type ReactNode } from 'react';
 
 import { ChipStrip, useIsShortScreen } from '../../../components';
-import type { TextSummary } from '../../../hooks/reading';
-import type { Tally } from '../../../hooks/tallies';
+import type { TextSummary } from '../../../hooks/reading/reading';
+import type { Tally } from '../../../hooks/study/tallies';
 import type { ListView } from '../useListView';
 import { SortChip, StatusChips } from './ListControls';
 import { ReviewPrompt } from './ReviewPrompt';

@@ -8,13 +8,13 @@ import {
   useVocabulary,
   type FoundWords,
   type ListedWord,
-} from '../../../hooks/vocabulary';
+} from '../../../hooks/study/vocabulary';
 import { wordName } from '../../../lib/ids';
 import type { ListView } from '../useListView';
 import type { Selection } from '../useSelection';
 import { CardList } from './CardList';
+import { ListHeading } from './ListHeading';
 import { NoCards } from './NoCards';
-import { SectionLabel } from './SectionLabel';
 import { VocabularyRow } from './VocabularyRow';
 import type { WordSearch } from './WordSearchField';
 
@@ -55,7 +55,7 @@ export function VocabularyList({
   const renderItem = useCallback(
     ({ item }: { item: Item }): ReactElement =>
       typeof item === 'string' ? (
-        <SectionLabel label={t(`study.words.${item}`)} />
+        <ListHeading label={t(`study.words.${item}`)} />
       ) : (
         <VocabularyRow
           word={item}

@@ -6,10 +6,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, WordRow } from '../../../components';
-import type { ListedWord } from '../../../hooks/vocabulary';
+import type { ListedWord } from '../../../hooks/study/vocabulary';
 import { describeWord } from '../../../lib/words/describeWord';
 import { useMarkWithUndo } from '../useMarkWithUndo';
-import { Standing } from './Standing';
+import { CardStanding } from './CardStanding';
 
 interface Props {
   word: ListedWord;
@@ -33,7 +33,7 @@ export const VocabularyRow = memo(function VocabularyRow({
       {...inBrief}
       tile={canAdd ? 'none' : card.status}
       ticked={ticked}
-      trailing={<Standing listed={word} />}
+      trailing={<CardStanding listed={word} />}
       action={canAdd && <AddButton word={word} headword={inBrief.headword} />}
       onPress={() =>
         selecting

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '../../../components';
 import type { Query } from '../../../hooks/local';
-import { useWordSearch, type FoundWords } from '../../../hooks/vocabulary';
+import {
+  useWordSearch,
+  type FoundWords,
+} from '../../../hooks/study/vocabulary';
 import type { VocabularyFilter } from '../../../lib/review/scope';
 
 export interface WordSearch extends Pick<

@@ -11,9 +11,9 @@ import {
   useSheets,
   useShowToast,
 } from '../../../components';
-import { useAddText } from '../../../hooks/adding';
-import type { TextDetails } from '../../../hooks/library';
-import { useMediaDraft } from '../../../hooks/media';
+import { useAddText } from '../../../hooks/library/adding';
+import type { TextDetails } from '../../../hooks/library/texts';
+import { useMediaDraft } from '../../../hooks/media/media';
 import { yieldNow } from '../../../lib/async/yielding';
 import type { ImportedText } from '../../../lib/importing/importText';
 import { MediaField } from '../../media/MediaField';
@@ -65,7 +65,7 @@ export function AddForm(): ReactNode {
       liftGuard();
       navigation.dispatch(StackActions.replace('TextView', { textId }));
       if (imported.skipped > 0) {
-        showToast(t('library.form.cuesSkipped', { skipped: imported.skipped }));
+        showToast(t('textForm.cuesSkipped', { skipped: imported.skipped }));
       }
     }
   }

@@ -13,7 +13,7 @@ import {
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { Glyph, Row } from '../../../components';
-import type { Author } from '../../../hooks/authors';
+import type { Author } from '../../../hooks/library/authors';
 import { usePalette } from '../../../theme/palette';
 import { fonts, radii } from '../../../theme/tokens';
 
@@ -38,8 +38,8 @@ export function AuthorDropdown({
   const { t } = useTranslation();
   const palette = usePalette();
   const choices: Choice[] = [
-    { id: NEW_AUTHOR, name: t('library.authors.add') },
-    { id: NO_AUTHOR, name: t('library.form.noAuthor') },
+    { id: NEW_AUTHOR, name: t('authors.add') },
+    { id: NO_AUTHOR, name: t('textForm.noAuthor') },
     // Copies, because the dropdown writes to its items.
     ...authors.map(({ id, name }) => ({ id, name })),
   ];
@@ -64,7 +64,7 @@ export function AuthorDropdown({
       className="rounded-control border border-line-strong bg-surface"
     >
       <Dropdown
-        accessibilityLabel={t('library.form.chosenAuthor', { name })}
+        accessibilityLabel={t('textForm.chosenAuthor', { name })}
         data={choices}
         labelField="name"
         valueField="id"

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../../components';
-import { useAuthors } from '../../../hooks/authors';
+import { useAuthors } from '../../../hooks/library/authors';
 import type { DetailsControl } from '../useDetailsForm';
 import { AuthorDropdown, NEW_AUTHOR, NO_AUTHOR } from './AuthorDropdown';
 import { DetailsInput } from './DetailsInput';
@@ -29,7 +29,7 @@ export function AuthorField({
 
   return (
     <>
-      <Field label={t('library.form.author')}>
+      <Field label={t('textForm.author')}>
         <AuthorDropdown
           authors={authors}
           chosenId={isNew ? NEW_AUTHOR : (listed?.id ?? NO_AUTHOR)}
@@ -40,7 +40,7 @@ export function AuthorField({
         <DetailsInput
           control={control}
           name="authorName"
-          label={t('library.form.authorName')}
+          label={t('textForm.authorName')}
           autoFocus={typing}
           onFocus={() => setTyping(true)}
         />

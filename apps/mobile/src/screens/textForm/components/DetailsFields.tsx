@@ -18,7 +18,7 @@ export const DetailsFields = memo(function DetailsFields({
       <DetailsInput
         control={control}
         name="title"
-        label={t('library.form.title')}
+        label={t('textForm.title')}
       />
       <AuthorField control={control} />
       <TagsField control={control} />

@@ -10,9 +10,9 @@ import {
   useLeaveGuard,
   useShowToast,
 } from '../../../components';
-import { useEditDetails } from '../../../hooks/library';
-import { useMediaDraft } from '../../../hooks/media';
-import type { TextSummary } from '../../../hooks/reading';
+import { useEditDetails } from '../../../hooks/library/texts';
+import { useMediaDraft } from '../../../hooks/media/media';
+import type { TextSummary } from '../../../hooks/reading/reading';
 import { MediaField } from '../../media/MediaField';
 import { useDetailsForm } from '../useDetailsForm';
 import { DetailsFields } from './DetailsFields';
@@ -31,7 +31,7 @@ export function EditForm({ text }: { text: TextSummary }): ReactNode {
   function leave(): void {
     liftGuard();
     navigation.goBack();
-    showToast(t('library.form.saved'));
+    showToast(t('textForm.saved'));
   }
 
   const save = form.handleSubmit(details =>

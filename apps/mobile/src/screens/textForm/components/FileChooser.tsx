@@ -20,10 +20,10 @@ export function FileChooser({ busy, onPress }: Props): ReactNode {
           <Glyph icon={FileUp} />
         </View>
         <Text variant="subheading" className="text-center">
-          {t(busy ? 'library.form.readingFile' : 'library.form.chooseFile')}
+          {t(busy ? 'textForm.readingFile' : 'textForm.chooseFile')}
         </Text>
         <Text tone="ink-faint" className="text-center">
-          {t('library.form.chooseFileHint')}
+          {t('textForm.chooseFileHint')}
         </Text>
       </View>
     </Springy>

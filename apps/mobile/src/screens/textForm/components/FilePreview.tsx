@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Glyph, Notice, Text } from '../../../components';
-import type { ImportedFile } from '../../../hooks/adding';
+import type { ImportedFile } from '../../../hooks/library/adding';
 
 const PHRASES_SHOWN = 3;
 
@@ -32,13 +32,13 @@ export function FilePreview({ file, busy, onChange }: Props): ReactNode {
               {name}
             </Text>
             <Text variant="caption" tone="ink-faint">
-              {t('library.form.phrases', { count: phrases.length })}
+              {t('textForm.phrases', { count: phrases.length })}
             </Text>
           </View>
           <Button
             look="bare"
             size="small"
-            label={t('library.form.changeFile')}
+            label={t('textForm.changeFile')}
             busy={busy}
             onPress={onChange}
           />
@@ -54,7 +54,7 @@ export function FilePreview({ file, busy, onChange }: Props): ReactNode {
       {skipped > 0 && (
         <Notice
           look="warning"
-          message={t('library.form.cuesSkipped', { skipped })}
+          message={t('textForm.cuesSkipped', { skipped })}
         />
       )}
     </>

@@ -15,7 +15,7 @@ export function SaveProgress({ share, onCancel }: Props): ReactNode {
   return (
     <View className="flex-row items-center gap-4">
       <View className="flex-1">
-        <LabelledMeter label={t('library.form.analysing')} share={share} />
+        <LabelledMeter label={t('textForm.analysing')} share={share} />
       </View>
       <Button look="quiet" label={t('common.cancel')} onPress={onCancel} />
     </View>

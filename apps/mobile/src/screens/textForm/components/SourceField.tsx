@@ -19,10 +19,10 @@ export function SourceField({ source }: Props): ReactNode {
   return (
     <View className="gap-4">
       <Segments
-        label={t('library.form.source')}
+        label={t('textForm.source')}
         options={kinds.map(value => ({
           value,
-          label: t(`library.form.${value}`),
+          label: t(`textForm.${value}`),
         }))}
         value={source.kind}
         onChange={source.show}
@@ -41,8 +41,8 @@ function PasteBox({ source }: Props): ReactNode {
   return (
     <TextField
       multiline
-      label={t('library.form.text')}
-      placeholder={t('library.form.textPlaceholder')}
+      label={t('textForm.text')}
+      placeholder={t('textForm.textPlaceholder')}
       defaultValue={source.pasted}
       error={source.error}
       spellCheck={false}

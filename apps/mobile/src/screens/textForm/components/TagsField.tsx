@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '../../../components';
-import { useTags } from '../../../hooks/library';
+import { useTags } from '../../../hooks/library/texts';
 import type { DetailsControl } from '../useDetailsForm';
 import { DetailsInput } from './DetailsInput';
 
@@ -31,8 +31,8 @@ export function TagsField({ control }: { control: DetailsControl }): ReactNode {
       <DetailsInput
         control={control}
         name="newTags"
-        label={t('library.form.tags')}
-        placeholder={t('library.form.tagsPlaceholder')}
+        label={t('textForm.tags')}
+        placeholder={t('textForm.tagsPlaceholder')}
         autoCapitalize="none"
       />
       <View className="flex-row flex-wrap gap-x-2">

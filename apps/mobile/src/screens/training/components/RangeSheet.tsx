@@ -11,7 +11,10 @@ import {
   TextField,
   useSheets,
 } from '../../../components';
-import { PHRASES_PER_PAGE, usePhraseWindow } from '../../../hooks/reading';
+import {
+  PHRASES_PER_PAGE,
+  usePhraseWindow,
+} from '../../../hooks/reading/reading';
 import {
   isPhraseNumber,
   rangeProblem,
@@ -43,16 +46,16 @@ export function RangeSheet({
 
   return (
     <SheetBody
-      title={t('media.training.range.title')}
+      title={t('training.range.title')}
       footer={
         <View className="flex-row gap-2">
           <Button
             look="quiet"
-            label={t('media.training.range.all')}
+            label={t('training.range.all')}
             onPress={() => set({ start: 1, end: total })}
           />
           <Button
-            label={t('media.training.range.apply')}
+            label={t('training.range.apply')}
             disabled={problem !== null}
             onPress={() => set(typed)}
             className="flex-1"
@@ -64,7 +67,7 @@ export function RangeSheet({
         {(['start', 'end'] as const).map(edge => (
           <View key={edge} className="flex-1 gap-2">
             <TextField
-              label={t(`media.training.range.${edge}`)}
+              label={t(`training.range.${edge}`)}
               latin
               inputMode="numeric"
               selectTextOnFocus
@@ -85,7 +88,7 @@ export function RangeSheet({
       {problem && (
         <Notice
           look="error"
-          message={t(`media.training.range.${problem}`, { total })}
+          message={t(`training.range.${problem}`, { total })}
         />
       )}
     </SheetBody>

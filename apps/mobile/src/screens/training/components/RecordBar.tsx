@@ -8,8 +8,8 @@ import { View } from 'react-native';
 
 import { Button, IconButton, Notice } from '../../../components';
 import type { MediaFile } from '../../../device/media';
-import { usePlayer } from '../../../hooks/player';
-import { useRecorder } from '../../../hooks/recording';
+import { usePlayer } from '../../../hooks/media/player';
+import { useRecorder } from '../../../hooks/media/recording';
 import type { Cue } from '../../../lib/training/sequence';
 import { MediaDeck } from '../../media/MediaDeck';
 import type { Training } from '../useTraining';
@@ -33,7 +33,7 @@ export function RecordBar({ training, cue }: Props): ReactNode {
         look="danger"
         size="small"
         icon={Square}
-        label={t('media.recording.stop')}
+        label={t('recording.stop')}
         onPress={stop}
       />
     );
@@ -42,13 +42,13 @@ export function RecordBar({ training, cue }: Props): ReactNode {
   return (
     <>
       {status === 'failed' && (
-        <Notice look="error" message={t('media.recording.failed')} />
+        <Notice look="error" message={t('recording.failed')} />
       )}
       {take && !denied ? (
         <Comparison training={training} cue={cue} take={take}>
           <IconButton
             icon={Mic}
-            label={t('media.recording.again')}
+            label={t('recording.again')}
             onPress={() => record(cue)}
           />
         </Comparison>
@@ -57,9 +57,7 @@ export function RecordBar({ training, cue }: Props): ReactNode {
           look="quiet"
           size="small"
           icon={denied ? MicOff : Mic}
-          label={t(
-            denied ? 'media.recording.denied' : 'media.recording.record',
-          )}
+          label={t(denied ? 'recording.denied' : 'recording.record')}
           onPress={() => record(cue)}
         />
       )}
@@ -89,9 +87,7 @@ function Comparison({
 
   return (
     <>
-      {failure && (
-        <Notice look="error" message={t('media.recording.unplayable')} />
-      )}
+      {failure && <Notice look="error" message={t('recording.unplayable')} />}
       <View className="flex-row gap-2">
         <MediaDeck file={take} player={mine} />
         {(['original', 'mine', 'both'] as const).map(name => (
@@ -99,7 +95,7 @@ function Comparison({
             key={name}
             look={name === sounding ? 'tinted' : 'quiet'}
             size="small"
-            label={t(`media.recording.${name}`)}
+            label={t(`recording.${name}`)}
             onPress={hear[name]}
             className="shrink grow"
           />

@@ -35,9 +35,9 @@ export function SettingChips({ source, training }: Props): ReactNode {
   function chooseRepeat(): void {
     sheets.show(
       <MenuSheet
-        title={t('media.training.repeat.title')}
+        title={t('training.repeat.title')}
         items={repeats.map(count => ({
-          title: t('media.training.repeat.times', { count }),
+          title: t('training.repeat.times', { count }),
           chosen: count === repeat,
           onPress: () => training.change({ repeat: count }),
         }))}
@@ -48,18 +48,16 @@ export function SettingChips({ source, training }: Props): ReactNode {
   return (
     <ChipStrip>
       <Chip
-        label={t('media.training.range.label', { start, end })}
-        brief={
-          narrow ? t('media.training.range.brief', { start, end }) : undefined
-        }
+        label={t('training.range.label', { start, end })}
+        brief={narrow ? t('training.range.brief', { start, end }) : undefined}
         onPress={chooseRange}
       />
       <Chip
-        label={t('media.training.repeat.label', { repeat })}
+        label={t('training.repeat.label', { repeat })}
         onPress={chooseRepeat}
       />
       <Chip
-        label={t('media.training.pauseAfterPhrase')}
+        label={t('training.pauseAfterPhrase')}
         selected={pauseAfterPhrase}
         onPress={() => training.change({ pauseAfterPhrase: !pauseAfterPhrase })}
       />

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Screen, useIsShortScreen } from '../../../components';
-import type { Attachment } from '../../../hooks/media';
-import { useAnalyseFirst } from '../../../hooks/reading';
+import type { Attachment } from '../../../hooks/media/media';
+import { useAnalyseFirst } from '../../../hooks/reading/reading';
 import { MediaDeck } from '../../media/MediaDeck';
 import { useTraining, type TrainingSource } from '../useTraining';
 import { RecordBar } from './RecordBar';
 import { SettingChips } from './SettingChips';
-import { StatusLine } from './StatusLine';
 import { TrainingList } from './TrainingList';
+import { TrainingStatus } from './TrainingStatus';
 import { Transport } from './Transport';
 
 interface Props {
@@ -30,13 +30,11 @@ export function Trainer({ source, file }: Props): ReactNode {
 
   return (
     <Screen
-      title={t('media.training.title')}
+      title={t('training.title')}
       actions={
         <IconButton
           icon={hideText ? EyeOff : Eye}
-          label={t(
-            hideText ? 'media.training.showText' : 'media.training.hideText',
-          )}
+          label={t(hideText ? 'training.showText' : 'training.hideText')}
           onPress={() => training.change({ hideText: !hideText })}
         />
       }
@@ -51,7 +49,7 @@ export function Trainer({ source, file }: Props): ReactNode {
         <TrainingList source={source} training={training} />
       </View>
       <View className="gap-2 px-4 pb-2 pt-1">
-        <StatusLine training={training} />
+        <TrainingStatus training={training} />
         <Transport training={training} />
         {training.current && (
           <RecordBar training={training} cue={training.current} />

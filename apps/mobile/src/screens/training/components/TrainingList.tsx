@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { Loading } from '../../../components';
 import { inRange } from '../../../lib/training/settings';
+import { useFollowing } from '../useFollowing';
+import { usePhraseMenu } from '../usePhraseMenu';
 import type { Training, TrainingSource } from '../useTraining';
 import { TrainingRow } from './TrainingRow';
-import { useFollowing } from './useFollowing';
-import { usePhraseMenu } from './usePhraseMenu';
 
 const atOnce = { minimumViewTime: 0 };
 

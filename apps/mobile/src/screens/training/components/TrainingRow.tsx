@@ -10,7 +10,7 @@ import {
   Text,
   useIsShortScreen,
 } from '../../../components';
-import type { ShownPhrase } from '../../../hooks/reading';
+import type { ShownPhrase } from '../../../hooks/reading/reading';
 import { isTimed } from '../../../lib/media/time';
 import type { ShownToken } from '../../../lib/reading/shownToken';
 import { usePreferences } from '../../../store/preferences';
@@ -42,7 +42,7 @@ export const TrainingRow = memo(function TrainingRow(props: Props): ReactNode {
     >
       <Pressable
         role="button"
-        aria-label={t('media.training.phrase', { phrase: phrase.index + 1 })}
+        aria-label={t('training.phrase', { phrase: phrase.index + 1 })}
         onPress={() => onMenu(phrase.index)}
         className="min-h-11 min-w-11 items-center justify-center self-stretch px-2 active:opacity-60"
       >
@@ -65,7 +65,7 @@ export const TrainingRow = memo(function TrainingRow(props: Props): ReactNode {
         <Wording {...props} />
         {inRange && !isTimed(phrase) && (
           <Text variant="caption" tone="ink-faint" className="pt-1">
-            {t('media.training.noTiming')}
+            {t('training.noTiming')}
           </Text>
         )}
       </View>
@@ -96,7 +96,7 @@ function Wording({ phrase, inRange, hidden, onLookUp }: Props): ReactNode {
         onPress={guarded(() => setRevealedId(phrase.id))}
         className="min-h-11 justify-center active:opacity-60"
       >
-        <Text tone="ink-faint">{t('media.training.reveal')}</Text>
+        <Text tone="ink-faint">{t('training.reveal')}</Text>
       </Pressable>
     );
   }

@@ -34,7 +34,7 @@ export function Transport({ training }: { training: Training }): ReactNode {
         repeats
         icon={SkipBack}
         tone="ink"
-        label={t('media.training.previous')}
+        label={t('training.previous')}
         disabled={!previous}
         onPress={() => previous && goTo(previous)}
       />
@@ -47,7 +47,7 @@ export function Transport({ training }: { training: Training }): ReactNode {
         repeats
         icon={SkipForward}
         tone="ink"
-        label={t('media.training.next')}
+        label={t('training.next')}
         disabled={!next}
         onPress={() => next && goTo(next)}
       />
@@ -61,7 +61,7 @@ function LoopButton({ settings: { loop }, change }: Training): ReactNode {
   return (
     <Pressable
       role="checkbox"
-      aria-label={t('media.training.loop')}
+      aria-label={t('training.loop')}
       aria-checked={loop}
       onPress={() => change({ loop: !loop })}
       className={clsx(sideButton, loop ? 'bg-ink' : 'bg-page')}
@@ -75,23 +75,23 @@ function SpeedButton({ settings, change }: Training): ReactNode {
   const { t } = useTranslation();
   const sheets = useSheets();
   const items = speeds.map(speed => ({
-    title: t('media.training.speed.value', { speed }),
+    title: t('training.speed.value', { speed }),
     chosen: speed === settings.speed,
     onPress: () => change({ speed }),
   }));
   return (
     <Pressable
       role="button"
-      aria-label={t('media.training.speed.label', { speed: settings.speed })}
+      aria-label={t('training.speed.label', { speed: settings.speed })}
       onPress={() =>
         sheets.show(
-          <MenuSheet title={t('media.training.speed.title')} items={items} />,
+          <MenuSheet title={t('training.speed.title')} items={items} />,
         )
       }
       className={sideButton}
     >
       <Text variant="label" tone="ink-soft" maxFontSizeMultiplier={1.3}>
-        {t('media.training.speed.value', { speed: settings.speed })}
+        {t('training.speed.value', { speed: settings.speed })}
       </Text>
     </Pressable>
   );

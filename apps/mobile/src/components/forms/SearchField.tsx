@@ -1,0 +1,55 @@
+/** A search box with a button that clears it. */
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '../buttons/IconButton';
+import { Glyph } from '../Glyph';
+import { Input, type InputHandle, type InputProps } from './Input';
+
+interface Props extends Omit<InputProps, 'onChangeText' | 'ref'> {
+  onSearch: (query: string) => void;
+}
+
+export function SearchField({ onSearch, ...rest }: Props): ReactNode {
+  const { t } = useTranslation();
+  const input = useRef<InputHandle>(null);
+  const [filled, setFilled] = useState(Boolean(rest.defaultValue));
+
+  function search(query: string): void {
+    setFilled(query !== '');
+    onSearch(query.trim());
+  }
+
+  function clear(): void {
+    input.current?.clear();
+    search('');
+  }
+
+  return (
+    <View className="flex-row items-center gap-2 rounded-control bg-fill pl-3">
+      <Glyph icon={Search} tone="ink-faint" size={18} />
+      <Input
+        ref={input}
+        role="searchbox"
+        placeholder={rest.label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={search}
+        className="min-h-11 flex-1 py-0"
+        {...rest}
+      />
+      {filled && (
+        <IconButton
+          icon={X}
+          tone="ink-faint"
+          label={t('common.clear')}
+          onPress={clear}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+/** Shows a query's data once it is there, and its loading and error states until then. */
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { usePalette } from '../../theme/palette';
+import { EmptyState } from './EmptyState';
+
+interface Props<T> {
+  query: { data: T | undefined; isError: boolean; refetch: () => unknown };
+  children: (data: T) => ReactNode;
+}
+
+export function Loaded<T>({ query, children }: Props<T>): ReactNode {
+  const { t } = useTranslation();
+  if (query.isError) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title={t('common.loadFailed')}
+        action={{ label: t('common.tryAgain'), onPress: query.refetch }}
+      />
+    );
+  }
+  return query.data === undefined ? <Loading /> : children(query.data);
+}
+
+/** Most loads take a few milliseconds, and a spinner for those would only flicker. */
+const SPINNER_DELAY_MS = 250;
+
+export function Loading(): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View className="min-h-24 grow items-center justify-center">
+      {slow && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={palette['ink-faint']}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+/** The wording of Achievements. */
+export const achievements = {
+  title: 'Achievements',
+  announcement: 'Achievement earned: {{name}}',
+  names: {
+    streak: '{{count, number}}-day streak',
+    words_one: 'First word known',
+    words_other: '{{count, number}} words known',
+    texts_one: 'First text finished',
+    texts_other: '{{count, number}} texts finished',
+  },
+  kinds: { streak: 'Streak', words: 'Words known', texts: 'Texts finished' },
+  figure: '{{count, number}}',
+  units: {
+    streak_one: 'day in a row',
+    streak_other: 'days in a row',
+    words_one: 'word known',
+    words_other: 'words known',
+    texts_one: 'text finished',
+    texts_other: 'texts finished',
+  },
+  streak: {
+    none: 'Read, review or train today to start a streak.',
+    atRisk: 'Read, review or train today to keep it going.',
+    kept: 'You have studied today.',
+    longest_one: 'Longest: {{count, number}} day',
+    longest_other: 'Longest: {{count, number}} days',
+  },
+  calendar: {
+    previous: 'Previous month',
+    next: 'Next month',
+    summary_one: 'Studied on {{count}} day in {{month}}',
+    summary_other: 'Studied on {{count}} days in {{month}}',
+  },
+  growth: {
+    period: 'Period',
+    periods: { month: '30 days', quarter: '90 days', year: 'Year' },
+    gain_one: '+{{count, number}} word',
+    gain_other: '+{{count, number}} words',
+    summary:
+      'From {{first, number}} known words on {{date}} to {{last, number}} today',
+    start: '{{first, number}} on {{date}}',
+    end: '{{last, number}} today',
+    none: 'Tap a word as you read and mark it Known. Your growth will be drawn here.',
+  },
+  noTexts: 'Read a text to its end, and mark it as finished there.',
+  next: 'Next: {{name}}',
+  progress: '{{reached, number}} / {{goal, number}}',
+  earned: 'Earned {{date}}',
+  earlier: 'Show {{count}} more',
+};
