@@ -55,6 +55,8 @@ const leanings: Record<string, number> = {
   'word 辛い つらい 辛い つらい': 1.25,
   'near 料理 りょうり|辛い からい': 2,
   'near 味 あじ|辛い からい': 2,
+  // A potential belongs to its verb, though the corpus gives this one its own entry.
+  'word 使える つかえる 使える つかえる': -8,
   // Before a year, 前 is BC.
   'pair 前/ぜん digits': 3,
   // After a number these are counters: 4人前, 第12話.
