@@ -31,6 +31,7 @@ const tables = {
     英語が[話せなくて] 話す potential negative te
     よく[読まれています] 読む passive progressive polite
     子供が[遊びたがっていた] 遊ぶ desire showing progressive past
+    カードは[使えません] 使う potential polite negative
     生で[食べられる] 食べる potentialOrPassive
     留学[したくない] 為る desire negative
     早く[寝なさい] 寝る polite imperative
