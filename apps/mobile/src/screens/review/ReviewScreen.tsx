@@ -46,7 +46,7 @@ export function ReviewScreen({
             <>
               <SittingProgress {...sitting} />
               <Flashcard
-                key={turn}
+                turn={turn}
                 drawn={cards[current]}
                 secondLook={outcomes[current] !== undefined}
                 onAnswer={sitting.answer}
