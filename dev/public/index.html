@@ -20,6 +20,10 @@
       body :placeholder-shown {
         color: var(--ink) !important;
       }
+      /* A phone does not draw the screens and tabs that are covered. Here they must stay mounted. */
+      #root [aria-hidden='true'][style*='background-color'] {
+        content-visibility: hidden;
+      }
       /* A multiline input grows with its text, as on a phone. */
       textarea {
         field-sizing: content;
