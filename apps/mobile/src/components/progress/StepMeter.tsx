@@ -1,6 +1,6 @@
 /** Progress as a segment for each step, with a figure at its right. */
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../Text';
@@ -32,10 +32,7 @@ export function StepMeter({ label, steps, figure }: Props): ReactNode {
       className="flex-row items-center gap-0.5 px-4 pb-1"
     >
       {steps.map((step, at) => (
-        <View
-          key={at}
-          className={clsx('h-1 flex-1 rounded-full', colours[step])}
-        />
+        <Segment key={at} step={step} />
       ))}
       <Text variant="footnote" tone="ink-faint" className="min-w-16 text-right">
         {figure}
@@ -43,3 +40,11 @@ export function StepMeter({ label, steps, figure }: Props): ReactNode {
     </View>
   );
 }
+
+const Segment = memo(function Segment({
+  step,
+}: {
+  step: StepState;
+}): ReactNode {
+  return <View className={clsx('h-1 flex-1 rounded-full', colours[step])} />;
+});

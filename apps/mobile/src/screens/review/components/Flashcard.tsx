@@ -6,6 +6,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '../../../components';
 import type { ReviewCard } from '../../../hooks/study/review';
+import { isTimed } from '../../../lib/media/time';
 import {
   answers,
   intervalAfter,
@@ -76,7 +77,7 @@ export function Flashcard({
         <Flip turned={turned} front={front} back={back} />
       </View>
       <View className="gap-3 px-4 pb-4 pt-2">
-        {!isKanji && drawn.source && (
+        {!isKanji && drawn.source && isTimed(drawn.source) && (
           <PhrasePlayer key={turn} phrase={drawn.source} />
         )}
         <View className={turned ? 'flex flex-row gap-2' : 'hidden'}>
