@@ -46,7 +46,7 @@ export function ReviewScreen({
             <>
               <SittingProgress {...sitting} />
               <Flashcard
-                turn={turn}
+                key={turn}
                 drawn={cards[current]}
                 secondLook={outcomes[current] !== undefined}
                 onAnswer={sitting.answer}

@@ -1,11 +1,12 @@
 /** An answer, above the wait that it leads to. */
 import clsx from 'clsx';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Springy, Text } from '../../../components';
-import type { Answer } from '../../../lib/review/schedule';
+import type { Card } from '../../../lib/review/card';
+import { intervalAfter, type Answer } from '../../../lib/review/schedule';
 
 const looks = {
   again: { face: 'bg-fill', tone: 'ink' },
@@ -14,23 +15,22 @@ const looks = {
 } as const;
 
 interface Props {
+  card: Card;
   answer: Answer;
-  /** Until the card is next due. Null when it never is. */
-  days: number | null;
-  onAnswer: (answer: Answer) => void;
+  onPress: () => void;
 }
 
-export const AnswerButton = memo(function AnswerButton({
-  answer,
-  days,
-  onAnswer,
-}: Props): ReactNode {
+export function AnswerButton({ card, answer, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { face, tone } = looks[answer];
   const wait =
-    days === null ? t('review.never') : t('review.days', { count: days });
+    answer === 'known'
+      ? t('review.never')
+      : t('review.days', {
+          count: intervalAfter(card, answer),
+        });
   return (
-    <Springy onPress={() => onAnswer(answer)} className="flex-1">
+    <Springy onPress={onPress} className="flex-1">
       <View
         className={clsx('min-h-14 justify-center rounded-control p-1', face)}
       >
@@ -54,4 +54,4 @@ export const AnswerButton = memo(function AnswerButton({
       </View>
     </Springy>
   );
-});
+}

@@ -1,18 +1,11 @@
-/** The card, its phrase's player if it has one, and the answers. It stays mounted through a sitting, so the next card costs little. */
-import { useMemo, useState, type ReactNode } from 'react';
+/** One turn of a sitting: the card, its phrase's player if it has one, and the answers. */
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '../../../components';
 import type { ReviewCard } from '../../../hooks/study/review';
-import { isTimed } from '../../../lib/media/time';
-import {
-  answers,
-  intervalAfter,
-  lapsed,
-  type Answer,
-} from '../../../lib/review/schedule';
+import { answers, lapsed, type Answer } from '../../../lib/review/schedule';
 import { describeKanji, describeWord } from '../../../lib/words/describeWord';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
 import { AnswerButton } from './AnswerButton';
@@ -22,22 +15,14 @@ import { KanjiAnswer } from './KanjiAnswer';
 import { WordAnswer } from './WordAnswer';
 
 interface Props {
-  /** Each new turn starts face up. */
-  turn: number;
   drawn: ReviewCard;
   secondLook: boolean;
   onAnswer: (drawn: ReviewCard, answer: Answer) => void;
 }
 
-export function Flashcard({
-  turn,
-  drawn,
-  secondLook,
-  onAnswer,
-}: Props): ReactNode {
+export function Flashcard({ drawn, secondLook, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
-  const [turnedAt, setTurnedAt] = useState<number | null>(null);
-  const turned = turnedAt === turn;
+  const [turned, setTurned] = useState(false);
   const isKanji = 'kanji' in drawn;
   const { headword, reading } = isKanji
     ? describeKanji(drawn.lemma, drawn.kanji)
@@ -47,22 +32,12 @@ export function Flashcard({
   const isNew = drawn.card.intervalDays === 0;
   const note = secondLook ? 'secondLook' : isNew && 'fresh';
 
-  const reveal = useLatestCallback(() => setTurnedAt(turn));
-  const give = useLatestCallback((answer: Answer) => {
-    setTurnedAt(null);
-    onAnswer({ ...drawn, card }, answer);
-  });
-
-  const revealButton = useMemo(
-    () => <Button size="large" label={t('review.reveal')} onPress={reveal} />,
-    [t, reveal],
-  );
   const front = (
     <Front
       headword={headword}
       spoken={spoken}
       note={note ? t(`review.${note}`) : undefined}
-      onPress={reveal}
+      onPress={() => setTurned(true)}
     />
   );
   const back = (
@@ -77,20 +52,25 @@ export function Flashcard({
         <Flip turned={turned} front={front} back={back} />
       </View>
       <View className="gap-3 px-4 pb-4 pt-2">
-        {!isKanji && drawn.source && isTimed(drawn.source) && (
-          <PhrasePlayer key={turn} phrase={drawn.source} />
+        {!isKanji && drawn.source && <PhrasePlayer phrase={drawn.source} />}
+        {turned ? (
+          <View className="flex-row gap-2">
+            {answers.map(answer => (
+              <AnswerButton
+                key={answer}
+                card={card}
+                answer={answer}
+                onPress={() => onAnswer({ ...drawn, card }, answer)}
+              />
+            ))}
+          </View>
+        ) : (
+          <Button
+            size="large"
+            label={t('review.reveal')}
+            onPress={() => setTurned(true)}
+          />
         )}
-        <View className={turned ? 'flex flex-row gap-2' : 'hidden'}>
-          {answers.map(answer => (
-            <AnswerButton
-              key={answer}
-              answer={answer}
-              days={answer === 'known' ? null : intervalAfter(card, answer)}
-              onAnswer={give}
-            />
-          ))}
-        </View>
-        <View className={turned ? 'hidden' : 'flex'}>{revealButton}</View>
       </View>
     </>
   );

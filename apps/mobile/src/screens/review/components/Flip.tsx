@@ -19,7 +19,7 @@ interface Props {
 
 export function Flip({ turned, front, back }: Props): ReactNode {
   const angle = useDerivedValue<number>(() =>
-    turned ? withTiming(180, { duration: FLIP_MS }) : 0,
+    withTiming(turned ? 180 : 0, { duration: FLIP_MS }),
   );
   return (
     <>
