@@ -1,10 +1,8 @@
 /** The app's providers, around whatever services the entry point hands in. */
 import './global.css';
-import './src/i18n/i18n';
 
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -12,6 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { ToastHost, useShowToast } from './src/components';
+import { useT, WordingProvider } from './src/i18n/wording';
 import { Root } from './src/navigation/Root';
 import { CrashBoundary } from './src/screens/account/CrashBoundary';
 import type { Services } from './src/services/services';
@@ -51,13 +50,15 @@ function Look({ children }: { children: ReactNode }): ReactNode {
   const [{ theme }] = usePreferences();
   return (
     <PaletteProvider mode={theme}>
-      <ToastHost>{children}</ToastHost>
+      <WordingProvider>
+        <ToastHost>{children}</ToastHost>
+      </WordingProvider>
     </PaletteProvider>
   );
 }
 
 function Data({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   return (
     <QueryProvider onSaveFailed={() => showToast(t('common.saveFailed'))}>

@@ -89,6 +89,11 @@ const everyIcon = {
   allowTypeImports: true,
   message: 'Import each icon from lucide-react-native/icons/NAME.',
 };
+const ownTranslation = {
+  name: 'react-i18next',
+  importNames: ['useTranslation'],
+  message: 'Take `t` from `useT`, which all components share.',
+};
 const react = {
   group: ['react', 'react-*', '@react-*/*', '@tanstack/react-*'],
   message: 'This layer is free of React.',
@@ -103,7 +108,7 @@ const ban = (folders, ...patterns) => ({
   rules: {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      { paths: [everyIcon], patterns },
+      { paths: [everyIcon, ownTranslation], patterns },
     ],
   },
 });

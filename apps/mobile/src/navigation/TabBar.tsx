@@ -6,10 +6,10 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BarButton } from '../components';
+import { useT } from '../i18n/wording';
 import type { TabRoutes } from './routes';
 
 const tabs = {
@@ -25,7 +25,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
 
   function press({ key, name }: { key: string; name: string }): void {
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });

@@ -2,9 +2,9 @@
 import { statuses, type Status } from '@surayomi/contract';
 import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useT } from '../../i18n/wording';
 import { Text } from '../Text';
 import { Badge } from './Chip';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function StatusPicker({ status: current, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View
       role="radiogroup"
@@ -58,7 +58,7 @@ export const StatusBadge = memo(function StatusBadge({
 }: {
   status: Status;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Badge label={t(`common.status.${status}`)} tone={looks[status].tone} />
   );

@@ -2,9 +2,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useT } from '../../i18n/wording';
 import { IconButton } from '../buttons/IconButton';
 import { Glyph } from '../Glyph';
 import { Input, type InputHandle, type InputProps } from './Input';
@@ -14,7 +14,7 @@ interface Props extends Omit<InputProps, 'onChangeText' | 'ref'> {
 }
 
 export function SearchField({ onSearch, ...rest }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const input = useRef<InputHandle>(null);
   const [filled, setFilled] = useState(Boolean(rest.defaultValue));
 

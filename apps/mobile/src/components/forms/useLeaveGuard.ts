@@ -1,8 +1,8 @@
 /** Asks before leaving a screen whose changes are not saved. */
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '../../i18n/wording';
 import { useConfirm, type Question } from '../sheet/useConfirm';
 
 interface Options {
@@ -16,7 +16,7 @@ export function useLeaveGuard(
   unsaved: boolean,
   { wording, stepBack }: Options = {},
 ): () => void {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const lifted = useRef(false);

@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { memo, useContext, useLayoutEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useT } from '../../i18n/wording';
 import { IconButton } from '../buttons/IconButton';
 import { guardDoubleTap } from '../DoubleTapGuard';
 import { Text } from '../Text';
@@ -67,7 +67,7 @@ export function Screen({ title, actions, children }: Props): ReactNode {
 }
 
 const BackButton = memo(function BackButton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   return (
     <IconButton

@@ -3,9 +3,9 @@ import type { Status } from '@surayomi/contract';
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useT } from '../../i18n/wording';
 import type { WordInBrief } from '../../lib/words/describeWord';
 import { Glyph } from '../Glyph';
 import { Text } from '../Text';
@@ -37,7 +37,7 @@ export function WordRow({
   onPress,
   onLongPress,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [initial] = headword;
   return (
     <View className="mx-4 flex-row items-center border-b-hairline border-line">

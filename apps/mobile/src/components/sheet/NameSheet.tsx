@@ -1,8 +1,8 @@
 /** Asks for one short name: of an author, a folder or a conversation. */
 import { countCharacters } from '@surayomi/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '../../i18n/wording';
 import { cleanLine } from '../../lib/text/clean';
 import type { InputHandle } from '../forms/Input';
 import { TextField } from '../forms/TextField';
@@ -25,7 +25,7 @@ export function NameSheet({
   maxLength,
   onSave,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const [typed, setTyped] = useState(initialName);
   const [error, setError] = useState<string>();

@@ -1,8 +1,8 @@
 /** Cancel beside a wider confirming button. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useT } from '../../i18n/wording';
 import { Button } from '../buttons/Button';
 import { useSheets } from './SheetHost';
 
@@ -21,7 +21,7 @@ export function SheetButtons({
   destructive,
   busy,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   return (
     <View className="flex-row gap-2">

@@ -7,10 +7,10 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
+import { useT } from '../../i18n/wording';
 import { useRequiredContext } from '../../react/useRequiredContext';
 import { DoubleTapGuard, guardDoubleTap } from '../DoubleTapGuard';
 import { ToastOutlet } from '../toast/ToastOutlet';
@@ -32,7 +32,7 @@ function settle(waiting: (() => void)[]): void {
 }
 
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [sheet, setSheet] = useState({
     open: false,
     turn: 0,

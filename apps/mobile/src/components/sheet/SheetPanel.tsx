@@ -1,6 +1,5 @@
 /** The sheet's scrim and panel: it slides up, and can be dragged down by its handle. */
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -16,6 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useT } from '../../i18n/wording';
 import { SheetHandle } from './SheetHandle';
 
 export const SLIDE_MS = 180;
@@ -29,7 +29,7 @@ interface Props {
 }
 
 export function SheetPanel({ open, onClose, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(SLIDE_DISTANCE);
   const dropped = useAnimatedStyle(() => ({

@@ -1,7 +1,7 @@
 /** Asks before something that must not happen by accident. */
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '../../i18n/wording';
 import { Text } from '../Text';
 import { SheetBody } from './SheetBody';
 import { SheetButtons } from './SheetButtons';
@@ -44,7 +44,7 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
 export function useConfirmDeletion(): (
   question: Pick<Question, 'title' | 'message'>,
 ) => Promise<boolean> {
-  const { t } = useTranslation();
+  const t = useT();
   const confirm = useConfirm();
   return ({ title, message }) =>
     confirm({

@@ -1,9 +1,9 @@
 /** Shows a query's data once it is there, and its loading and error states until then. */
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useT } from '../../i18n/wording';
 import { usePalette } from '../../theme/palette';
 import { EmptyState } from './EmptyState';
 
@@ -13,7 +13,7 @@ interface Props<T> {
 }
 
 export function Loaded<T>({ query, children }: Props<T>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   if (query.isError) {
     return (
       <EmptyState
@@ -30,7 +30,7 @@ export function Loaded<T>({ query, children }: Props<T>): ReactNode {
 const SPINNER_DELAY_MS = 250;
 
 export function Loading(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const palette = usePalette();
   const [slow, setSlow] = useState(false);
   useEffect(() => {

@@ -1,12 +1,12 @@
 /** What a screen shows once its text has been deleted, here or on another device. */
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '../../i18n/wording';
 import { EmptyState } from './EmptyState';
 
 export function TextGone(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <EmptyState
       icon={FileX}

@@ -1,10 +1,10 @@
 /** Changes the password of a learner who knows the current one. */
 import { changePasswordRequest } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components';
 import { useChangePassword } from '../../hooks/account/account';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from './components/AccountField';
 import { FormPage } from './components/FormPage';
@@ -14,7 +14,7 @@ import { useAccountForm } from './useAccountForm';
 export function ChangePasswordScreen({
   navigation,
 }: ScreenProps<'ChangePassword'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const change = useChangePassword();
   const form = useAccountForm({

@@ -2,9 +2,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 import { useCrashReports } from '../../hooks/account/diagnostics';
+import { useT } from '../../i18n/wording';
 import { Stopped } from './components/Stopped';
 
 export function CrashBoundary({
@@ -21,7 +21,7 @@ export function CrashBoundary({
 }
 
 function Crashed({ resetErrorBoundary }: FallbackProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Stopped
       icon={TriangleAlert}

@@ -1,9 +1,9 @@
 /** Create account, by e-mail and password. */
 import { registerRequest } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCreateAccount } from '../../hooks/account/account';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from './components/AccountField';
 import { FormPage } from './components/FormPage';
@@ -13,7 +13,7 @@ import { useAccountForm } from './useAccountForm';
 export function CreateAccountScreen({
   route,
 }: ScreenProps<'CreateAccount'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const form = useAccountForm({
     schema: registerRequest,
     defaultValues: { email: route.params.email, password: '' },

@@ -2,15 +2,15 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../components';
 import { useSyncStatus } from '../../hooks/account/sync';
+import { useT } from '../../i18n/wording';
 import { useLearner } from '../../store/learner';
 
 export function FirstSyncProgress(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { sync } = useLearner();
   const { hasSynced, problem, received } = useSyncStatus();
   if (hasSynced) {

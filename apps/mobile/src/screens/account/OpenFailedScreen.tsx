@@ -1,9 +1,9 @@
 /** Shown in place of the app when the learner's database will not open. */
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NewerDatabaseError } from '../../db/migrate';
+import { useT } from '../../i18n/wording';
 import { Stopped } from './components/Stopped';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function OpenFailedScreen({ error, onRetry }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const newer = error instanceof NewerDatabaseError;
   return (
     <Stopped

@@ -4,13 +4,13 @@ import {
   resetPasswordRequest,
 } from '@surayomi/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 import {
   useResetPassword,
   useSendResetCode,
 } from '../../hooks/account/account';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from './components/AccountField';
 import { FormPage } from './components/FormPage';
@@ -41,7 +41,7 @@ interface AskProps {
 }
 
 function AskForCode({ email, onSent }: AskProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sendCode = useSendResetCode();
   const form = useAccountForm({
     schema: forgotPasswordRequest,
@@ -66,7 +66,7 @@ interface ChooseProps {
 }
 
 function ChoosePassword({ email, onWrongAddress }: ChooseProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sendCode = useSendResetCode();
   const form = useAccountForm({
     schema: resetPasswordRequest,

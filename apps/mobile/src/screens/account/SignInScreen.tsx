@@ -1,10 +1,10 @@
 /** Sign in, by e-mail and password or with Apple. */
 import { loginRequest } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Divider, Notice, Text } from '../../components';
 import { useSignIn } from '../../hooks/account/account';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/services';
 import { useSession } from '../../store/session';
@@ -16,7 +16,7 @@ import { Wordmark } from './components/Wordmark';
 import { useAccountForm } from './useAccountForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { appleSignIn } = useServices().device;
   const { ending, lastEmail } = useSession();
   const form = useAccountForm({

@@ -1,13 +1,13 @@
 /** Proves the account's address with a mailed code. */
 import { verifyEmailRequest } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components';
 import {
   useSendVerificationCode,
   useVerifyEmail,
 } from '../../hooks/account/account';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../store/session';
 import { AccountField } from './components/AccountField';
@@ -19,7 +19,7 @@ import { useAccountForm } from './useAccountForm';
 export function VerifyEmailScreen({
   navigation,
 }: ScreenProps<'VerifyEmail'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const email = useSession().user?.email;
   const verify = useVerifyEmail();

@@ -7,10 +7,10 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { ApiError, type ApiErrorCode } from '../../api/apiError';
+import { useT } from '../../i18n/wording';
 import { describeFailure } from './describeFailure';
 
 interface Options<Values extends FieldValues> {
@@ -39,7 +39,7 @@ export function useAccountForm<Values extends FieldValues>({
   send,
   blame = {},
 }: Options<Values>): AccountForm<Values> {
-  const { t } = useTranslation();
+  const t = useT();
   const form = useForm<Values>({
     resolver: zodResolver(schema),
     defaultValues,

@@ -1,13 +1,13 @@
 /** Unlocks achievements wherever the learner is, and announces each in a toast. */
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCurrentToast, useShowToast } from '../../components';
 import { useUnlocking } from '../../hooks/study/achievements';
+import { useT } from '../../i18n/wording';
 import type { Tier } from '../../lib/achievements/tiers';
 
 export function AchievementAnnouncer(): null {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const [waiting, setWaiting] = useState<Tier[]>([]);
   // The act that earned it may be offering Undo, which must not be pushed aside.

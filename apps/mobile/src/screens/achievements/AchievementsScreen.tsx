@@ -1,11 +1,11 @@
 /** Achievements: the streak, words known and texts finished, each with its tiers. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Loaded, Screen, Text } from '../../components';
 import { useProgress, type Progress } from '../../hooks/study/achievements';
 import { useToday } from '../../hooks/today';
+import { useT } from '../../i18n/wording';
 import { currentStreak, longestStreak } from '../../lib/achievements/streaks';
 import { studyDayOf } from '../../lib/achievements/studyDay';
 import { kinds, standingIn } from '../../lib/achievements/tiers';
@@ -18,7 +18,7 @@ import { Totals } from './components/Totals';
 export function AchievementsScreen({
   route,
 }: ScreenProps<'Achievements'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Screen title={t('achievements.title')}>
       <Loaded query={useProgress()}>
@@ -36,7 +36,7 @@ interface Props {
 }
 
 function Sections({ progress, openTextId }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { days, wordsKnown, textsFinished, achievements } = progress;
   const today = useToday();
   const thisDay = studyDayOf(today);

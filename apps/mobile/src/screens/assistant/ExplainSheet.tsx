@@ -1,11 +1,11 @@
 /** The AI Assistant sheet: a sentence taken apart on the device at once, and then by the AI. */
 import { countCharacters, limits } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Loaded, Notice, SheetBody } from '../../components';
 import { useExplanation, useFindings } from '../../hooks/ai/assistant';
 import type { ShownPhrase } from '../../hooks/reading/reading';
+import { useT } from '../../i18n/wording';
 import { ExplainActions } from './components/ExplainActions';
 import { GrammarPoints } from './components/GrammarPoints';
 import { Parts } from './components/Parts';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ExplainSheet({ phrase }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return countCharacters(phrase.content) <= limits.snippetLength ? (
     <Breakdown phrase={phrase} />
   ) : (
@@ -28,7 +28,7 @@ export function ExplainSheet({ phrase }: Props): ReactNode {
 }
 
 function Breakdown({ phrase }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const findings = useFindings(phrase);
   const explanation = useExplanation(phrase.content);
   const { answer } = explanation;

@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   EmptyState,
@@ -13,11 +12,12 @@ import {
   useSheets,
 } from '../../components';
 import { useAuthors } from '../../hooks/library/authors';
+import { useT } from '../../i18n/wording';
 import { AuthorNameSheet } from './components/AuthorNameSheet';
 import { AuthorRow } from './components/AuthorRow';
 
 export function AuthorsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const query = useAuthors();
   const add = {

@@ -4,14 +4,14 @@ import { FlashList } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, Loaded, Screen } from '../../components';
 import { useThreads } from '../../hooks/ai/chat';
+import { useT } from '../../i18n/wording';
 import { ThreadRow } from './components/ThreadRow';
 
 export function ChatScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const query = useThreads();
   const start = {

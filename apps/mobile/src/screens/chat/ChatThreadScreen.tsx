@@ -2,10 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Loaded, Screen, useSheets } from '../../components';
 import { useConversation } from '../../hooks/ai/chat';
+import { useT } from '../../i18n/wording';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { Composer } from './components/Composer';
 import { MessageList } from './components/MessageList';
@@ -20,7 +20,7 @@ export function ChatThreadScreen({
 }
 
 function Thread({ threadId, sentence }: Routes['ChatThread']): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const conversation = useConversation(threadId, sentence);

@@ -1,16 +1,16 @@
 /** The Dynamic Text editor: finds the text to edit. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Loaded, Screen, TextGone } from '../../components';
 import { useOpenedText } from '../../hooks/library/editing';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { Editor } from './components/Editor';
 
 export function TextEditorScreen({
   route,
 }: ScreenProps<'TextEditor'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { textId, phraseIndex = 0 } = route.params;
   const opened = useOpenedText(textId);
   if (opened.data) {

@@ -2,7 +2,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { limits } from '@surayomi/contract';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import {
@@ -16,6 +15,7 @@ import {
   type OpenedText,
   type SaveOutcome,
 } from '../../hooks/library/editing';
+import { useT } from '../../i18n/wording';
 import type { Draft } from '../../lib/editing/draft';
 import { draftProblem } from '../../lib/editing/problems';
 import { samePhrases } from '../../lib/reading/diffPhrases';
@@ -36,7 +36,7 @@ export function useSaving({
   onBadPhrase,
   stepBack,
 }: Options): { save: () => void; saving: boolean } {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const showToast = useShowToast();

@@ -1,7 +1,6 @@
 /** The menu items that save a text as subtitles, and the vocabulary for Anki. */
 import Captions from 'lucide-react-native/icons/captions';
 import Download from 'lucide-react-native/icons/download';
-import { useTranslation } from 'react-i18next';
 
 import { useSheets, useShowToast, type MenuItem } from '../../components';
 import {
@@ -11,13 +10,14 @@ import {
 } from '../../hooks/library/exporting';
 import { useCues } from '../../hooks/media/training';
 import type { TextSummary } from '../../hooks/reading/reading';
+import { useT } from '../../i18n/wording';
 import type { VocabularyFilter } from '../../lib/review/scope';
 
 function useExporting(
   save: () => Promise<Exported | null>,
   describe: (exported: Exported) => string,
 ): () => Promise<void> {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const showToast = useShowToast();
   return async () => {
@@ -33,7 +33,7 @@ function useExporting(
 
 /** False for a text without timings. */
 export function useSrtExportItem(text: TextSummary): MenuItem | false {
-  const { t } = useTranslation();
+  const t = useT();
   const { data: cues = [] } = useCues(text.id);
   const { mutateAsync } = useExportAsSrt();
   const onPress = useExporting(
@@ -59,7 +59,7 @@ export function useAnkiExportItem(
   filter: VocabularyFilter,
   wordCount: number,
 ): MenuItem | false {
-  const { t } = useTranslation();
+  const t = useT();
   const { mutateAsync } = useExportForAnki();
   const onPress = useExporting(
     () => mutateAsync(filter),

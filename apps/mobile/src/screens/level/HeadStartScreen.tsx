@@ -2,11 +2,11 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { RowGroup, Screen } from '../../components';
 import { useMarkings } from '../../hooks/level/markings';
+import { useT } from '../../i18n/wording';
 import { QUESTIONS } from '../../lib/level/check';
 import type { ScreenProps } from '../../navigation/routes';
 import { MarkingRow } from './components/MarkingRow';
@@ -15,7 +15,7 @@ import { Option, Options } from './components/Options';
 export function HeadStartScreen({
   navigation,
 }: ScreenProps<'HeadStart'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { data: markings = [] } = useMarkings();
   return (
     <Screen title={t('level.headStart.title')}>

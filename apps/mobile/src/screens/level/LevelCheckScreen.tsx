@@ -1,11 +1,11 @@
 /** The level check: a starting point, forty words, and the words that it offers to mark. */
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, useLeaveGuard } from '../../components';
 import type { CheckAnswer } from '../../hooks/level/levelCheck';
 import { useMarker } from '../../hooks/level/markings';
+import { useT } from '../../i18n/wording';
 import { QUESTIONS, type StartingPoint } from '../../lib/level/check';
 import type { ScreenProps } from '../../navigation/routes';
 import { CheckQuestion } from './components/CheckQuestion';
@@ -15,7 +15,7 @@ import { CheckStart } from './components/CheckStart';
 export function LevelCheckScreen({
   navigation,
 }: ScreenProps<'LevelCheck'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [start, setStart] = useState<StartingPoint>();
   const [answers, setAnswers] = useState<CheckAnswer[]>([]);
   const marker = useMarker();

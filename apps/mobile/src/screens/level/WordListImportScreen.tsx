@@ -1,10 +1,10 @@
 /** Imports a word list: its source, then a preview of what matched. */
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, useLeaveGuard } from '../../components';
 import { useMarker } from '../../hooks/level/markings';
 import type { WordList } from '../../hooks/level/wordList';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { ListPreview } from './components/ListPreview';
 import { ListSource } from './components/ListSource';
@@ -12,7 +12,7 @@ import { ListSource } from './components/ListSource';
 export function WordListImportScreen({
   navigation,
 }: ScreenProps<'WordListImport'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [pasted, setPasted] = useState('');
   const [list, setList] = useState<WordList | null>(null);
   const marker = useMarker();

@@ -1,13 +1,13 @@
 /** The menu item that marks a text's unknown words as known. */
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useTranslation } from 'react-i18next';
 
 import { useSheets, type MenuItem } from '../../components';
+import { useT } from '../../i18n/wording';
 import { MarkRestSheet } from './components/MarkRestSheet';
 
 /** For the whole text, or up to and including the phrase at `lastIndex`. */
 export function useMarkRestItem(textId: string, lastIndex?: number): MenuItem {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   return {
     icon: CheckCheck,

@@ -1,8 +1,7 @@
 /** Undoes a marking, and says how many words went back. */
-import { useTranslation } from 'react-i18next';
-
 import { useShowToast } from '../../components';
 import { useUndoMarking, type Marking } from '../../hooks/level/markings';
+import { useT } from '../../i18n/wording';
 
 interface TakeBack {
   /** Gives whether it was undone. */
@@ -11,7 +10,7 @@ interface TakeBack {
 }
 
 export function useTakeBack(): TakeBack {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const { mutateAsync, isPending } = useUndoMarking();
   return {

@@ -5,7 +5,6 @@ import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -17,12 +16,13 @@ import {
 } from '../../components';
 import { useTexts } from '../../hooks/library/texts';
 import { useWordsKnownAndDue } from '../../hooks/study/tallies';
+import { useT } from '../../i18n/wording';
 import { FirstSyncProgress } from '../account/FirstSyncProgress';
 import { LibraryOverview } from './components/LibraryOverview';
 import { TextList } from './components/TextList';
 
 export function LibraryScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   // Asked for first, so that the list never draws without it and then jumps.
   const words = useWordsKnownAndDue().data;
   const library = useTexts();
@@ -75,7 +75,7 @@ interface ActionsProps {
 }
 
 function Actions({ hasTexts, onSearch }: ActionsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   return (
     <>

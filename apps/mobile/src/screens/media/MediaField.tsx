@@ -6,17 +6,17 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Replace from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Field, Glyph, IconButton, Text } from '../../components';
 import type { Attachment, MediaDraft } from '../../hooks/media/media';
+import { useT } from '../../i18n/wording';
 import { CopyProgress } from './components/CopyProgress';
 
 const MEGABYTE = 1024 * 1024;
 
 export function MediaField({ draft }: { draft: MediaDraft }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Field
       label={t('media.field.label')}
@@ -31,7 +31,7 @@ export function MediaField({ draft }: { draft: MediaDraft }): ReactNode {
 }
 
 function Control(draft: MediaDraft): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { shown = 'none', pick, remove } = draft;
   if (draft.busy) {
     return <CopyProgress {...draft} />;
@@ -77,7 +77,7 @@ function Control(draft: MediaDraft): ReactNode {
 }
 
 function FileDetails({ kind, name, size }: Attachment): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <Glyph icon={kind === 'video' ? Film : FileAudio} />

@@ -2,11 +2,11 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { EmptyState, Notice } from '../../components';
 import { useLinkMedia } from '../../hooks/media/media';
+import { useT } from '../../i18n/wording';
 import { CopyProgress } from './components/CopyProgress';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function MediaWanted({ textId, why, invitation }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const picker = useLinkMedia(textId);
   const { pick, busy, problem } = picker;
   const { label, ...words } =

@@ -3,7 +3,6 @@ import clsx from 'clsx';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, Notice, Ring, Text } from '../../components';
@@ -13,6 +12,7 @@ import {
   type Attachment,
 } from '../../hooks/media/media';
 import { usePlayer } from '../../hooks/media/player';
+import { useT } from '../../i18n/wording';
 import {
   formatMediaTime,
   isTimed,
@@ -46,7 +46,7 @@ export function PhrasePlayer({ phrase, className }: Props): ReactNode {
 }
 
 function Relink({ textId }: { textId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const picker = useLinkMedia(textId);
   const { pick, busy, problem } = picker;
   if (busy) {
@@ -66,7 +66,7 @@ function Relink({ textId }: { textId: string }): ReactNode {
 }
 
 function PlayRow({ file, ...span }: Span & { file: Attachment }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [player, { step, failure }] = usePlayer();
   const label = t(step ? 'media.phrase.stop' : 'media.phrase.play');
   useEffect(() => player.stop, [player, span.startMs, span.endMs]);

@@ -3,10 +3,10 @@ import clsx from 'clsx';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph, Springy } from '../../components';
+import { useT } from '../../i18n/wording';
 
 interface Props {
   playing: boolean;
@@ -22,7 +22,7 @@ export function PlayButton({
   quiet,
   disabled,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const plain = quiet || disabled;
   const tone = plain ? 'ink' : 'on-accent';
   return (

@@ -1,11 +1,11 @@
 /** Times a text by ear: the media plays, and the learner taps as each phrase ends. */
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { EmptyState, Loaded, Text, useIsShortScreen } from '../../components';
 import { useTextMedia, type Attachment } from '../../hooks/media/media';
+import { useT } from '../../i18n/wording';
 import { formatMediaTime } from '../../lib/media/time';
 import { TimingControls } from './components/TimingControls';
 import { MediaDeck } from './MediaDeck';
@@ -17,7 +17,7 @@ interface Props extends TimingTask {
 }
 
 export function TapToTime({ textId, ...task }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const media = useTextMedia(textId);
   return (
     <Loaded query={media}>
@@ -40,7 +40,7 @@ function Timing({
   file,
   ...task
 }: TimingTask & { file: Attachment }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const short = useIsShortScreen();
   const tapping = useTapToTime(task);
   const { index, startMs, player } = tapping;

@@ -1,9 +1,9 @@
 /** The Notebook tab: Notes and Bookmarks. */
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen, Tabs } from '../../components';
 import { useFolders } from '../../hooks/notebook/notes';
+import { useT } from '../../i18n/wording';
 import { BookmarksPane } from '../bookmarks/BookmarksPane';
 import { NewNoteButton } from '../notes/components/NewNoteButton';
 import { NotesPane } from '../notes/NotesPane';
@@ -11,7 +11,7 @@ import { NotesPane } from '../notes/NotesPane';
 const tabs = ['notes', 'bookmarks'] as const;
 
 export function NotebookScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [tab, setTab] = useState<(typeof tabs)[number]>('notes');
   const [folderName, setFolderName] = useState<string>();
   const { data: folders = [] } = useFolders();

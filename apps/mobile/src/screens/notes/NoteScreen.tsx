@@ -1,10 +1,10 @@
 /** Opens a note or starts one, and starts afresh from each version that sync brings. */
 import FileX from 'lucide-react-native/icons/file-x';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded, Screen, useShowToast } from '../../components';
 import { useNote } from '../../hooks/notebook/notes';
+import { useT } from '../../i18n/wording';
 import { blankNote, type Note } from '../../lib/notebook/note';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../store/services';
@@ -28,7 +28,7 @@ function firstVersion({
 export function NoteScreen({
   route: { params },
 }: ScreenProps<'Note'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const { device } = useServices();
   const [noteId] = useState(() => params.noteId ?? device.randomId());

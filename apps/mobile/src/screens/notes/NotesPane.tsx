@@ -1,15 +1,15 @@
 /** All of the learner's notes, with their search and folders. */
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SearchField } from '../../components';
 import { useNotes } from '../../hooks/notebook/notes';
+import { useT } from '../../i18n/wording';
 import { FolderBar, type FolderChoice } from './components/FolderBar';
 import { NoteList } from './components/NoteList';
 
 export function NotesPane(choice: FolderChoice): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [query, setQuery] = useState('');
   const { data: notes } = useNotes({ query: '' });
   const hasControls =

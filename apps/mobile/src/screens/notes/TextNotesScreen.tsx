@@ -1,8 +1,8 @@
 /** The notes that link to one text. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { NewNoteButton } from './components/NewNoteButton';
 import { NoteList } from './components/NoteList';
@@ -10,7 +10,7 @@ import { NoteList } from './components/NoteList';
 export function TextNotesScreen({
   route,
 }: ScreenProps<'TextNotes'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { textId } = route.params;
   return (
     <Screen

@@ -1,10 +1,10 @@
 /** The words that open up the most of the unfinished library. */
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded, Screen } from '../../components';
 import { useBestWords } from '../../hooks/level/overview';
+import { useT } from '../../i18n/wording';
 import { formatComprehension } from '../../lib/reading/comprehension';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanList } from './components/PlanList';
@@ -12,7 +12,7 @@ import { PlanList } from './components/PlanList';
 export function BestWordsScreen({
   navigation,
 }: ScreenProps<'BestWords'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const best = useBestWords();
   return (
     <Screen title={t('library.bestWords.title')}>

@@ -3,11 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { EmptyState, Loaded, Screen, TextGone } from '../../components';
 import { useOverview, type Overview } from '../../hooks/level/overview';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { PlanList } from './components/PlanList';
 import { Shares } from './components/Shares';
@@ -44,7 +44,7 @@ function Body({
   plan,
   onEndReached,
 }: Overview & { onEndReached: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   if (text.staleCount > 0) {
     return (
       <EmptyState

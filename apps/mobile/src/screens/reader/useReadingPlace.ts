@@ -1,10 +1,10 @@
 /** Follows where the learner is in a text, here or on another device, and saves it as they read. */
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { useShowToast } from '../../components';
 import type { TextSummary } from '../../hooks/reading/reading';
+import { useT } from '../../i18n/wording';
 import { afterScroll, type Visit } from '../../lib/reading/readingPlace';
 import { useDelayedSave } from './useDelayedSave';
 
@@ -32,7 +32,7 @@ export function useReadingPlace(
   text: TextSummary,
   soughtIndex: number | null,
 ): ReadingPlace {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const saveSoon = useDelayedSave(text.id);
   const [destination, setDestination] = useState<Destination>({

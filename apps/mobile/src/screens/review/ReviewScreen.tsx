@@ -1,10 +1,10 @@
 /** Review, of words or of kanji: one sitting of flashcards, then its summary. */
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Loaded, Screen } from '../../components';
 import { useSitting, useSittingCards } from '../../hooks/study/review';
+import { useT } from '../../i18n/wording';
 import { scopeAfter } from '../../lib/review/scope';
 import type { ScreenProps } from '../../navigation/routes';
 import { Flashcard } from './components/Flashcard';
@@ -15,7 +15,7 @@ export function ReviewScreen({
   route: { params: scope },
   navigation,
 }: ScreenProps<'Review'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const drawn = useSittingCards(scope);
   const sitting = useSitting(drawn.data?.length ?? 0);
   const { current, outcomes, turn } = sitting;

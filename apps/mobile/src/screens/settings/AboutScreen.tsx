@@ -1,10 +1,10 @@
 /** About: the version, and credit for the work that the app is built on. */
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView } from 'react-native';
 
 import { Glyph, Row, RowGroup, Screen } from '../../components';
+import { useT } from '../../i18n/wording';
 import { appVersion } from '../../lib/appVersion';
 import { Wordmark } from '../account/components/Wordmark';
 
@@ -24,7 +24,7 @@ const pages = {
 };
 
 export function AboutScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Screen title={t('settings.about.title')}>
       <ScrollView contentContainerClassName="pb-6">

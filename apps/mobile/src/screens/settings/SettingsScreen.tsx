@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Row, RowGroup, Screen, Text } from '../../components';
 import { useFreshAccount } from '../../hooks/account/account';
+import { useT } from '../../i18n/wording';
 import { appVersion } from '../../lib/appVersion';
 import { useSession } from '../../store/session';
 import { AccountGroup } from './components/AccountGroup';
@@ -16,7 +16,7 @@ import { Profile } from './components/Profile';
 import { SyncGroup } from './components/SyncGroup';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const { user } = useSession();
   useFreshAccount();

@@ -1,7 +1,6 @@
 /** A kanji's page: meanings, readings, status, and the learner's words and texts that use it. */
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Loaded, Row, Screen, Tabs, Text } from '../../components';
 import {
@@ -12,6 +11,7 @@ import {
   type KanjiText,
   type KanjiWord,
 } from '../../hooks/study/kanji';
+import { useT } from '../../i18n/wording';
 import { wordName } from '../../lib/ids';
 import type { ScreenProps } from '../../navigation/routes';
 import { KanjiEntryView } from './components/KanjiEntryView';
@@ -24,7 +24,7 @@ export function KanjiScreen({
   route,
   navigation,
 }: ScreenProps<'Kanji'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { char } = route.params;
   const [tab, setTab] = useState<(typeof tabs)[number]>('words');
   const kanji = useKanji(char);

@@ -1,8 +1,8 @@
 /** The Study tab: Vocabulary and the Kanji List. */
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen, Tabs } from '../../components';
+import { useT } from '../../i18n/wording';
 import { KanjiList } from './components/KanjiList';
 import { Vocabulary } from './components/Vocabulary';
 import { useListView } from './useListView';
@@ -10,7 +10,7 @@ import { useListView } from './useListView';
 const tabs = ['vocabulary', 'kanji'] as const;
 
 export function StudyScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [tab, setTab] = useState<(typeof tabs)[number]>('vocabulary');
   const words = useListView();
   const kanji = useListView();

@@ -1,8 +1,8 @@
 /** Vocabulary, opened on the words of one text. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { Vocabulary } from './components/Vocabulary';
 import { useListView } from './useListView';
@@ -10,7 +10,7 @@ import { useListView } from './useListView';
 export function TextVocabularyScreen({
   route,
 }: ScreenProps<'TextVocabulary'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const view = useListView(route.params);
   return (
     <Screen title={t('study.vocabulary')}>

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { Word } from '@surayomi/japanese';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Loaded, Screen, Text } from '../../components';
@@ -13,6 +12,7 @@ import {
   type WordLookup,
 } from '../../hooks/reading/words';
 import { useSentencesWith, useWordCard } from '../../hooks/study/vocabulary';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { Headword } from '../dictionary/components/Headword';
 import { KanjiLines } from '../dictionary/components/KanjiLines';
@@ -24,7 +24,7 @@ import { StatusFooter } from './components/StatusFooter';
 export function WordScreen({
   route: { params: word },
 }: ScreenProps<'Word'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const lookup = useWordLookup(word);
   const listed = useWordCard(word).data;
   const sentences = useSentencesWith(word);
@@ -73,7 +73,7 @@ interface EntryProps extends WordLookup {
 }
 
 function Entry({ word, entry, kanji, count }: EntryProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   return (
     <>

@@ -1,11 +1,11 @@
 /** Changes the status of words, and says so in a toast that can take it back. */
 import type { Status } from '@surayomi/contract';
 import type { Word } from '@surayomi/japanese';
-import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components';
 import { useUndoVocab } from '../../hooks/reading/words';
 import { useMarkWords } from '../../hooks/study/vocabulary';
+import { useT } from '../../i18n/wording';
 
 interface Marking {
   /** Gives whether the change was saved. */
@@ -15,7 +15,7 @@ interface Marking {
 }
 
 export function useMarkWithUndo(textId?: string): Marking {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const { mutateAsync, isPending, variables } = useMarkWords(textId);
   const { mutate: takeBack } = useUndoVocab();

@@ -1,12 +1,11 @@
 /** Says when more cards are due, if none is today. */
-import { useTranslation } from 'react-i18next';
-
 import type { Tally } from '../../hooks/study/tallies';
 import { useToday } from '../../hooks/today';
+import { useT } from '../../i18n/wording';
 import { daysUntil } from '../../lib/review/schedule';
 
 export function useNextDue(tally: Tally | undefined): string | null {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   return tally?.next
     ? t('study.nextDue', {

@@ -1,15 +1,15 @@
 /** Add/Edit Text. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Loaded, Screen, TextGone } from '../../components';
 import { useText } from '../../hooks/reading/reading';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { AddForm } from './components/AddForm';
 import { EditForm } from './components/EditForm';
 
 export function TextFormScreen({ route }: ScreenProps<'TextForm'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { textId } = route.params;
   return (
     <Screen title={t(textId ? 'library.menu.details' : 'library.addText')}>

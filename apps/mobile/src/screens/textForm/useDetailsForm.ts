@@ -4,10 +4,10 @@ import { countCharacters, limits } from '@surayomi/contract';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useTags, type TextDetails } from '../../hooks/library/texts';
+import { useT } from '../../i18n/wording';
 import { parseTags } from '../../lib/library/tags';
 import { cleanLine } from '../../lib/text/clean';
 
@@ -57,7 +57,7 @@ function detailsSchema(
 }
 
 export function useDetailsForm(initial: TextDetails): DetailsForm {
-  const { t } = useTranslation();
+  const t = useT();
   const { data: tags } = useTags();
   const schema = useMemo(() => detailsSchema(t, tags ?? []), [t, tags]);
   return useForm({

@@ -1,9 +1,9 @@
 /** Where a new text comes from. Both the paste and the file are kept, whichever is showing. */
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePickTextFile, type ImportedFile } from '../../hooks/library/adding';
 import { refusalMessage } from '../../i18n/refusalMessage';
+import { useT } from '../../i18n/wording';
 import { unwrapWork, type Heading } from '../../lib/importing/aozora';
 import { importPaste, type ImportedText } from '../../lib/importing/importText';
 import { cleanText } from '../../lib/text/clean';
@@ -27,7 +27,7 @@ export interface Source {
 const LEAST_PASTE = 100;
 
 export function useSource(onHeading: (heading: Heading) => void): Source {
-  const { t } = useTranslation();
+  const t = useT();
   const [kind, setKind] = useState<Kind>('paste');
   const [pasted, setPasted] = useState('');
   const [file, setFile] = useState<ImportedFile | null>(null);

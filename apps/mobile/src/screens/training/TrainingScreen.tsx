@@ -1,12 +1,12 @@
 /** Training Mode: finds the text's timings and media, and says what is lacking. */
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded, Screen, TextGone } from '../../components';
 import { useTextMedia } from '../../hooks/media/media';
 import { useCues, useTrainingSettings } from '../../hooks/media/training';
 import { useText } from '../../hooks/reading/reading';
+import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { MediaWanted } from '../media/MediaWanted';
 import { Trainer } from './components/Trainer';
@@ -15,7 +15,7 @@ export function TrainingScreen({
   route,
   navigation,
 }: ScreenProps<'Training'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { textId, phraseIndex } = route.params;
   const queries = [
     useText(textId),

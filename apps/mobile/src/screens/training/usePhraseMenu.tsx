@@ -3,10 +3,10 @@ import ArrowDownFromLine from 'lucide-react-native/icons/arrow-down-from-line';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Play from 'lucide-react-native/icons/play';
 import Repeat1 from 'lucide-react-native/icons/repeat-1';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { MenuSheet, useSheets } from '../../components';
+import { useT } from '../../i18n/wording';
 import { inRange } from '../../lib/training/settings';
 import type { Training, TrainingSource } from './useTraining';
 
@@ -15,7 +15,7 @@ export function usePhraseMenu(
   { text: { phraseCount }, cues }: TrainingSource,
   { settings, play, setRange }: Training,
 ): (index: number) => void {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
 
   return useLatestCallback((index: number) => {

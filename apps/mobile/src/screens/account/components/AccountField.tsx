@@ -4,9 +4,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, TextField } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { AccountForm } from '../useAccountForm';
 
 const kinds = {
@@ -33,7 +33,7 @@ export function AccountField<Values extends FieldValues>({
   label,
   next,
 }: Props<Values>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { field, fieldState } = useController({ control: form.control, name });
   const [revealed, setRevealed] = useState(false);
   const { error } = fieldState;

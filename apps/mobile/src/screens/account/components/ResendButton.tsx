@@ -1,8 +1,8 @@
 /** Asks for another mailed code, and says how that went. */
 import { useTransition, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, useShowToast } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { describeFailure } from '../describeFailure';
 
 export function ResendButton({
@@ -10,7 +10,7 @@ export function ResendButton({
 }: {
   send: () => Promise<void>;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const [busy, start] = useTransition();
 

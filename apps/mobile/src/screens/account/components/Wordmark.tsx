@@ -1,18 +1,18 @@
 /** The app's mark, as in assets/icon.svg, with its name and a line of text. */
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Text, useIsShortScreen } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { palettes } from '../../../theme/tokens';
 
 /** The icon keeps its colours in the dark. */
 const { accent, 'on-accent': onAccent } = palettes.light;
 
 export function Wordmark({ caption }: { caption: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const short = useIsShortScreen();
   const size = short ? 40 : 72;
   return (

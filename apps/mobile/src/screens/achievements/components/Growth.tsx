@@ -1,11 +1,11 @@
 /** How the number of known words has grown over a chosen period. */
 import { subDays } from 'date-fns/subDays';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Loaded, Segments, Text } from '../../../components';
 import { useGrowth } from '../../../hooks/study/achievements';
+import { useT } from '../../../i18n/wording';
 import { formatDay } from '../../../lib/dates';
 import { GrowthChart } from './GrowthChart';
 
@@ -16,7 +16,7 @@ const periods = [
 ] as const;
 
 export function Growth({ today }: { today: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [span, setSpan] = useState<number>(periods[0][1]);
   return (
     <View className="gap-3 pb-2">
@@ -43,7 +43,7 @@ function Period({
   totals: number[];
   today: number;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const span = totals.length - 1;
   const ends = {
     first: totals[0],

@@ -1,9 +1,9 @@
 /** One kind of achievement: its picture, the tier to reach next, and those earned. */
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { Kind, Standing } from '../../../lib/achievements/tiers';
 import { EarnedTier, NextTier } from './TierRows';
 
@@ -24,7 +24,7 @@ export function Ladder({
   standing: { earned, next },
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   return (
     <View className="gap-3 border-t-hairline border-line px-4 py-5">

@@ -6,10 +6,10 @@ import { subMonths } from 'date-fns/subMonths';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { layOutMonth, WEEK } from '../../../lib/achievements/calendar';
 import type { StudyDay } from '../../../lib/achievements/streaks';
 import { studyDayOf } from '../../../lib/achievements/studyDay';
@@ -23,7 +23,7 @@ export function StreakCalendar({
   days: StudyDay[];
   today: number;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [monthsAgo, setMonthsAgo] = useState(0);
   const shown = subMonths(today, monthsAgo);
   const month = formatMonth(shown);

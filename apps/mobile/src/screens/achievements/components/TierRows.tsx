@@ -1,10 +1,10 @@
 /** A tier as a row: earned, or still ahead with the progress towards it. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Meter, Text } from '../../../components';
 import { useText } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import type { Achievement, Tier } from '../../../lib/achievements/tiers';
 import { formatDay } from '../../../lib/dates';
 import { Medal } from './Medal';
@@ -16,7 +16,7 @@ export function NextTier({
   tier: Tier;
   reached: number;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const label = t('achievements.next', {
     name: t(`achievements.names.${kind}`, { count: goal }),
   });
@@ -47,7 +47,7 @@ export function NextTier({
 }
 
 export function EarnedTier({ tier }: { tier: Tier & Achievement }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { kind, goal, textIds, unlockedAt } = tier;
   const { data: onlyText } = useText(textIds.length === 1 ? textIds[0] : '');
   const details = [

@@ -1,9 +1,9 @@
 /** The three figures at a glance, and whether today counts yet. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { kinds, type Kind } from '../../../lib/achievements/tiers';
 import { Medal } from './Medal';
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function Totals({ figures, studiedToday }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const nudge = figures.streak > 0 ? 'atRisk' : 'none';
   return (
     <View className="gap-4 px-4 pb-5 pt-2">

@@ -2,12 +2,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ExplainReply } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, useSheets, useShowToast } from '../../../components';
 import { useSaveExplanation } from '../../../hooks/ai/assistant';
 import type { ShownPhrase } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import type { Findings } from '../../../lib/ai/breakdown';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function ExplainActions({ phrase, findings, answer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const showToast = useShowToast();

@@ -1,9 +1,9 @@
 /** Says why the AI gave no answer. */
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { AiFailure } from '../../../services/ai/failure';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function FailureNotice({ failure, onRetry }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const retry = { label: t('ai.retry'), onPress: onRetry };
   return (
     <Notice

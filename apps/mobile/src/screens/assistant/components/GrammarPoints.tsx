@@ -2,8 +2,8 @@
 import type { ExplainReply } from '@surayomi/contract';
 import type { FoundPattern } from '@surayomi/japanese';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '../../../i18n/wording';
 import { BreakdownSection, Item, Term } from './BreakdownSection';
 import { ByAi } from './ByAi';
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function GrammarPoints({ patterns, answer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const points = answer?.grammarPoints ?? [];
   if (patterns.length + points.length === 0) {
     return null;

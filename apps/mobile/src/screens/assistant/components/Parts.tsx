@@ -1,10 +1,10 @@
 /** The sentence's words, gathered under the AI's parts once it has answered. */
 import type { ExplainReply } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import {
   readingWorthShowing,
   wordsByPart,
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function Parts({ words, answer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   if (words.length === 0 && !answer) {
     return null;
   }
@@ -53,7 +53,7 @@ export function Parts({ words, answer }: Props): ReactNode {
 }
 
 function WordsOfPart({ words }: Pick<Props, 'words'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="gap-1 border-l-2 border-line pl-2.5">
       {words.map(word => {

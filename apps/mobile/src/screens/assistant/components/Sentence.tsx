@@ -1,16 +1,16 @@
 /** The sentence being explained, as the reader sets it. */
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, PhraseText } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { usePreferences } from '../../../store/preferences';
 import { useServices } from '../../../store/services';
 
 export function Sentence({ phrase }: { phrase: ShownPhrase }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [{ textSize, furigana }] = usePreferences();
   const { device } = useServices();
   return (

@@ -1,9 +1,9 @@
 /** The AI's translation, or the wait for it, or why there is none. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../../components';
 import type { Explanation } from '../../../hooks/ai/assistant';
+import { useT } from '../../../i18n/wording';
 import { BreakdownSection } from './BreakdownSection';
 import { AiLegend } from './ByAi';
 import { FailureNotice } from './FailureNotice';
@@ -14,7 +14,7 @@ export function Translation({
   failure,
   retry,
 }: Explanation): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   if (failure) {
     return <FailureNotice failure={failure} onRetry={retry} />;
   }

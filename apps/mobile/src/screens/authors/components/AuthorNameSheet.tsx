@@ -1,13 +1,13 @@
 /** Asks for the name of a new author, or a new name for `author`. */
 import { limits } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '../../../components';
 import { useNameAuthor, type Author } from '../../../hooks/library/authors';
+import { useT } from '../../../i18n/wording';
 
 export function AuthorNameSheet({ author }: { author?: Author }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const nameAuthor = useNameAuthor(author);
 
   async function save(name: string): Promise<string | undefined> {

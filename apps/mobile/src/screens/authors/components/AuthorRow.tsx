@@ -2,7 +2,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -16,10 +15,11 @@ import {
   useDeleteAuthor,
   type ListedAuthor,
 } from '../../../hooks/library/authors';
+import { useT } from '../../../i18n/wording';
 import { AuthorNameSheet } from './AuthorNameSheet';
 
 export function AuthorRow({ author }: { author: ListedAuthor }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const confirmDeletion = useConfirmDeletion();
   const deleteAuthor = useDeleteAuthor();

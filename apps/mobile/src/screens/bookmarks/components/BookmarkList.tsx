@@ -2,7 +2,6 @@
 import { FlashList } from '@shopify/flash-list';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { EmptyState, Loaded, useShowToast } from '../../../components';
@@ -13,11 +12,12 @@ import {
   type Bookmark,
   type BookmarkKind,
 } from '../../../hooks/notebook/bookmarks';
+import { useT } from '../../../i18n/wording';
 import { DRAW_DISTANCE } from '../../../react/drawDistance';
 import { BookmarkedRow } from './BookmarkedRow';
 
 export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const query = useBookmarks(kind);
   const { mutate: remove, isError: failed } = useRemoveBookmark();

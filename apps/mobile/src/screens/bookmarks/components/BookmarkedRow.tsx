@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, SwipeToRemove, WordRow } from '../../../components';
 import type { ListedBookmark } from '../../../hooks/notebook/bookmarks';
+import { useT } from '../../../i18n/wording';
 import { PassageRow } from './PassageRow';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function BookmarkedRow({ item, onRemove }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const openSource = useOpenSource(item);
   const swiping = useRef(false);
   const open = openSource && (() => !swiping.current && openSource());

@@ -1,7 +1,6 @@
 /** Words, Sentences and Texts, as pills, so that they rank below the Notebook's underlined tabs. */
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '../../../components';
@@ -9,6 +8,7 @@ import {
   useBookmarkCounts,
   type BookmarkKind,
 } from '../../../hooks/notebook/bookmarks';
+import { useT } from '../../../i18n/wording';
 
 const kinds = ['word', 'sentence', 'text'] as const;
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function KindTabs({ value, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { data: counts } = useBookmarkCounts();
   return (
     <View role="tablist" className="flex-row flex-wrap gap-x-2 px-4 pb-1 pt-2">

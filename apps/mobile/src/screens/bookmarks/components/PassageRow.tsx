@@ -1,10 +1,10 @@
 /** A bookmarked sentence over its text's title, or a bookmarked text over its author. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '../../../components';
 import type { ListedBookmark } from '../../../hooks/notebook/bookmarks';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   item: ListedBookmark;
@@ -48,7 +48,7 @@ function useCaption({
   authorName,
   phraseContent,
 }: ListedBookmark): string | null {
-  const { t } = useTranslation();
+  const t = useT();
   if (textTitle === null) {
     return t('bookmarks.textGone');
   }

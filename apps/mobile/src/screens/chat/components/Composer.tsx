@@ -3,7 +3,6 @@ import { countCharacters, limits } from '@surayomi/contract';
 import clsx from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -14,6 +13,7 @@ import {
   type InputHandle,
 } from '../../../components';
 import type { Outbox, OutboxState } from '../../../hooks/ai/chat';
+import { useT } from '../../../i18n/wording';
 import { FailureNotice } from '../../assistant/components/FailureNotice';
 
 interface Props extends Pick<OutboxState, 'failure'> {
@@ -23,7 +23,7 @@ interface Props extends Pick<OutboxState, 'failure'> {
 }
 
 export function Composer({ outbox, opening, failure }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const input = useRef<InputHandle>(null);
   const [typed, setTyped] = useState(() => outbox.draft() || opening);
   const message = typed.trim();

@@ -1,11 +1,11 @@
 /** The learner's message, with each mistake struck out beside its correction and explained below. */
 import type { ChatCorrection } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import type { ChatMessage } from '../../../hooks/ai/chat';
+import { useT } from '../../../i18n/wording';
 import { markMistakes } from '../../../lib/ai/markedMessage';
 
 export function LearnerMessage({
@@ -64,7 +64,7 @@ function Mistake({ original, corrected }: ChatCorrection): ReactNode {
 }
 
 function Reason({ original, corrected, reason }: ChatCorrection): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="border-t-hairline border-line-strong pt-2">
       <Text weight="semibold">

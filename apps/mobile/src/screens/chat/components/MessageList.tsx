@@ -1,10 +1,10 @@
 /** The messages of a conversation, with those that still wait for a reply at the end. */
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ChatMessage } from '../../../hooks/ai/chat';
+import { useT } from '../../../i18n/wording';
 import { Waiting } from '../../assistant/components/Waiting';
 import { LearnerMessage } from './LearnerMessage';
 import { Reply } from './Reply';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function MessageList({ messages, waiting }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const items = useMemo(
     () => [
       ...messages,

@@ -2,11 +2,11 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, PhraseText, useShowToast } from '../../../components';
 import { useShownTokens } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 import { japaneseOf, replyLines } from '../../../lib/ai/replyLines';
 import { usePreferences } from '../../../store/preferences';
 import { useServices } from '../../../store/services';
@@ -14,7 +14,7 @@ import { useLookUp } from '../../dictionary/useLookUp';
 import { ProseLine } from './ProseLine';
 
 export function Reply({ content }: { content: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [{ textSize, furigana }] = usePreferences();
   const { device } = useServices();
   const showToast = useShowToast();

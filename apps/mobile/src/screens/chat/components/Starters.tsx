@@ -2,10 +2,10 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
 import { EmptyState, Glyph, guarded, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   subject: 'practice' | 'sentence';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function Starters({ subject, offered, onPick }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { starters, ...invitation } = t(`chat.opening.${subject}`, {
     returnObjects: true,
   });

@@ -3,7 +3,6 @@ import { limits } from '@surayomi/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   MenuSheet,
@@ -12,6 +11,7 @@ import {
   useSheets,
 } from '../../../components';
 import { useDeleteThread, useRenameThread } from '../../../hooks/ai/chat';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   thread: { id: string; title: string };
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function ThreadMenu({ thread, onDelete }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const confirmDeletion = useConfirmDeletion();
   const renaming = useRenameThread(thread.id);

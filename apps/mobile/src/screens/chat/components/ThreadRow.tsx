@@ -2,17 +2,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { IconButton, Text, useSheets } from '../../../components';
 import type { ThreadSummary } from '../../../hooks/ai/chat';
+import { useT } from '../../../i18n/wording';
 import { shortTime } from '../../../lib/dates';
 import { useServices } from '../../../store/services';
 import { ThreadMenu } from './ThreadMenu';
 
 export function ThreadRow({ thread }: { thread: ThreadSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const { device } = useServices();

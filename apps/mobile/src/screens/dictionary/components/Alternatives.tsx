@@ -1,7 +1,6 @@
 /** "Not this word?": the other entries, and the shorter and longer matches, at the tapped spot. */
 import type { Token } from '@surayomi/japanese';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import {
@@ -19,6 +18,7 @@ import {
   useChooseWord,
   type Alternative,
 } from '../../../hooks/reading/wordChoices';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   phrase: ShownPhrase;
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function Alternatives({ phrase, current, onDone }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const alternatives = useAlternatives(phrase.content, current);
   const chooseWord = useChooseWord(phrase);

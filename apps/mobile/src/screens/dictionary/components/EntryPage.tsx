@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { Token, Word } from '@surayomi/japanese';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { Chip, SheetBody, Text, useSheets } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading/reading';
 import type { MetWord, WordLookup } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 import { Headword } from './Headword';
 import { KanjiLines } from './KanjiLines';
 import { Senses } from './Senses';
@@ -31,7 +31,7 @@ export function EntryPage({
   status,
   onDoubt,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const met = useMemo<MetWord>(

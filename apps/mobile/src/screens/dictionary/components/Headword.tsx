@@ -3,13 +3,13 @@ import { toHiragana, type Token } from '@surayomi/japanese';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, IconButton, Text } from '../../../components';
 import { useBookmark } from '../../../hooks/notebook/bookmarks';
 import type { DictEntry, MetWord } from '../../../hooks/reading/words';
 import { describeForms } from '../../../i18n/describeForms';
+import { useT } from '../../../i18n/wording';
 import { vocabId } from '../../../lib/ids';
 import { frequencyBand } from '../../../lib/reading/commonness';
 import { useServices } from '../../../store/services';
@@ -25,7 +25,7 @@ export const Headword = memo(function Headword({
   entry,
   token,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { device } = useServices();
   const headword = entry?.headword ?? word.lemma;
   const reading = word.reading || token?.reading;

@@ -1,17 +1,17 @@
 /** An entry's meanings, numbered, with the part of speech named wherever it changes. */
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '../../../components';
 import type { DictEntry } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 
 const FIRST_SENSES = 4;
 
 export const Senses = memo(function Senses({
   senses,
 }: Pick<DictEntry, 'senses'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [expanded, setExpanded] = useState(senses.length <= FIRST_SENSES + 1);
   const shown = expanded ? senses : senses.slice(0, FIRST_SENSES);
 

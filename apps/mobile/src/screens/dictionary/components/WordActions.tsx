@@ -3,11 +3,11 @@ import type { Status } from '@surayomi/contract';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { Button, StatusPicker } from '../../../components';
 import { useSetWordStatus, type MetWord } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   word: MetWord;
@@ -32,7 +32,7 @@ const Controls = memo(function Controls({
   status,
   onMark,
 }: ControlsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const added = status !== 'unknown';
   return (
     <>

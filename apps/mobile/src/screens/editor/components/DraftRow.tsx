@@ -1,10 +1,10 @@
 /** One phrase of the draft: its number, its words, its timing and whatever is wrong with it. */
 import clsx from 'clsx';
 import { memo, type Dispatch, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { DraftPhrase } from '../../../lib/editing/draft';
 import type { Spot } from '../../../lib/editing/moves';
 import { phraseProblem } from '../../../lib/editing/problems';
@@ -36,7 +36,7 @@ export const DraftRow = memo(function DraftRow({
   showsTimings,
   ...field
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { phrase, index } = field;
   const problem = phraseProblem(phrase, limit);
   return (

@@ -1,11 +1,11 @@
 /** An open draft: its phrases over the toolbar, or Tap to time in their place. */
 import Timer from 'lucide-react-native/icons/timer';
 import { useMemo, useReducer, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Notice, Screen, useSheets } from '../../../components';
 import type { OpenedText } from '../../../hooks/library/editing';
+import { useT } from '../../../i18n/wording';
 import type { Spot } from '../../../lib/editing/moves';
 import { phraseLimit } from '../../../lib/editing/problems';
 import { shiftTimings, timePhrase } from '../../../lib/editing/timings';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function Editor({ opened, startIndex }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const [state, dispatch] = useReducer(
     editorReducer,
@@ -137,7 +137,7 @@ export function Editor({ opened, startIndex }: Props): ReactNode {
 }
 
 function UntimedNotice({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="px-4 pb-3 pt-1">
       <Notice

@@ -5,10 +5,10 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BarButton, guarded, useShowToast } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { tidyDraft } from '../../../lib/editing/tidy';
 import {
   mergeWithNext,
@@ -31,7 +31,7 @@ export function EditorToolbar({
   cursor,
   onTimings,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const showToast = useShowToast();
   const { device } = useServices();
   const draft = history.present;

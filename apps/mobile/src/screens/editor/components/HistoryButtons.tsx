@@ -2,9 +2,9 @@
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { History } from '../../../lib/editing/history';
 
 interface Props {
@@ -18,7 +18,7 @@ export function HistoryButtons({
   disabled,
   onPress,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <IconButton

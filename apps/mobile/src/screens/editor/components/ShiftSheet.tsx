@@ -1,6 +1,5 @@
 /** Asks how far to shift timings, which way, and from which phrase on. */
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Segments,
@@ -10,6 +9,7 @@ import {
   useSheets,
   useShowToast,
 } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { DraftPhrase } from '../../../lib/editing/draft';
 import { parseTime } from '../../../lib/editing/timeText';
 import { firstShiftedOut, type Shift } from '../../../lib/editing/timings';
@@ -25,7 +25,7 @@ export function ShiftSheet({
   selected,
   onShift,
 }: ShiftTask): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const showToast = useShowToast();
   const [sign, setSign] = useState(-1);

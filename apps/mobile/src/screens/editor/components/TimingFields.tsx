@@ -1,10 +1,10 @@
 /** A phrase's start and end, edited in place. */
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Input, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { Edge } from '../../../lib/editing/draft';
 import { shownTime, typeTime } from '../../../lib/editing/timings';
 import type { FieldProps } from './WordingField';
@@ -41,7 +41,7 @@ function TimeField({
   faulty,
   dispatch,
 }: Props & { edge: Edge }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sound = selected ? looks.selected : looks.resting;
   return (
     <Input

@@ -3,9 +3,9 @@ import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, useSheets, type MenuItem } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { timingProblem } from '../../../lib/editing/problems';
 import { isTimed } from '../../../lib/media/time';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
@@ -24,7 +24,7 @@ export function TimingsMenu({
   onType,
   ...task
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const { phrases, selected } = task;
   const firstUntimed = phrases.findIndex(phrase => !isTimed(phrase));

@@ -1,8 +1,8 @@
 /** A phrase's words, edited in place. It notes where the cursor stands, for Split. */
 import { useRef, type Dispatch, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Input } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { DraftPhrase } from '../../../lib/editing/draft';
 import type { Spot } from '../../../lib/editing/moves';
 import { rewordPhrase } from '../../../lib/editing/wording';
@@ -21,7 +21,7 @@ export function WordingField({
   dispatch,
   cursor,
 }: FieldProps & { cursor: RefObject<Spot | null> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const field = useRef({ typed: phrase.content, caret: 0, focused: false });
 
   // Text, caret and focus are reported apart and in either order, the caret even of fields not in use.

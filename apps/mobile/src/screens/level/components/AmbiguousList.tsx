@@ -1,7 +1,6 @@
 /** The items of a word list that could be several words, for the learner to settle. */
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Badge,
@@ -12,6 +11,7 @@ import {
 } from '../../../components';
 import type { Ambiguity } from '../../../hooks/level/wordList';
 import type { DictEntry } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 import {
   describeWord,
   type WordInBrief,
@@ -43,7 +43,7 @@ export function AmbiguousList({
   settled,
   onSettle,
 }: Settling & { ambiguous: Ambiguity[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
 
   function settleRest(): void {
@@ -112,7 +112,7 @@ function CandidatesSheet({
   chosen,
   onChoose,
 }: SheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <SheetBody
       flush

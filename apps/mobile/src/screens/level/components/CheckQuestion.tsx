@@ -1,9 +1,9 @@
 /** The level check's current word, under a segment for each question. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Loaded, StepMeter } from '../../../components';
 import { useQuestion, type CheckAnswer } from '../../../hooks/level/levelCheck';
+import { useT } from '../../../i18n/wording';
 import { QUESTIONS, type StartingPoint } from '../../../lib/level/check';
 import { QuestionCard } from './QuestionCard';
 
@@ -35,7 +35,7 @@ export function CheckQuestion({ start, answers, onAnswer }: Props): ReactNode {
 }
 
 function Steps({ answered }: { answered: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <StepMeter
       label={t('level.check.progress')}

@@ -1,7 +1,6 @@
 /** The level check's estimate, and the words to look over before they are marked. */
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, EmptyState, Loaded, Text } from '../../../components';
@@ -10,6 +9,7 @@ import {
   type CheckAnswer,
   type Offer,
 } from '../../../hooks/level/levelCheck';
+import { useT } from '../../../i18n/wording';
 import type { StartingPoint } from '../../../lib/level/check';
 import { useTicks, type Ticks } from '../useTicks';
 import { Marked, type MarkedProps } from './Marked';
@@ -34,7 +34,7 @@ function Offered({
   marker,
   onLeave,
 }: MarkedProps & { offer: Offer }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const ticks = useTicks();
   const { size, entries } = offer;
   const count = entries.length - ticks.unticked.size;
@@ -87,7 +87,7 @@ function Estimate({
   offer: Offer;
   ticks: Ticks;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const allTicked = ticks.unticked.size === 0;
   return (
     <View className="pl-4 pt-3">

@@ -3,9 +3,9 @@ import Shrub from 'lucide-react-native/icons/shrub';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Trees from 'lucide-react-native/icons/trees';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { useT } from '../../../i18n/wording';
 import type { StartingPoint } from '../../../lib/level/check';
 import { Option, Options } from './Options';
 
@@ -20,7 +20,7 @@ export function CheckStart({
 }: {
   onChoose: (start: StartingPoint) => void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ScrollView>
       <Options

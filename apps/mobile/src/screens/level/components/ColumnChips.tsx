@@ -1,9 +1,9 @@
 /** Shows which columns are read as words and as readings, and lets the learner change them. */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipStrip, MenuSheet, useSheets } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { firstCharacters } from '../../../lib/text/characters';
 import { describeColumns, type Columns } from '../../../lib/wordList/columns';
 import type { Table } from '../../../lib/wordList/table';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function ColumnChips({ table, columns, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const described = useMemo(() => describeColumns(table), [table]);
   const none = { column: null, title: t('wordList.columns.none') };

@@ -1,10 +1,10 @@
 /** The line above a list of matches, with room for a button. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import type { Matches } from '../../../hooks/level/wordList';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   tab: keyof Matches;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function ListNote({ tab, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="flex-row items-center">
       <Text tone="ink-faint" className="flex-1 px-4 py-3">

@@ -1,6 +1,5 @@
 /** What a word list comes to, for the learner to correct before it is imported. */
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, LabelledMeter, Loaded, Segments } from '../../../components';
@@ -11,6 +10,7 @@ import {
   type WordList,
 } from '../../../hooks/level/wordList';
 import type { DictEntry } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 import { findColumns } from '../../../lib/wordList/columns';
 import { useTicks, type Ticks } from '../useTicks';
 import type { Settled } from './AmbiguousList';
@@ -38,7 +38,7 @@ export function ListPreview({
   marker,
   onLeave,
 }: MarkedProps & { list: WordList }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [columns, setColumns] = useState(() => findColumns(table));
   const [status, setStatus] = useState<Marking['status']>('known');
   const [settled, setSettled] = useState<Settled>(new Map());

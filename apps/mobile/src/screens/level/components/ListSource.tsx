@@ -2,11 +2,11 @@
 import type { TFunction } from 'i18next';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormFrame, Notice, TextField } from '../../../components';
 import { usePickWordList, type WordList } from '../../../hooks/level/wordList';
 import { refusalMessage } from '../../../i18n/refusalMessage';
+import { useT } from '../../../i18n/wording';
 import { ImportRefusal } from '../../../lib/importing/refusal';
 import { cleanText } from '../../../lib/text/clean';
 import {
@@ -36,7 +36,7 @@ interface Props {
 }
 
 export function ListSource({ pasted, onPaste, onList }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const picker = usePickWordList();
   const [error, setError] = useState<string>();
 

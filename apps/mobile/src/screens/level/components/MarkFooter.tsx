@@ -1,9 +1,9 @@
 /** The controls that start a marking, which give way to its progress. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Footer, LabelledMeter } from '../../../components';
 import type { Marker } from '../../../hooks/level/markings';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   marker: Marker;
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function MarkFooter({ marker, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Footer>
       {marker.isPending ? (

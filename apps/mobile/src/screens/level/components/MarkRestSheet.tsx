@@ -1,6 +1,5 @@
 /** Asks before marking a text's unknown words as known, and shows the rarest of them. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -17,6 +16,7 @@ import {
   useRestOfText,
   type RestOfText,
 } from '../../../hooks/level/markings';
+import { useT } from '../../../i18n/wording';
 import { useTakeBack } from '../useTakeBack';
 
 interface Props {
@@ -27,7 +27,7 @@ interface Props {
 type Reach = 'whole' | 'upToHere';
 
 export function MarkRestSheet({ textId, lastIndex }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const showToast = useShowToast();
   const marker = useMarker();
@@ -89,7 +89,7 @@ function Words({
   rest: RestOfText | null;
   reach: Reach;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   if (!rest?.words.length) {
     return (
       <Text variant="prose" tone="ink-soft">

@@ -1,11 +1,11 @@
 /** The end of a level check or an import: what was marked, and the way to undo it. */
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button, EmptyState } from '../../../components';
 import type { Marker } from '../../../hooks/level/markings';
+import { useT } from '../../../i18n/wording';
 import { useTakeBack } from '../useTakeBack';
 
 export interface MarkedProps {
@@ -18,7 +18,7 @@ export function Marked({
   marker: { data: marking, reset },
   onLeave,
 }: MarkedProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { takeBack, busy } = useTakeBack();
   const wording = marking
     ? {

@@ -1,15 +1,15 @@
 /** A past marking, with the way to undo it. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Row, useConfirm } from '../../../components';
 import type { Marking } from '../../../hooks/level/markings';
 import { useToday } from '../../../hooks/today';
+import { useT } from '../../../i18n/wording';
 import { shortTime } from '../../../lib/dates';
 import { useTakeBack } from '../useTakeBack';
 
 export function MarkingRow({ marking }: { marking: Marking }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   const confirm = useConfirm();
   const { takeBack, busy } = useTakeBack();

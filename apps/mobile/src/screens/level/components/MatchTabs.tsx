@@ -1,11 +1,11 @@
 /** A word list's items in three tabs: matched, ambiguous and without a match. */
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tabs, Text } from '../../../components';
 import type { Matches } from '../../../hooks/level/wordList';
+import { useT } from '../../../i18n/wording';
 import type { Ticks } from '../useTicks';
 import { AmbiguousList, type Settling } from './AmbiguousList';
 import { ListNote } from './ListNote';
@@ -19,7 +19,7 @@ interface Props extends Settling {
 }
 
 export function MatchTabs({ matches, ticks, ...settling }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [tab, setTab] = useState<keyof Matches>('matched');
   const lists = {
     matched: (

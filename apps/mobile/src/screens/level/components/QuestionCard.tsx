@@ -1,11 +1,11 @@
 /** One word of the level check. A word counts as known only once its meaning has been seen and confirmed. */
 import clsx from 'clsx';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Springy, Text } from '../../../components';
 import type { DictEntry } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 import { describeWord } from '../../../lib/words/describeWord';
 import { Headword } from '../../review/components/Faces';
 import { ListenPill } from '../../review/components/ListenPill';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function QuestionCard({ entry, disabled, onAnswer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [stage, setStage] = useState<Stage>('ask');
 
   function give(reply: Reply): void {
@@ -98,7 +98,7 @@ interface ReplyProps {
 }
 
 function ReplyCard({ reply, ...press }: ReplyProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const agrees = reply === 'yes' || reply === 'right';
   return (
     <Springy {...press} className="flex-1">

@@ -2,11 +2,11 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph, Ring, Text } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { settledComprehension } from '../../../lib/library/listing';
 import { fitOf } from '../../../lib/library/recommendation';
 import { formatComprehension } from '../../../lib/reading/comprehension';
@@ -19,7 +19,7 @@ export function ringTone(percent: number): Role {
 }
 
 export function ComprehensionRing({ text }: { text: TextSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const percent = settledComprehension(text);
   if (percent === null) {
     return (

@@ -2,15 +2,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph, Springy, Text, useIsShortScreen } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { percentRead } from '../../../lib/library/listing';
 
 export function ContinueCard({ text }: { text: TextSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const short = useIsShortScreen();
   return (
@@ -39,7 +39,7 @@ export function ContinueCard({ text }: { text: TextSummary }): ReactNode {
 }
 
 function ReadSoFar({ percent }: { percent: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="flex-row items-center gap-3">
       <View className="h-1 flex-1 overflow-hidden rounded-full">

@@ -1,14 +1,14 @@
 /** The tabs, the order and the tags above the list. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipStrip, Tabs } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { libraryTabs, type Listing } from '../useListing';
 import { SortButton } from './SortButton';
 
 export function Filters({ listing }: { listing: Listing }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { tab, total, tags, tag: chosen, setTab, setTag } = listing;
   return (
     <>

@@ -1,8 +1,8 @@
 /** Says how well a text of this comprehension suits the learner. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { fitOf } from '../../../lib/library/recommendation';
 
 const tones = {
@@ -12,7 +12,7 @@ const tones = {
 } as const;
 
 export function FitBadge({ percent }: { percent: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const fit = fitOf(percent);
   return <Badge label={t(`library.fit.${fit}`)} tone={tones[fit]} />;
 }

@@ -1,14 +1,14 @@
 /** Why a text stands where it does among the recommendations. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { FitBadge } from './FitBadge';
 
 export function FitReason({ text }: { text: TextSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { comprehension, knownCount, wordCount } = text;
   const toLearn = wordCount - knownCount;
 

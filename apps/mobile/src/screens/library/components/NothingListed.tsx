@@ -6,11 +6,11 @@ import Compass from 'lucide-react-native/icons/compass';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loading } from '../../../components';
 import { useIsFirstSync } from '../../../hooks/account/sync';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import type { Listing } from '../useListing';
 
 const icons = {
@@ -38,7 +38,7 @@ function causeOf({ texts, listing }: Props): keyof typeof icons {
 }
 
 export function NothingListed(props: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const arriving =
     useIsFirstSync() || props.texts.some(text => text.staleCount > 0);

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../../components';
+import { useT } from '../../../i18n/wording';
 
 const shortcuts = {
   HeadStart: { icon: Gauge, wording: 'headStart' },
@@ -13,7 +13,7 @@ const shortcuts = {
 } as const;
 
 export function Shortcut({ to }: { to: keyof typeof shortcuts }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const { icon, wording } = shortcuts[to];
   return (

@@ -1,15 +1,15 @@
 /** Shows how the texts are ordered, and offers the other order. */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { Glyph, MenuSheet, Text, useSheets } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { librarySorts } from '../../../lib/preferences';
 import { usePreferences } from '../../../store/preferences';
 
 export function SortButton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const [{ librarySort }, prefer] = usePreferences();
   const current = t(`library.sort.${librarySort}`);

@@ -2,10 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   known: number;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function StatusLine({ known, due }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   return (
     <View className="items-start px-4 pb-2 pt-2">

@@ -4,14 +4,14 @@ import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, useConfirmDeletion } from '../../../components';
 import { useDeleteText } from '../../../hooks/library/texts';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 
 export function TextActions({ text }: { text: TextSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const confirmDeletion = useConfirmDeletion();
   const deleteText = useDeleteText();

@@ -1,10 +1,10 @@
 /** A sheet for choosing one of the library's texts, or none. */
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Loaded, MenuSheet, SearchField } from '../../../components';
 import { useTexts } from '../../../hooks/library/texts';
+import { useT } from '../../../i18n/wording';
 import { createSearch, sortTexts } from '../../../lib/library/listing';
 
 /** The latest texts. A larger library gets a search for the rest. */
@@ -23,7 +23,7 @@ export function TextPickerSheet({
   chosenId,
   onChoose,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const library = useTexts();
   const [query, setQuery] = useState('');
   const search = useMemo(

@@ -4,11 +4,11 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Film from 'lucide-react-native/icons/film';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, IconButton, Text, useSheets } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { percentRead } from '../../../lib/library/listing';
 import { ComprehensionRing } from './ComprehensionRing';
 import { FitReason } from './FitReason';
@@ -26,7 +26,7 @@ export const TextRow = memo(function TextRow({
   text,
   recommended,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const showActions = (): void => sheets.show(<TextActions text={text} />);
@@ -66,7 +66,7 @@ export const TextRow = memo(function TextRow({
 });
 
 function Counts({ text }: { text: TextSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { staleCount, wordCount, uniqueKanji, finishedAt, mediaKind } = text;
   const percent = percentRead(text);
   const facts = [

@@ -1,14 +1,14 @@
 /** How far the copy of a picked file has come. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Meter, Text } from '../../../components';
 import type { MediaPicker } from '../../../hooks/media/picker';
+import { useT } from '../../../i18n/wording';
 import { useServices } from '../../../store/services';
 
 export function CopyProgress({ progress, trial }: MediaPicker): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { Deck } = useServices().device.media;
   return (
     <View className="min-h-[52px] justify-center gap-2">

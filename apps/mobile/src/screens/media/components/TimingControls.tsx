@@ -2,10 +2,10 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Footer, IconButton, Notice, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { formatMediaTime } from '../../../lib/media/time';
 import { useTicking } from '../../../react/useTicking';
 import { PlayButton } from '../PlayButton';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function TimingControls({ tapping, finished }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { playing, failure } = tapping;
   return (
     <Footer>

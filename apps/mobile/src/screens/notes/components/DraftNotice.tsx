@@ -1,11 +1,11 @@
 /** Says so when what is on the screen is not what is stored. */
 import { limits } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../../components';
 import type { DraftState, NoteDraft } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   draft: NoteDraft;
@@ -16,7 +16,7 @@ export function DraftNotice({
   draft,
   state: { problem, presence, folder },
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const notices = {
     titleTooLong: {
       message: t('notes.problems.titleTooLong', { count: limits.titleLength }),

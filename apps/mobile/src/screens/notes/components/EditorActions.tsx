@@ -4,7 +4,6 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   IconButton,
@@ -16,6 +15,7 @@ import {
   type DraftState,
   type NoteDraft,
 } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 import type { EditorControls } from './FormatBar';
 
 interface Props extends EditorControls {
@@ -24,7 +24,7 @@ interface Props extends EditorControls {
 }
 
 export function EditorActions({ draft, state, editor, run }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const confirmDeletion = useConfirmDeletion();
   const deleting = useDeleteDraft(draft);

@@ -6,7 +6,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Folder from 'lucide-react-native/icons/folder';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import {
@@ -17,6 +16,7 @@ import {
   type Tone,
 } from '../../../components';
 import { useText } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import type { Filing } from '../../../lib/notebook/note';
 import { TextPickerSheet } from '../../library/components/TextPickerSheet';
 import { FolderPickerSheet } from './FolderPickerSheet';
@@ -29,7 +29,7 @@ interface Props {
 }
 
 export function FilingBar({ filing, onChange, onCover }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const { data: text } = useText(filing.textId ?? '');

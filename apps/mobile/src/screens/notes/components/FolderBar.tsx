@@ -3,7 +3,6 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -15,6 +14,7 @@ import {
   useSheets,
 } from '../../../components';
 import { useDeleteFolder, type Folder } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 import { FolderNameSheet } from './FolderNameSheet';
 
 export interface FolderChoice {
@@ -28,7 +28,7 @@ export const FolderBar = memo(function FolderBar({
   chosen,
   onChoose,
 }: FolderChoice): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const newFolder = {
     label: t('notes.folders.new'),
@@ -73,7 +73,7 @@ function FolderActions({
   folder: { name, noteCount },
   onRenamed,
 }: ActionsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const confirmDeletion = useConfirmDeletion();
   const deleting = useDeleteFolder(name);

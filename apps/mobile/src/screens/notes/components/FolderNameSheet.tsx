@@ -1,10 +1,10 @@
 /** Names a new folder, or renames one. */
 import { limits } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '../../../components';
 import { useNameFolder } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   oldName?: string;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function FolderNameSheet({ oldName, onNamed }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const naming = useNameFolder(oldName);
 
   async function save(name: string): Promise<string | void> {

@@ -3,7 +3,6 @@ import Folder from 'lucide-react-native/icons/folder';
 import FolderMinus from 'lucide-react-native/icons/folder-minus';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Loaded,
@@ -12,6 +11,7 @@ import {
   type MenuItem,
 } from '../../../components';
 import { useFolders } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 import { FolderNameSheet } from './FolderNameSheet';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function FolderPickerSheet({ chosen, onChoose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const choice = (name: string | null): MenuItem => ({
     icon: name === null ? FolderMinus : Folder,

@@ -10,7 +10,6 @@ import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Glyph, IconButton } from '../../../components';
@@ -19,6 +18,7 @@ import type {
   Format,
   RichEditorState,
 } from '../../../device/richEditor';
+import { useT } from '../../../i18n/wording';
 
 export interface EditorControls {
   editor: RichEditorState;
@@ -39,7 +39,7 @@ export function FormatBar({
   editor: { formats, focused },
   run,
 }: EditorControls): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View
       role="toolbar"

@@ -2,15 +2,15 @@
 import { useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { Routes } from '../../../navigation/routes';
 
 export function NewNoteButton(
   filing: Omit<Routes['Note'], 'noteId'>,
 ): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   return (
     <IconButton

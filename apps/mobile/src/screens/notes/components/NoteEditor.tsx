@@ -6,7 +6,6 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../../../components';
@@ -16,6 +15,7 @@ import type {
   RichEditorState,
 } from '../../../device/richEditor';
 import { useNoteDraft, type OpenedNote } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 import type { Note } from '../../../lib/notebook/note';
 import { useServices } from '../../../store/services';
 import { noteCss } from '../../../theme/noteCss';
@@ -39,7 +39,7 @@ const untouched: RichEditorState = {
 };
 
 export function NoteEditor({ opened, onOutdated }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { RichEditor } = useServices().device;
   const { fontScale } = useWindowDimensions();
   const css = noteCss(usePalette(), t('notes.editor.placeholder'), fontScale);

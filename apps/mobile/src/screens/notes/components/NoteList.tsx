@@ -4,11 +4,11 @@ import { FlashList } from '@shopify/flash-list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { EmptyState, Loaded } from '../../../components';
 import { useNotes, type NoteFilter } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 import { drawingFor } from '../../../react/drawDistance';
 import { NoteRow } from './NoteRow';
 
@@ -49,7 +49,7 @@ export function NoteList(filter: NoteFilter): ReactNode {
 }
 
 function NoNotes({ query, folder, textId }: NoteFilter): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   if (query) {
     return (

@@ -2,7 +2,6 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, useConfirmDeletion, useSheets } from '../../../components';
 import {
@@ -10,6 +9,7 @@ import {
   useMoveNote,
   type NoteSummary,
 } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 import { FolderPickerSheet } from './FolderPickerSheet';
 
 export function NoteMenu({
@@ -19,7 +19,7 @@ export function NoteMenu({
   note: NoteSummary;
   name: string;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const confirmDeletion = useConfirmDeletion();
   const moving = useMoveNote(note.id);

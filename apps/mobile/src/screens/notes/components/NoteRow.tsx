@@ -5,11 +5,11 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Folder from 'lucide-react-native/icons/folder';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, IconButton, Text, useSheets } from '../../../components';
 import type { NoteFilter, NoteSummary } from '../../../hooks/notebook/notes';
+import { useT } from '../../../i18n/wording';
 import { shortTime } from '../../../lib/dates';
 import { headline } from '../../../lib/notebook/note';
 import { useServices } from '../../../store/services';
@@ -24,7 +24,7 @@ export const NoteRow = memo(function NoteRow({
   note,
   ...filter
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const { device } = useServices();

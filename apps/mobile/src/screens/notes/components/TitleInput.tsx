@@ -1,8 +1,8 @@
 /** A note's title, typed in place as the page's heading. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Input } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { cleanLine } from '../../../lib/text/clean';
 
 interface Props {
@@ -18,7 +18,7 @@ export function TitleInput({
   onChange,
   onDone,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Input
       label={t('notes.editor.title')}

@@ -1,11 +1,12 @@
 /** Words to learn under the figure that they lead to, with the button that studies them. */
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Footer, Text } from '../../../components';
 import type { ShownPlan } from '../../../hooks/level/overview';
+import { useT } from '../../../i18n/wording';
 import { wordName } from '../../../lib/ids';
 import { formatComprehension } from '../../../lib/reading/comprehension';
 import { CardList } from '../../study/components/CardList';
@@ -27,7 +28,7 @@ export function PlanList({
   onEndReached,
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const count = plan.words.length;
 

@@ -2,10 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, Text, WordRow } from '../../../components';
 import type { PlanRow } from '../../../hooks/level/overview';
+import { useT } from '../../../i18n/wording';
 import { useMarkWithUndo } from '../../study/useMarkWithUndo';
 
 export function PlanWord({
@@ -13,7 +13,7 @@ export function PlanWord({
   inBrief,
   textId,
 }: PlanRow & { textId?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const { mark } = useMarkWithUndo(textId);
   const { lemma, reading, status, count, textCount } = word;

@@ -1,11 +1,11 @@
 /** A text's known, learning and unknown tokens, as a bar above their percentages. */
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { sharesOf } from '../../../lib/level/shares';
 import { formatComprehension } from '../../../lib/reading/comprehension';
 import { FitBadge } from '../../library/components/FitBadge';
@@ -17,7 +17,7 @@ const parts = [
 ] as const;
 
 export function Shares({ text }: { text: TextSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const shares = sharesOf(text);
   return (
     <View className="gap-3 border-b-hairline border-line px-4 pb-5 pt-1">

@@ -1,11 +1,11 @@
 /** The header's comprehension figure. It opens the text's overview. */
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Ring, Text } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { formatComprehension } from '../../../lib/reading/comprehension';
 import { ringTone } from '../../library/components/ComprehensionRing';
 
@@ -14,7 +14,7 @@ export function ComprehensionFigure({
 }: {
   text: TextSummary;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
 
   if (text.staleCount > 0) {

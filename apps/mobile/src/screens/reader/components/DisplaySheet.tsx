@@ -2,7 +2,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -14,11 +13,12 @@ import {
   Text,
 } from '../../../components';
 import { useShownTokens } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 import { furiganaModes, textSizes } from '../../../lib/preferences';
 import { usePreferences } from '../../../store/preferences';
 
 export function DisplaySheet(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [{ textSize, furigana }, prefer] = usePreferences();
   const { data: sample = [] } = useShownTokens(t('reader.display.sample'));
   const step = textSizes.indexOf(textSize);

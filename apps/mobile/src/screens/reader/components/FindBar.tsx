@@ -2,11 +2,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton, SearchField, Text } from '../../../components';
 import { usePhraseSearch } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import type { ReadingPlace } from '../useReadingPlace';
 
 interface Props {
@@ -20,7 +20,7 @@ export function FindBar({
   place: { index, jumpTo },
   onClose,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [origin] = useState(index);
   const [{ query, steps }, setSearch] = useState({ query: '', steps: 0 });
   const { data: matches = [], isPlaceholderData } = usePhraseSearch(

@@ -3,10 +3,10 @@ import Slider from '@react-native-community/slider';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Search from 'lucide-react-native/icons/search';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Text, useSheets } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { usePalette } from '../../../theme/palette';
 import type { ReadingPlace } from '../useReadingPlace';
 import { DisplaySheet } from './DisplaySheet';
@@ -24,7 +24,7 @@ export const PositionBar = memo(function PositionBar({
   place,
   onFind,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const palette = usePalette();
   const sheets = useSheets();
   const [dragged, setDragged] = useState<number | null>(null);

@@ -2,7 +2,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -11,6 +10,7 @@ import {
   useAnalyseFirst,
   type TextSummary,
 } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { useReadingPlace } from '../useReadingPlace';
 import { ComprehensionFigure } from './ComprehensionFigure';
 import { FindBar } from './FindBar';
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function Reader({ text, soughtIndex }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const place = useReadingPlace(text, soughtIndex);

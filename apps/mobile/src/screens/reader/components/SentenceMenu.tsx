@@ -5,10 +5,10 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MenuSheet, Text, useSheets, useShowToast } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { isTimed } from '../../../lib/media/time';
 import { useServices } from '../../../store/services';
 import { ExplainSheet } from '../../assistant/ExplainSheet';
@@ -17,7 +17,7 @@ import { PhrasePlayer } from '../../media/PhrasePlayer';
 import { useBookmarkItem } from '../useBookmarkItem';
 
 export function SentenceMenu({ phrase }: { phrase: ShownPhrase }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const showToast = useShowToast();

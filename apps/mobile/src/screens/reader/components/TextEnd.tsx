@@ -1,11 +1,11 @@
 /** What follows the last phrase: the offer to mark the text as finished. */
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Divider, Text } from '../../../components';
 import { useSetFinished } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   textId: string;
@@ -16,7 +16,7 @@ export const TextEnd = memo(function TextEnd({
   textId,
   finished,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { mutate: setFinished } = useSetFinished(textId);
   // The room below keeps the button clear of a toast.
   return (

@@ -5,19 +5,19 @@ import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../../components';
 import {
   useSetFinished,
   type TextSummary,
 } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { useSrtExportItem } from '../../exporting/exportItems';
 import { useMarkRestItem } from '../../level/useMarkRestItem';
 import { useBookmarkItem } from '../useBookmarkItem';
 
 export function TextMenu({ text }: { text: TextSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const textId = text.id;
   const finished = text.finishedAt !== null;

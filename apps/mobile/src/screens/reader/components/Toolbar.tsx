@@ -5,11 +5,11 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BarButton, useShowToast } from '../../../components';
 import { useCopyText } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   textId: string;
@@ -20,7 +20,7 @@ export const Toolbar = memo(function Toolbar({
   textId,
   onEdit,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const copyText = useCopyText(textId);

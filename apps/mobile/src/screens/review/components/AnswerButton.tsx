@@ -1,10 +1,10 @@
 /** An answer, above the wait that it leads to. */
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Springy, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { Card } from '../../../lib/review/card';
 import { intervalAfter, type Answer } from '../../../lib/review/schedule';
 
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function AnswerButton({ card, answer, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { face, tone } = looks[answer];
   const wait =
     answer === 'known'

@@ -1,10 +1,10 @@
 /** One turn of a sitting: the card, its phrase's player if it has one, and the answers. */
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components';
 import type { ReviewCard } from '../../../hooks/study/review';
+import { useT } from '../../../i18n/wording';
 import { answers, lapsed, type Answer } from '../../../lib/review/schedule';
 import { describeKanji, describeWord } from '../../../lib/words/describeWord';
 import { PhrasePlayer } from '../../media/PhrasePlayer';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function Flashcard({ drawn, secondLook, onAnswer }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [turned, setTurned] = useState(false);
   const isKanji = 'kanji' in drawn;
   const { headword, reading } = isKanji

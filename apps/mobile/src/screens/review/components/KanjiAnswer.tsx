@@ -1,10 +1,10 @@
 /** The back of a kanji's card: its meanings, its readings, and the learner's commonest words with it. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import { useKanjiWords, type ListedKanji } from '../../../hooks/study/kanji';
+import { useT } from '../../../i18n/wording';
 import { wordName } from '../../../lib/ids';
 import { describeKanji } from '../../../lib/words/describeWord';
 import { KanjiReadings } from '../../study/components/KanjiReadings';
@@ -13,7 +13,7 @@ import { KanjiWordRow } from '../../study/components/KanjiWordRow';
 const WORDS_SHOWN = 3;
 
 export function KanjiAnswer({ drawn }: { drawn: ListedKanji }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { lemma, kanji } = drawn;
   const { data: words = [] } = useKanjiWords(lemma);
   return (

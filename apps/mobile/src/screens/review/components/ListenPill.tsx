@@ -1,14 +1,14 @@
 /** Says a word aloud in the phone's own voice. */
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { Glyph, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { useServices } from '../../../store/services';
 
 export function ListenPill({ spoken }: { spoken: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { device } = useServices();
   return (
     <Pressable

@@ -1,8 +1,8 @@
 /** A segment for each card of the sitting: green when done, amber while it waits for a second look. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StepMeter, type StepState } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { SittingState } from '../../../lib/review/sitting';
 
 export function SittingProgress({
@@ -10,7 +10,7 @@ export function SittingProgress({
   outcomes,
   done,
 }: SittingState): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const left = done.filter(isDone => !isDone).length;
 
   function stateOf(isDone: boolean, card: number): StepState {

@@ -1,11 +1,11 @@
 /** The end of a sitting: how it went, when more is due, and the way on. */
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button, EmptyState, Text } from '../../../components';
 import { useTally } from '../../../hooks/study/tallies';
+import { useT } from '../../../i18n/wording';
 import { answers } from '../../../lib/review/schedule';
 import { learningIn, type ReviewScope } from '../../../lib/review/scope';
 import type { SittingState } from '../../../lib/review/sitting';
@@ -24,7 +24,7 @@ export function Summary({
   onContinue,
   onDone,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const left = useTally(rest).data;
   const deck = useTally(learningIn(rest)).data;
   const nextDue = useNextDue(deck);
@@ -64,7 +64,7 @@ export function Summary({
 }
 
 function Figures({ outcomes }: Pick<SittingState, 'outcomes'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View
       testID="outcomes"

@@ -1,7 +1,6 @@
 /** The back of a word's card: its glosses, its source sentence, and an easy sentence. */
 import type { Word } from '@surayomi/japanese';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PhraseText, Text } from '../../../components';
@@ -10,13 +9,14 @@ import {
   type SourcedWord,
 } from '../../../hooks/study/review';
 import type { Sentence } from '../../../hooks/study/vocabulary';
+import { useT } from '../../../i18n/wording';
 import { isTokenOf } from '../../../lib/words/isTokenOf';
 import { usePreferences } from '../../../store/preferences';
 import { Senses } from '../../dictionary/components/Senses';
 import { useLookUp } from '../../dictionary/useLookUp';
 
 export function WordAnswer({ drawn }: { drawn: SourcedWord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { data: { source, easy } = {} } = useCardSentences(drawn);
   return (
     <>
@@ -40,7 +40,7 @@ interface ExampleProps {
 }
 
 function Example({ kind, word, sentence }: ExampleProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [{ textSize, furigana }] = usePreferences();
   const lookUp = useLookUp();
 

@@ -5,13 +5,13 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup, useSheets } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { SignOutSheet } from './SignOutSheet';
 
 export function AccountGroup({ user }: { user: User }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   return (

@@ -4,7 +4,6 @@ import Activity from 'lucide-react-native/icons/activity';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import {
@@ -18,12 +17,13 @@ import {
   useChooseDiagnostics,
   useExportAccount,
 } from '../../../hooks/account/account';
+import { useT } from '../../../i18n/wording';
 import { usePalette } from '../../../theme/palette';
 import { describeFailure } from '../../account/describeFailure';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function DataGroup({ user }: { user: User }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const diagnostics = useChooseDiagnostics();
   return (
@@ -52,7 +52,7 @@ export function DataGroup({ user }: { user: User }): ReactNode {
 }
 
 function ExportRow(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const palette = usePalette();
   const showToast = useShowToast();
   const { mutate, isPending } = useExportAccount();

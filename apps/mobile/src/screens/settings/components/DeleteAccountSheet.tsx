@@ -1,13 +1,13 @@
 /** Confirms deleting the account, and stays open until the server has done it. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, SheetBody, SheetButtons, Text } from '../../../components';
 import { useDeleteAccount } from '../../../hooks/account/account';
+import { useT } from '../../../i18n/wording';
 import { describeFailure } from '../../account/describeFailure';
 
 export function DeleteAccountSheet(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { mutate, isPending, error } = useDeleteAccount();
   return (
     <SheetBody

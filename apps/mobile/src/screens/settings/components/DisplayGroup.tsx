@@ -1,16 +1,16 @@
 /** The theme, and the way to the reading preferences. */
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row, RowGroup, Segments, useSheets } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { themeModes } from '../../../lib/preferences';
 import { usePreferences } from '../../../store/preferences';
 import { DisplaySheet } from '../../reader/components/DisplaySheet';
 
 export function DisplayGroup(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const [{ theme }, prefer] = usePreferences();
   return (

@@ -2,14 +2,14 @@
 import type { User } from '@surayomi/contract';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { formatMonth } from '../../../lib/dates';
 
 export function Profile({ user }: { user: User }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const month = formatMonth(user.createdAt);
   return (
     <View className="flex-row items-center gap-3 px-4 pt-2">

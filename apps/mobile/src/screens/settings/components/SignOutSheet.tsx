@@ -1,14 +1,14 @@
 /** Confirms signing out. Meanwhile it tries to send what is waiting, and says what becomes of the rest. */
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SheetBody, SheetButtons, Text, useSheets } from '../../../components';
 import { useSyncRecord } from '../../../hooks/account/sync';
+import { useT } from '../../../i18n/wording';
 import { useLearner } from '../../../store/learner';
 import { useSession } from '../../../store/session';
 
 export function SignOutSheet(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const { sync } = useLearner();
   const { signOut } = useSession();

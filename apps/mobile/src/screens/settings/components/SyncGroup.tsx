@@ -3,10 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Row, RowGroup } from '../../../components';
 import { useSyncRecord, useSyncStatus } from '../../../hooks/account/sync';
+import { useT } from '../../../i18n/wording';
 import { shortTime } from '../../../lib/dates';
 import { useLearner } from '../../../store/learner';
 import type { SyncStatus } from '../../../sync/sync';
@@ -14,7 +14,7 @@ import type { SyncStatus } from '../../../sync/sync';
 const REFUSALS_SHOWN = 3;
 
 export function SyncGroup(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { problem } = useSyncStatus();
   const refusals = useSyncRecord().data?.refusals ?? [];
   const unlisted = refusals.length - REFUSALS_SHOWN;
@@ -43,7 +43,7 @@ export function SyncGroup(): ReactNode {
 }
 
 function Summary(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { sync, device } = useLearner();
   const { running, problem } = useSyncStatus();
   const { syncedAt, waiting = 0 } = useSyncRecord().data ?? {};
@@ -82,7 +82,7 @@ function Summary(): ReactNode {
 }
 
 function Problem({ problem }: Pick<SyncStatus, 'problem'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const cause = problem === 'storage' ? 'storageTrouble' : 'serverTrouble';
   const isConnection = problem === 'unreachable' || problem === 'timeout';
   return (

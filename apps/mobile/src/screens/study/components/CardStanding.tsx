@@ -1,11 +1,11 @@
 /** The right end of a row: how often the word or kanji was seen, under its status unless that is unknown. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, StatusBadge, Text } from '../../../components';
 import type { ListedCard } from '../../../hooks/study/vocabulary';
 import { useToday } from '../../../hooks/today';
+import { useT } from '../../../i18n/wording';
 import { daysUntil } from '../../../lib/review/schedule';
 
 interface Props {
@@ -18,7 +18,7 @@ export function CardStanding({
   listed: { card, count },
   place,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   const isDue = card.dueAt !== null && daysUntil(card.dueAt, today) === 0;
   return (

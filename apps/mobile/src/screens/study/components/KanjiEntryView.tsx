@@ -1,10 +1,10 @@
 /** The top of a kanji's page: the character beside its meanings, above its readings. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import type { ListedKanji } from '../../../hooks/study/kanji';
+import { useT } from '../../../i18n/wording';
 import { describeKanji } from '../../../lib/words/describeWord';
 import { KanjiReadings } from './KanjiReadings';
 
@@ -12,7 +12,7 @@ import { KanjiReadings } from './KanjiReadings';
 const LAST_SCHOOL_YEAR = 6;
 
 export function KanjiEntryView({ listed }: { listed: ListedKanji }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { lemma, kanji, count } = listed;
   const grade = kanji?.grade;
   const facts = [

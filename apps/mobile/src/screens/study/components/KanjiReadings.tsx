@@ -1,13 +1,13 @@
 /** A kanji's on and kun readings. The endings that are written in kana are grey. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import type { KanjiEntry } from '../../../hooks/reading/words';
+import { useT } from '../../../i18n/wording';
 
 export function KanjiReadings({ kanji }: { kanji: KanjiEntry }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="gap-1">
       <Line label={t('study.kanjiPage.on')} readings={kanji.onReadings} />

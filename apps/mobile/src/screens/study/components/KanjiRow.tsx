@@ -1,11 +1,11 @@
 /** A kanji in the Kanji List. It opens the kanji's page. */
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text, Tile } from '../../../components';
 import type { KanjiInList } from '../../../hooks/study/kanji';
+import { useT } from '../../../i18n/wording';
 import { describeKanji } from '../../../lib/words/describeWord';
 import { CardStanding } from './CardStanding';
 
@@ -14,7 +14,7 @@ export const KanjiRow = memo(function KanjiRow({
 }: {
   listed: KanjiInList;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const {
     lemma: char,

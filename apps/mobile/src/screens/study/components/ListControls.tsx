@@ -2,10 +2,10 @@
 import { statuses } from '@surayomi/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipStrip, MenuSheet, useSheets } from '../../../components';
 import type { Tally } from '../../../hooks/study/tallies';
+import { useT } from '../../../i18n/wording';
 import { cardSorts } from '../../../lib/review/scope';
 import type { ListView } from '../useListView';
 
@@ -16,7 +16,7 @@ export function StatusChips({
   view: ListView;
   tally: Tally;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ChipStrip>
       {[undefined, ...statuses].map(status => (
@@ -35,7 +35,7 @@ export function StatusChips({
 }
 
 export function SortChip({ view }: { view: ListView }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const items = cardSorts.map(sort => ({
     title: t(`study.sort.${sort}`),

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { VocabularyFilter } from '../../../lib/review/scope';
 import type { ListView } from '../useListView';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function NoCards({ list, filter, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const { status, textId } = filter;
   return status || textId ? (

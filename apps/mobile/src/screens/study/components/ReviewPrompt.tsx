@@ -1,11 +1,11 @@
 /** What the filter holds for review, and the button that starts it. */
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Text } from '../../../components';
 import type { Tally } from '../../../hooks/study/tallies';
+import { useT } from '../../../i18n/wording';
 import type { ReviewScope } from '../../../lib/review/scope';
 import { useNextDue } from '../useNextDue';
 
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function ReviewPrompt({ scope, tally }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const nextDue = useNextDue(tally);
   const { status } = scope;

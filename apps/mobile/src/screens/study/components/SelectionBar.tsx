@@ -3,11 +3,11 @@ import { statuses, type Status } from '@surayomi/contract';
 import type { Word } from '@surayomi/japanese';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton, Text } from '../../../components';
 import { useReadAllWords } from '../../../hooks/study/vocabulary';
+import { useT } from '../../../i18n/wording';
 import type { VocabularyFilter } from '../../../lib/review/scope';
 import { useMarkWithUndo } from '../useMarkWithUndo';
 import type { Selection } from '../useSelection';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function SelectionBar({ selection, filter, found }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { mark, pending } = useMarkWithUndo(filter.textId);
   const readAll = useReadAllWords();
   const count = selection.ticked?.size ?? 0;

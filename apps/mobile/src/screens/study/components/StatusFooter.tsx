@@ -1,10 +1,10 @@
 /** The foot of a word's or a kanji's page: its status, and when it is next due. */
 import type { Status } from '@surayomi/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Footer, StatusPicker, Text } from '../../../components';
 import { useToday } from '../../../hooks/today';
+import { useT } from '../../../i18n/wording';
 import type { Card } from '../../../lib/review/card';
 import { daysUntil } from '../../../lib/review/schedule';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function StatusFooter({ card, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   return (
     <Footer>

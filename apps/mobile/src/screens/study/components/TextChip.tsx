@@ -1,10 +1,10 @@
 /** Shows which text's words are listed, and offers the others. */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, useSheets } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { TextPickerSheet } from '../../library/components/TextPickerSheet';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function TextChip({ chosen, onChoose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const allTexts = t('study.words.allTexts');
 

@@ -1,12 +1,12 @@
 /** Vocabulary: the search and the menu, the filtered words, and the bar for those selected. */
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, useSheets } from '../../../components';
 import { useText } from '../../../hooks/reading/reading';
 import { useTally } from '../../../hooks/study/tallies';
+import { useT } from '../../../i18n/wording';
 import type { ListView } from '../useListView';
 import { useSelection } from '../useSelection';
 import { SelectionBar } from './SelectionBar';
@@ -16,7 +16,7 @@ import { VocabularyMenu } from './VocabularyMenu';
 import { WordSearchField, type WordSearch } from './WordSearchField';
 
 export function Vocabulary({ view }: { view: ListView }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const selection = useSelection();
   const [search, setSearch] = useState<WordSearch>();

@@ -1,7 +1,6 @@
 /** The words of a filter, or what a search found among them and in the dictionary. */
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Loaded } from '../../../components';
 import {
@@ -9,6 +8,7 @@ import {
   type FoundWords,
   type ListedWord,
 } from '../../../hooks/study/vocabulary';
+import { useT } from '../../../i18n/wording';
 import { wordName } from '../../../lib/ids';
 import type { ListView } from '../useListView';
 import type { Selection } from '../useSelection';
@@ -46,7 +46,7 @@ export function VocabularyList({
   selection: { ticked, toggle },
   header,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { sort, change, ...filter } = view;
   const words = useVocabulary(filter, sort);
   const found = search?.data;

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { VocabularyFilter } from '../../../lib/review/scope';
 import { useAnkiExportItem } from '../../exporting/exportItems';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function VocabularyMenu({ filter, count, onSelect }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const ankiExport = useAnkiExportItem(filter, count);
   return (

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Word } from '@surayomi/japanese';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton, WordRow } from '../../../components';
 import type { ListedWord } from '../../../hooks/study/vocabulary';
+import { useT } from '../../../i18n/wording';
 import { describeWord } from '../../../lib/words/describeWord';
 import { useMarkWithUndo } from '../useMarkWithUndo';
 import { CardStanding } from './CardStanding';
@@ -52,7 +52,7 @@ function AddButton({
   word: Word;
   headword: string;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { mark } = useMarkWithUndo();
   return (
     <IconButton

@@ -1,6 +1,5 @@
 /** Vocabulary's search box. It keeps what is typed to itself, so that the list is drawn once for a keystroke, not twice. */
 import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '../../../components';
 import type { Query } from '../../../hooks/local';
@@ -8,6 +7,7 @@ import {
   useWordSearch,
   type FoundWords,
 } from '../../../hooks/study/vocabulary';
+import { useT } from '../../../i18n/wording';
 import type { VocabularyFilter } from '../../../lib/review/scope';
 
 export interface WordSearch extends Pick<
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function WordSearchField({ filter, onSearched }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [query, setQuery] = useState('');
   const { data, isError, isPlaceholderData, refetch } = useWordSearch(
     filter,

@@ -1,7 +1,6 @@
 /** The form for a new text. Saving analyses it, and opens it in the form's place. */
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import {
@@ -14,6 +13,7 @@ import {
 import { useAddText } from '../../../hooks/library/adding';
 import type { TextDetails } from '../../../hooks/library/texts';
 import { useMediaDraft } from '../../../hooks/media/media';
+import { useT } from '../../../i18n/wording';
 import { yieldNow } from '../../../lib/async/yielding';
 import type { ImportedText } from '../../../lib/importing/importText';
 import { MediaField } from '../../media/MediaField';
@@ -25,7 +25,7 @@ import { SaveProgress } from './SaveProgress';
 import { SourceField } from './SourceField';
 
 export function AddForm(): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
   const showToast = useShowToast();

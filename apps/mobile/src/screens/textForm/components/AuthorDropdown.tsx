@@ -2,7 +2,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   StatusBar,
@@ -14,6 +13,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 
 import { Glyph, Row } from '../../../components';
 import type { Author } from '../../../hooks/library/authors';
+import { useT } from '../../../i18n/wording';
 import { usePalette } from '../../../theme/palette';
 import { fonts, radii } from '../../../theme/tokens';
 
@@ -35,7 +35,7 @@ export function AuthorDropdown({
   chosenId,
   onChange,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const palette = usePalette();
   const choices: Choice[] = [
     { id: NEW_AUTHOR, name: t('authors.add') },

@@ -1,10 +1,10 @@
 /** Picks an author from the registry. "New author" opens a line below, since iOS could not show a sheet while the list closes. */
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../../components';
 import { useAuthors } from '../../../hooks/library/authors';
+import { useT } from '../../../i18n/wording';
 import type { DetailsControl } from '../useDetailsForm';
 import { AuthorDropdown, NEW_AUTHOR, NO_AUTHOR } from './AuthorDropdown';
 import { DetailsInput } from './DetailsInput';
@@ -14,7 +14,7 @@ export function AuthorField({
 }: {
   control: DetailsControl;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { field } = useController({ control, name: 'authorName' });
   const { data: authors = [], isPending } = useAuthors();
   // Keeps the line open while what is typed is empty, or is for a moment a known name.

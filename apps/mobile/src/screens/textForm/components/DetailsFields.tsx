@@ -1,7 +1,7 @@
 /** A text's title, author and tags. */
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useT } from '../../../i18n/wording';
 import type { DetailsControl } from '../useDetailsForm';
 import { AuthorField } from './AuthorField';
 import { DetailsInput } from './DetailsInput';
@@ -12,7 +12,7 @@ export const DetailsFields = memo(function DetailsFields({
 }: {
   control: DetailsControl;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <DetailsInput

@@ -2,7 +2,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -13,12 +12,13 @@ import {
 import { useEditDetails } from '../../../hooks/library/texts';
 import { useMediaDraft } from '../../../hooks/media/media';
 import type { TextSummary } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { MediaField } from '../../media/MediaField';
 import { useDetailsForm } from '../useDetailsForm';
 import { DetailsFields } from './DetailsFields';
 
 export function EditForm({ text }: { text: TextSummary }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { id: textId, title, authorName, tags } = text;

@@ -1,10 +1,10 @@
 /** The large target that opens the system's file picker. */
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Glyph, Springy, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   busy: boolean;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function FileChooser({ busy, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Springy aria-busy={busy} disabled={busy} onPress={() => onPress()}>
       <View className="min-h-[183px] items-center justify-center gap-1 rounded-card border border-dashed border-line-strong p-4">

@@ -2,11 +2,11 @@
 import Captions from 'lucide-react-native/icons/captions';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Glyph, Notice, Text } from '../../../components';
 import type { ImportedFile } from '../../../hooks/library/adding';
+import { useT } from '../../../i18n/wording';
 
 const PHRASES_SHOWN = 3;
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function FilePreview({ file, busy, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { name, sourceType, phrases, skipped } = file;
   return (
     <>

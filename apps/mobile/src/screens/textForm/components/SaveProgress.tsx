@@ -1,9 +1,9 @@
 /** How far the analysis of a new text has come, with the way to call it off. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, LabelledMeter } from '../../../components';
+import { useT } from '../../../i18n/wording';
 
 interface Props {
   share: number;
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function SaveProgress({ share, onCancel }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="flex-row items-center gap-4">
       <View className="flex-1">

@@ -1,9 +1,9 @@
 /** Takes a new text as a paste or as a file. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice, Segments, TextField } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { Source } from '../useSource';
 import { FileChooser } from './FileChooser';
 import { FilePreview } from './FilePreview';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function SourceField({ source }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="gap-4">
       <Segments
@@ -37,7 +37,7 @@ export function SourceField({ source }: Props): ReactNode {
 }
 
 function PasteBox({ source }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <TextField
       multiline

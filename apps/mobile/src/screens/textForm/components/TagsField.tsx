@@ -1,11 +1,11 @@
 /** New tags are typed, and those that the library has are switched on and off. */
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '../../../components';
 import { useTags } from '../../../hooks/library/texts';
+import { useT } from '../../../i18n/wording';
 import type { DetailsControl } from '../useDetailsForm';
 import { DetailsInput } from './DetailsInput';
 
@@ -13,7 +13,7 @@ import { DetailsInput } from './DetailsInput';
 const MOST_OFFERED = 12;
 
 export function TagsField({ control }: { control: DetailsControl }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { value: chosen, onChange } = useController({
     control,
     name: 'tags',

@@ -1,6 +1,5 @@
 /** Chooses the phrase range by number, showing the phrase at each end. */
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -15,6 +14,7 @@ import {
   PHRASES_PER_PAGE,
   usePhraseWindow,
 } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import {
   isPhraseNumber,
   rangeProblem,
@@ -33,7 +33,7 @@ export function RangeSheet({
   range,
   onSet,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const [typed, setTyped] = useState(range);
   const total = text.phraseCount;

@@ -3,13 +3,13 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton, Notice } from '../../../components';
 import type { MediaFile } from '../../../device/media';
 import { usePlayer } from '../../../hooks/media/player';
 import { useRecorder } from '../../../hooks/media/recording';
+import { useT } from '../../../i18n/wording';
 import type { Cue } from '../../../lib/training/sequence';
 import { MediaDeck } from '../../media/MediaDeck';
 import type { Training } from '../useTraining';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function RecordBar({ training, cue }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { status, takes, record, stop } = useRecorder(training.player.stop);
   const take = takes[cue.index];
   const playing = training.step !== null;
@@ -71,7 +71,7 @@ function Comparison({
   take,
   children,
 }: Props & { take: MediaFile; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [mine, { step: myStep, failure }] = usePlayer();
   useEffect(() => (step ? mine.stop() : undefined), [mine, step]);
 

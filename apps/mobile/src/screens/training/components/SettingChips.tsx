@@ -1,9 +1,9 @@
 /** The range, the repeat count and the pause after each phrase. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Chip, ChipStrip, MenuSheet, useSheets } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { repeats } from '../../../lib/training/settings';
 import type { Training, TrainingSource } from '../useTraining';
 import { RangeSheet } from './RangeSheet';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function SettingChips({ source, training }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const narrow = useWindowDimensions().width < FULL_WIDTH;
   const { start, end, repeat, pauseAfterPhrase } = training.settings;

@@ -2,12 +2,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Screen, useIsShortScreen } from '../../../components';
 import type { Attachment } from '../../../hooks/media/media';
 import { useAnalyseFirst } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { MediaDeck } from '../../media/MediaDeck';
 import { useTraining, type TrainingSource } from '../useTraining';
 import { RecordBar } from './RecordBar';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function Trainer({ source, file }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const training = useTraining(source);
   const { hideText } = training.settings;
   const short = useIsShortScreen();

@@ -1,7 +1,6 @@
 /** One numbered phrase. Outside the range it is only a faint line. */
 import clsx from 'clsx';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import {
@@ -11,6 +10,7 @@ import {
   useIsShortScreen,
 } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading/reading';
+import { useT } from '../../../i18n/wording';
 import { isTimed } from '../../../lib/media/time';
 import type { ShownToken } from '../../../lib/reading/shownToken';
 import { usePreferences } from '../../../store/preferences';
@@ -30,7 +30,7 @@ interface Props {
 }
 
 export const TrainingRow = memo(function TrainingRow(props: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { phrase, current, inRange, onMenu } = props;
   return (
     <View
@@ -74,7 +74,7 @@ export const TrainingRow = memo(function TrainingRow(props: Props): ReactNode {
 });
 
 function Wording({ phrase, inRange, hidden, onLookUp }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const [{ textSize, furigana }] = usePreferences();
   const short = useIsShortScreen();
   const lookUp = useLookUp();

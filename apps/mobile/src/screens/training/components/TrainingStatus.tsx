@@ -1,9 +1,9 @@
 /** Says where the training is, counts down the learner's turn, or says why nothing plays. */
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice, Ring, Text } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import type { Player } from '../../../lib/training/player';
 import { pauseLength } from '../../../lib/training/sequence';
 import { useTicking } from '../../../react/useTicking';
@@ -14,7 +14,7 @@ export function TrainingStatus({
 }: {
   training: Training;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { player, step, failure, current, settings } = training;
   if (!current || failure) {
     const why = failure
@@ -48,7 +48,7 @@ function Countdown({
   player: Player;
   totalMs: number;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   useTicking(true);
   const leftMs = Math.max(0, totalMs - player.stepElapsedMs());
   return (

@@ -4,7 +4,6 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import {
@@ -14,6 +13,7 @@ import {
   Text,
   useSheets,
 } from '../../../components';
+import { useT } from '../../../i18n/wording';
 import { cueAfter, cueBefore } from '../../../lib/training/sequence';
 import { speeds } from '../../../lib/training/settings';
 import { PlayButton } from '../../media/PlayButton';
@@ -23,7 +23,7 @@ const sideButton =
   'h-11 w-14 items-center justify-center rounded-full active:opacity-60';
 
 export function Transport({ training }: { training: Training }): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const { player, step, plan, current, goTo } = training;
   const previous = current && cueBefore(plan, current.index);
   const next = current && cueAfter(plan, current.index);
@@ -57,7 +57,7 @@ export function Transport({ training }: { training: Training }): ReactNode {
 }
 
 function LoopButton({ settings: { loop }, change }: Training): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Pressable
       role="checkbox"
@@ -72,7 +72,7 @@ function LoopButton({ settings: { loop }, change }: Training): ReactNode {
 }
 
 function SpeedButton({ settings, change }: Training): ReactNode {
-  const { t } = useTranslation();
+  const t = useT();
   const sheets = useSheets();
   const items = speeds.map(speed => ({
     title: t('training.speed.value', { speed }),
