@@ -23,6 +23,9 @@ module.exports = {
     ),
   ],
   darkMode: 'class',
+  // In a browser, every element would otherwise carry fifty unused variables.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   presets: [require('nativewind/preset')],
   theme: {
     colors: {

@@ -16,6 +16,16 @@
       #root {
         display: flex;
       }
+      /* A phone sets text without hinting, and squeezes no drawing. */
+      body,
+      button,
+      input,
+      textarea {
+        text-rendering: geometricPrecision;
+      }
+      svg {
+        flex-shrink: 0;
+      }
       /* The bundler turns Tailwind's placeholder grey into the colour of an empty input. */
       body :placeholder-shown {
         color: var(--ink) !important;

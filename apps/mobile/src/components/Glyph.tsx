@@ -1,7 +1,6 @@
-/** A Lucide icon in a role colour. */
+/** A Lucide icon in a role colour. Screen readers pass over it. */
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { usePalette } from '../theme/palette';
 import type { Role } from '../theme/tokens';
@@ -21,12 +20,10 @@ export const Glyph = memo(function Glyph({
 }: Props): ReactNode {
   const palette = usePalette();
   return (
-    <View aria-hidden>
-      <Shape
-        size={size}
-        color={palette[tone]}
-        fill={fill ? palette[fill] : 'none'}
-      />
-    </View>
+    <Shape
+      size={size}
+      color={palette[tone]}
+      fill={fill ? palette[fill] : 'none'}
+    />
   );
 });

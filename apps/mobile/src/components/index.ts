@@ -18,6 +18,8 @@ export { Glyph } from './Glyph';
 export { Divider } from './layout/Divider';
 export { Footer } from './layout/Footer';
 export { Screen } from './layout/Screen';
+export { List } from './lists/List';
+export { DRAW_DISTANCE } from './lists/useSpareRows';
 export { PhraseText } from './phrase/PhraseText';
 export { LabelledMeter, Meter } from './progress/Meter';
 export { Ring } from './progress/Ring';

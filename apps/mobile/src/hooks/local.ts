@@ -5,6 +5,7 @@ import {
   keepPreviousData,
   useMutation,
   useQuery,
+  useQueryClient,
   type QueryFunctionContext,
   type QueryKey,
   type UseMutationResult,
@@ -41,7 +42,7 @@ export function readLocal<T>(
   const query = client.getQueryCache().get(hashKey(queryKey));
   const tables = new Set<string>();
   return learner.database.read(db => {
-    // A search that the next keystroke has replaced need not hold up the queue.
+    // A read that a newer one has replaced need not hold up the queue.
     if (signal.aborted || !query) {
       throw new Error('The query is no longer wanted');
     }
@@ -75,6 +76,16 @@ export function useLocalQuery<T>(
     enabled: useIsFocused() && enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
+}
+
+/** Readies `useLocalQuery`. It never fails: whoever shows the data reports that. */
+export function usePrefetch(): <T>(
+  key: QueryKey,
+  read: Read<T>,
+) => Promise<void> {
+  const learner = useLearner();
+  const client = useQueryClient();
+  return (key, read) => client.prefetchQuery(localQuery(learner, key, read));
 }
 
 /** One transaction. A failure shows a toast. */

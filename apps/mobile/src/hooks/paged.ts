@@ -3,8 +3,10 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 
 import type { Db } from '../db/orm';
@@ -27,22 +29,53 @@ function joinPages<Item>({ pages }: InfiniteData<Item[]>): Item[] {
   return pages.flat();
 }
 
+export type ReadPage<Item> = (
+  db: Db,
+  page: Page,
+  learner: Learner,
+) => Promise<Item[]>;
+
+type PagedOptions<Item> = Pick<
+  UseInfiniteQueryOptions<Item[], Error, Item[], QueryKey, number>,
+  'queryKey' | 'queryFn' | 'initialPageParam' | 'getNextPageParam'
+>;
+
+function pagedQuery<Item>(
+  learner: Learner,
+  queryKey: QueryKey,
+  read: ReadPage<Item>,
+): PagedOptions<Item> {
+  return {
+    queryKey,
+    queryFn: context =>
+      readLocal(learner, context, db =>
+        read(db, { offset: context.pageParam, limit: PAGE_SIZE }, learner),
+      ),
+    initialPageParam: 0,
+    getNextPageParam: (last, _pages, offset) =>
+      last.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
+  };
+}
+
+/** Readies the first page of `usePagedQuery`. It never fails. */
+export function usePrefetchPage(): <Item>(
+  key: QueryKey,
+  read: ReadPage<Item>,
+) => Promise<void> {
+  const learner = useLearner();
+  const client = useQueryClient();
+  return (key, read) =>
+    client.prefetchInfiniteQuery(pagedQuery(learner, key, read));
+}
+
 /** Refreshes as `useLocalQuery` does, and shows the last key's items while a new key loads. */
 export function usePagedQuery<Item>(
-  queryKey: QueryKey,
-  read: (db: Db, page: Page, learner: Learner) => Promise<Item[]>,
+  key: QueryKey,
+  read: ReadPage<Item>,
 ): PagedQuery<Item> {
-  const learner = useLearner();
   const { data, isError, refetch, hasNextPage, fetchNextPage } =
     useInfiniteQuery({
-      queryKey,
-      queryFn: context =>
-        readLocal(learner, context, db =>
-          read(db, { offset: context.pageParam, limit: PAGE_SIZE }, learner),
-        ),
-      initialPageParam: 0,
-      getNextPageParam: (last: Item[], _pages, offset) =>
-        last.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
+      ...pagedQuery(useLearner(), key, read),
       select: joinPages<Item>,
       placeholderData: keepPreviousData,
       enabled: useIsFocused(),

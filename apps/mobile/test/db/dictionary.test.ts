@@ -111,13 +111,15 @@ describe('search', () => {
     ['water', '水'],
     ['thank you', 'ありがとう'],
   ])('%s finds %s first', async (query, headword) => {
-    expect((await dictionary.search(query, 20))[0].headword).toBe(headword);
+    const [first] = await dictionary.entries(
+      await dictionary.search(query, 20),
+    );
+    expect(first.headword).toBe(headword);
   });
 
   test('fills the limit for one letter, each entry once', async () => {
-    expect(
-      new Set((await dictionary.search('s', 30)).map(entry => entry.id)).size,
-    ).toBe(30);
+    const entries = await dictionary.entries(await dictionary.search('s', 30));
+    expect(new Set(entries.map(entry => entry.id)).size).toBe(30);
   });
 
   test('takes query syntax as plain text', async () => {

@@ -1,7 +1,7 @@
 /** A thumb-sized button that shows only an icon. */
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import type { Role } from '../../theme/tokens';
@@ -19,7 +19,7 @@ interface Props {
   repeats?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   label,
   onPress,
   disabled,
@@ -40,4 +40,4 @@ export function IconButton({
       <Glyph {...glyph} />
     </Pressable>
   );
-}
+});

@@ -87,10 +87,14 @@ export const Badge = memo(function Badge({
   tone = 'ink-soft',
 }: BadgeProps): ReactNode {
   return (
-    <View className={clsx('shrink rounded-full px-2 py-0.5', badgeTints[tone])}>
-      <Text variant="caption" weight="bold" tone={tone} numberOfLines={1}>
-        {label}
-      </Text>
-    </View>
+    <Text
+      variant="caption"
+      weight="bold"
+      tone={tone}
+      numberOfLines={1}
+      className={clsx('shrink rounded-full px-2 py-0.5', badgeTints[tone])}
+    >
+      {label}
+    </Text>
   );
 });

@@ -1,6 +1,7 @@
 /** The bare input, for places that draw their own frame. */
 import clsx from 'clsx';
 import {
+  useCallback,
   useImperativeHandle,
   useRef,
   useState,
@@ -94,12 +95,16 @@ function useFilling(
   first: string,
   lettering: string,
 ): [filling: string, noteTyped: (typed: string) => void] {
-  const [typed, setTyped] = useState(first);
+  // Not state, or each keystroke would draw the input again.
+  const typed = useRef(first);
+  const noteTyped = useCallback((text: string) => {
+    typed.current = text;
+  }, []);
   const [filled, setFilled] = useState({ text: first, lettering });
   if (filled.lettering !== lettering) {
-    setFilled({ text: typed, lettering });
+    setFilled({ text: typed.current, lettering });
   }
-  return [filled.text, setTyped];
+  return [filled.text, noteTyped];
 }
 
 // Android would make room for the Japanese font's tallest glyph, which doubles a line's height.

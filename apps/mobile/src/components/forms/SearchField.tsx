@@ -1,7 +1,7 @@
 /** A search box with a button that clears it. */
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '../../i18n/wording';
@@ -13,7 +13,10 @@ interface Props extends Omit<InputProps, 'onChangeText' | 'ref'> {
   onSearch: (query: string) => void;
 }
 
-export function SearchField({ onSearch, ...rest }: Props): ReactNode {
+export const SearchField = memo(function SearchField({
+  onSearch,
+  ...rest
+}: Props): ReactNode {
   const t = useT();
   const input = useRef<InputHandle>(null);
   const [filled, setFilled] = useState(Boolean(rest.defaultValue));
@@ -52,4 +55,4 @@ export function SearchField({ onSearch, ...rest }: Props): ReactNode {
       )}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 /** A share drawn as an arc around whatever it is given. */
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { usePalette } from '../../theme/palette';
@@ -12,14 +12,19 @@ interface Props {
   size: number;
   stroke?: number;
   tone?: Role;
+  /** What a screen reader says in place of its content. */
+  label?: string;
   children?: ReactNode;
 }
+
+const Track = memo(Circle);
 
 export function Ring({
   share,
   size,
   stroke = 3.5,
   tone = 'accent',
+  label,
   children,
 }: Props): ReactNode {
   const palette = usePalette();
@@ -34,24 +39,26 @@ export function Ring({
   const length = 2 * Math.PI * circle.r;
   return (
     <View
+      role={label ? 'img' : undefined}
+      aria-label={label}
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >
-      <View aria-hidden className="absolute">
-        <Svg width={size} height={size}>
-          <Circle {...circle} stroke={palette.line} />
-          {share > 0 && (
-            <Circle
-              {...circle}
-              stroke={palette[tone]}
-              strokeLinecap="round"
-              strokeDasharray={[share * length, length]}
-              transform={`rotate(-90 ${centre} ${centre})`}
-            />
-          )}
-        </Svg>
-      </View>
+      <Svg aria-hidden width={size} height={size} style={styles.behind}>
+        <Track {...circle} stroke={palette.line} />
+        {share > 0 && (
+          <Circle
+            {...circle}
+            stroke={palette[tone]}
+            strokeLinecap="round"
+            strokeDasharray={[share * length, length]}
+            transform={`rotate(-90 ${centre} ${centre})`}
+          />
+        )}
+      </Svg>
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ behind: { position: 'absolute' } });

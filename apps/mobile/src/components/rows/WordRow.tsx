@@ -10,6 +10,8 @@ import type { WordInBrief } from '../../lib/words/describeWord';
 import { Glyph } from '../Glyph';
 import { Text } from '../Text';
 
+const ruled = 'mx-4 border-b-hairline border-line';
+
 interface Props extends WordInBrief {
   /** Leads with the first character, tinted by this status. */
   tile?: TileProps['status'];
@@ -39,42 +41,48 @@ export function WordRow({
 }: Props): ReactNode {
   const t = useT();
   const [initial] = headword;
-  return (
-    <View className="mx-4 flex-row items-center border-b-hairline border-line">
-      <Pressable
-        testID="word-row"
-        role={onPress && (ticked === undefined ? 'button' : 'checkbox')}
-        aria-checked={ticked}
-        disabled={!onPress}
-        onPress={() => onPress?.()}
-        onLongPress={onLongPress}
-        className="min-h-16 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
-      >
-        {ticked === undefined ? (
-          tile && <Tile char={initial} status={tile} />
-        ) : (
-          <Tick ticked={ticked} />
+  const row = (
+    <Pressable
+      testID="word-row"
+      role={onPress && (ticked === undefined ? 'button' : 'checkbox')}
+      aria-checked={ticked}
+      disabled={!onPress}
+      onPress={() => onPress?.()}
+      onLongPress={onLongPress}
+      className={clsx(
+        'min-h-16 flex-row items-center gap-3 py-2 active:opacity-60',
+        action ? 'flex-1' : ruled,
+      )}
+    >
+      {ticked === undefined ? (
+        tile && <Tile char={initial} status={tile} />
+      ) : (
+        <Tick ticked={ticked} />
+      )}
+      <View className="flex-1">
+        <Text japanese variant="subheading" numberOfLines={1}>
+          {headword}
+          {reading !== '' && <Text tone="ink-faint">{`\u2002${reading}`}</Text>}
+        </Text>
+        <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
+          {meaning || t('common.noEntry')}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" tone="ink-faint" numberOfLines={1}>
+            {caption}
+          </Text>
         )}
-        <View className="flex-1">
-          <Text japanese variant="subheading" numberOfLines={1}>
-            {headword}
-            {reading !== '' && (
-              <Text tone="ink-faint">{`\u2002${reading}`}</Text>
-            )}
-          </Text>
-          <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
-            {meaning || t('common.noEntry')}
-          </Text>
-          {caption !== undefined && (
-            <Text variant="caption" tone="ink-faint" numberOfLines={1}>
-              {caption}
-            </Text>
-          )}
-        </View>
-        {trailing}
-      </Pressable>
+      </View>
+      {trailing}
+    </Pressable>
+  );
+  return action ? (
+    <View className={clsx('flex-row items-center', ruled)}>
+      {row}
       {action}
     </View>
+  ) : (
+    row
   );
 }
 
@@ -95,22 +103,16 @@ interface TileProps {
 export function Tile({ char, status, announced }: TileProps): ReactNode {
   const { tint, tone } = tiles[status];
   return (
-    <View
+    <Text
       aria-hidden={!announced}
-      className={clsx(
-        'size-11 items-center justify-center rounded-control',
-        tint,
-      )}
+      variant="heading"
+      weight="regular"
+      tone={tone}
+      maxFontSizeMultiplier={1.4}
+      className={clsx('w-11 rounded-control py-[9px] text-center', tint)}
     >
-      <Text
-        variant="heading"
-        weight="regular"
-        tone={tone}
-        maxFontSizeMultiplier={1.4}
-      >
-        {char}
-      </Text>
-    </View>
+      {char}
+    </Text>
   );
 }
 

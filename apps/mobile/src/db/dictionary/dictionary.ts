@@ -36,8 +36,8 @@ export interface Dictionary {
   version(): Promise<string>;
   entries(words: readonly Word[]): Promise<(DictEntry | undefined)[]>;
   kanji(chars: readonly string[]): Promise<(KanjiEntry | undefined)[]>;
-  /** Entries for kanji, kana, romaji or English, exact and common ones first. */
-  search(query: string, limit: number): Promise<DictEntry[]>;
+  /** The words for kanji, kana, romaji or English, exact and common ones first. */
+  search(query: string, limit: number): Promise<Word[]>;
   /** For each form, the entries spelled or read exactly so, commonest first. */
   withForms(forms: readonly string[]): Promise<DictEntry[][]>;
   /** The entries ranked `from` to `to`, inclusive. */

@@ -1,5 +1,5 @@
 /** How entries and kanji are kept as rows of entries.db. Lists are joined text, which is far smaller than JSON. */
-import { toHiragana } from '@surayomi/japanese';
+import { toHiragana, type Word } from '@surayomi/japanese';
 import type { SqlValue } from '../../device/sql';
 import type { DictEntry, KanjiEntry, Sense } from './dictionary';
 
@@ -41,17 +41,27 @@ export function entryFromRow(row: SqlValue[]): DictEntry {
   const [id, rank, headword, , , senses] = row;
   const spellings = split(row[3]);
   const readings = split(row[4]);
-  const lemma = spellings[0] ?? readings[0];
+  const { lemma, reading } = wordFromRow([spellings[0], readings[0]]);
   return {
     id: Number(id),
     lemma,
-    reading: toHiragana(readings[0]),
+    reading,
     headword: String(headword ?? lemma),
     spellings,
     readings,
     senses: split(senses, '\n').map(toSense),
     rank: numberOrNull(rank),
   };
+}
+
+const firstOf = (list: string): string =>
+  `substr(${list}, 1, instr(${list} || '/', '/') - 1)`;
+
+/** Just enough of an entry's row to name it, for `wordFromRow`. */
+export const nameColumns = `${firstOf('spellings')}, ${firstOf('readings')}`;
+
+export function wordFromRow([spelling, reading]: readonly string[]): Word {
+  return { lemma: spelling || reading, reading: toHiragana(reading) };
 }
 
 export function kanjiToRow({

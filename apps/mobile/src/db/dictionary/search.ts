@@ -1,8 +1,8 @@
 /** Searches the dictionary in kanji, kana, romaji or English. */
+import type { Word } from '@surayomi/japanese';
 import { toHiragana as romajiToKana } from 'wanakana';
 import type { SqlConnection } from '../../device/sql';
-import type { DictEntry } from './dictionary';
-import { entryFromRow } from './rows';
+import { nameColumns, wordFromRow } from './rows';
 import { closenesses, englishWords, japaneseTerm, meaningTerm } from './terms';
 
 /**
@@ -82,7 +82,7 @@ export async function search(
   connection: SqlConnection,
   query: string,
   limit: number,
-): Promise<DictEntry[]> {
+): Promise<Word[]> {
   const probes = probesFor(
     query.trim().slice(0, LONGEST_QUERY).normalize('NFKC'),
   );
@@ -93,12 +93,13 @@ export async function search(
     ({ index, looseness }) =>
       `select * from (select rowid as id, ${looseness} as looseness from ${index}(?) order by rowid limit ?)`,
   );
-  const rows = await connection.query(
-    `select entries.* from (
+  // One cell of JSON crosses from SQLite several times faster than hundreds of rows.
+  const [[names]] = await connection.query(
+    `select json_group_array(json_array(${nameColumns}) order by place, id) from (
        select id, (id + ${HEAD_START}) * min(looseness) as place from (${hits.join(' union all ')})
        group by id order by place, id limit ?
-     ) join entries using (id) order by place, id`,
+     ) join entries using (id)`,
     [...probes.flatMap(({ match }) => [match, limit]), limit],
   );
-  return rows.map(entryFromRow);
+  return JSON.parse(String(names)).map(wordFromRow);
 }

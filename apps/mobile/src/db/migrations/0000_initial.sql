@@ -232,6 +232,7 @@ CREATE TABLE `words` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `words_name` ON `words` (`lemma`,`reading`);--> statement-breakpoint
+CREATE INDEX `words_reading` ON `words` (`reading`);--> statement-breakpoint
 CREATE INDEX `words_id` ON `words` (`id`);--> statement-breakpoint
 CREATE INDEX `words_frequency` ON `words` ("seen_count" desc);--> statement-breakpoint
 CREATE INDEX `words_status` ON `words` (`status`,"seen_count" desc);--> statement-breakpoint

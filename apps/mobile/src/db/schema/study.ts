@@ -44,6 +44,7 @@ export const words = sqliteTable(
   },
   table => [
     uniqueIndex('words_name').on(table.lemma, table.reading),
+    index('words_reading').on(table.reading),
     index('words_id').on(table.id),
     index('words_frequency').on(desc(table.seenCount)),
     index('words_status').on(table.status, desc(table.seenCount)),

@@ -1,13 +1,13 @@
 /** Searches the learner's words and the whole dictionary together. */
 import { toHiragana, type Analyser, type Word } from '@surayomi/japanese';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { toHiragana as romajiToKana } from 'wanakana';
 
 import { wordName } from '../../lib/ids';
 import { LONGEST_PHRASE } from '../../lib/importing/sentences';
 import { wordOf } from '../../lib/reading/shownToken';
 import type { ReviewScope, VocabularyFilter } from '../../lib/review/scope';
-import type { DictEntry, Dictionary } from '../dictionary/dictionary';
+import type { Dictionary } from '../dictionary/dictionary';
 import type { Db } from '../orm';
 import { isAnyWordOf } from '../words/wordKeys';
 import { cardOrders, readCards, unlistedCard, type ListedCard } from './cards';
@@ -28,6 +28,8 @@ const MOST_SHOWN = 30;
 const USUAL_HITS = 2 * MOST_SHOWN;
 /** Only the dictionary knows English, and a rare word of the learner's stands far down its hits. */
 const ENGLISH_HITS = 400;
+const FIRST_JAPANESE = '\u3000';
+const LAST_CHARACTER = '\u{10ffff}';
 
 function byName<T extends Word>(list: readonly T[]): Map<string, T> {
   return new Map(list.map(word => [wordName(word), word]));
@@ -41,7 +43,7 @@ function isLatin(query: string): boolean {
 async function lookUp(
   { dictionary, analyser }: References,
   query: string,
-): Promise<DictEntry[]> {
+): Promise<Word[]> {
   if (isLatin(query)) {
     // A letter or two names no rare word yet.
     return dictionary.search(
@@ -59,6 +61,17 @@ async function lookUp(
   return entries.filter(entry => entry !== undefined);
 }
 
+/** A condition that the indexes of names answer alone, which are a fraction of the table. */
+function isSpelledWith(query: string, kana: string): SQL {
+  if (isLatin(query)) {
+    // A short English word spells a few kana, which the middle of too many readings would hold.
+    return sql`key in (
+      select key from words where lemma < ${FIRST_JAPANESE} and instr(lemma, ${query})
+      union all select key from words where reading between ${kana} and ${kana + LAST_CHARACTER})`;
+  }
+  return sql`key in (select key from words where instr(lemma, ${query}) or instr(reading, ${kana}))`;
+}
+
 /** Finds what the dictionary cannot: part of a word, and words that it lacks. */
 function readSpelledWith(
   db: Db,
@@ -66,11 +79,8 @@ function readSpelledWith(
   query: string,
 ): Promise<ListedCard[]> {
   const kana = isLatin(query) ? romajiToKana(query) : toHiragana(query);
-  // A short English word spells a few kana, which the middle of too many readings would hold.
-  const place = isLatin(query) ? sql`= 1` : sql`> 0`;
   return readCards(db, scope, {
-    // The inner query scans only the index of names, a fraction of the table.
-    where: sql`key in (select key from words where instr(lemma, ${query}) or instr(reading, ${kana}) ${place})`,
+    where: isSpelledWith(query, kana),
     order: sql`lemma = ${query} or reading = ${kana} desc, ${cardOrders.frequency}`,
     limit: MOST_SHOWN,
   });
@@ -84,34 +94,29 @@ export async function searchWords(
 ): Promise<FoundWords> {
   const scope: ReviewScope = { deck: 'words', ...filter };
   const query = typed.normalize('NFKC');
-  const [hits, spelled] = await Promise.all([
-    lookUp(references, query),
-    readSpelledWith(db, scope, query),
-  ]);
+  const hits = await lookUp(references, query);
 
   const held = byName(await readCards(db, scope, { where: isAnyWordOf(hits) }));
-  const own = hits
-    .flatMap(entry => {
-      const card = held.get(wordName(entry));
-      return card ? { ...card, entry } : [];
-    })
-    .slice(0, MOST_SHOWN);
-  const ownBySpelling = spelled
-    .filter(card => !held.has(wordName(card)))
-    .slice(0, MOST_SHOWN - own.length);
-  const others = hits
+  const ownHits = hits.flatMap(hit => held.get(wordName(hit)) ?? []);
+  const spelled =
+    ownHits.length < MOST_SHOWN ? await readSpelledWith(db, scope, query) : [];
+  const own = [...byName([...ownHits, ...spelled]).values()].slice(
+    0,
+    MOST_SHOWN,
+  );
+
+  const otherHits = hits
     .filter(hit => !held.has(wordName(hit)))
     .slice(0, MOST_SHOWN);
+  const filteredOut = byName(
+    filter.status || filter.textId
+      ? await readCards(db, { deck: 'chosenWords', words: otherHits })
+      : [],
+  );
+  const others = otherHits.map(
+    hit => filteredOut.get(wordName(hit)) ?? unlistedCard(hit),
+  );
 
-  const [alsoOwn, filteredOut] = await Promise.all([
-    withEntries(references.dictionary, ownBySpelling),
-    readCards(db, { deck: 'chosenWords', words: others }).then(byName),
-  ]);
-  return {
-    own: [...own, ...alsoOwn],
-    others: others.map(entry => ({
-      ...(filteredOut.get(wordName(entry)) ?? unlistedCard(entry)),
-      entry,
-    })),
-  };
+  const found = await withEntries(references.dictionary, [...own, ...others]);
+  return { own: found.slice(0, own.length), others: found.slice(own.length) };
 }

@@ -1,5 +1,5 @@
 /** Notes and their folders. */
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -30,7 +30,13 @@ import {
   type Mutation,
   type Query,
 } from '../local';
-import { usePagedQuery, type PagedQuery } from '../paged';
+import {
+  usePagedQuery,
+  usePrefetchPage,
+  type PagedQuery,
+  type ReadPage,
+} from '../paged';
+import { useSearch, type Search } from '../search';
 
 export type {
   NoteDraft,
@@ -41,10 +47,17 @@ export type {
   OpenedNote,
 };
 
+function noteList(filter: NoteFilter): [QueryKey, ReadPage<NoteSummary>] {
+  return [['notes', 'list', filter], (db, page) => listNotes(db, filter, page)];
+}
+
 export function useNotes(filter: NoteFilter): PagedQuery<NoteSummary> {
-  return usePagedQuery(['notes', 'list', filter], (db, page) =>
-    listNotes(db, filter, page),
-  );
+  return usePagedQuery(...noteList(filter));
+}
+
+export function useNoteSearch(folder: string | undefined): Search {
+  const prefetch = usePrefetchPage();
+  return useSearch(query => prefetch(...noteList({ folder, query })));
 }
 
 /** Null if there is no such note. */

@@ -1,7 +1,7 @@
 /** The learner's words: listed, searched, marked together, and each with its sentences. */
 import type { Status } from '@surayomi/contract';
 import type { Word } from '@surayomi/japanese';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type QueryKey } from '@tanstack/react-query';
 
 import {
   cardOrders,
@@ -19,10 +19,13 @@ import { useLearner } from '../../store/learner';
 import {
   useLocalMutation,
   useLocalQuery,
+  usePrefetch,
   type Mutation,
   type Query,
+  type Read,
 } from '../local';
 import { usePagedQuery, type PagedQuery } from '../paged';
+import { useSearch, type Search } from '../search';
 
 export type { FoundWords, ListedCard, ListedWord, Sentence };
 
@@ -44,17 +47,29 @@ export function useVocabulary(
   );
 }
 
-/** Null while there is no query. */
-export function useWordSearch(
+function wordSearch(
   filter: VocabularyFilter,
   query: string,
-): Query<FoundWords | null> {
-  return useLocalQuery(
+): [QueryKey, Read<FoundWords | null>] {
+  return [
     ['vocabulary', 'search', query, query && filter],
     async (db, learner) =>
       query === '' ? null : searchWords(db, learner, filter, query),
-    { keepPrevious: true },
-  );
+  ];
+}
+
+export interface WordSearch extends Search {
+  /** Null while there is no query. */
+  found: Query<FoundWords | null>;
+}
+
+export function useWordSearch(filter: VocabularyFilter): WordSearch {
+  const prefetch = usePrefetch();
+  const search = useSearch(query => prefetch(...wordSearch(filter, query)));
+  const found = useLocalQuery(...wordSearch(filter, search.query), {
+    keepPrevious: true,
+  });
+  return { ...search, found };
 }
 
 /** Reads every word of a filter when asked, however few of them are showing. */

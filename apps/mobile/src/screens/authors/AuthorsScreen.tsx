@@ -1,5 +1,4 @@
 /** Authors: the registry that texts choose from. */
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -7,6 +6,7 @@ import type { ReactNode } from 'react';
 import {
   EmptyState,
   IconButton,
+  List,
   Loaded,
   Screen,
   useSheets,
@@ -41,11 +41,10 @@ export function AuthorsScreen(): ReactNode {
               action={add}
             />
           ) : (
-            <FlashList
+            <List
               data={authors}
               keyExtractor={author => author.id}
               renderItem={({ item }) => <AuthorRow author={item} />}
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           )
         }

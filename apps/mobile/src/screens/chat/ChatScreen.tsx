@@ -1,11 +1,10 @@
 /** The Chat tab: the learner's conversations, the most recently used first. */
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 
-import { EmptyState, IconButton, Loaded, Screen } from '../../components';
+import { EmptyState, IconButton, List, Loaded, Screen } from '../../components';
 import { useThreads } from '../../hooks/ai/chat';
 import { useT } from '../../i18n/wording';
 import { ThreadRow } from './components/ThreadRow';
@@ -35,11 +34,10 @@ export function ChatScreen(): ReactNode {
               action={start}
             />
           ) : (
-            <FlashList
+            <List
               data={threads}
               keyExtractor={thread => thread.id}
               renderItem={({ item }) => <ThreadRow thread={item} />}
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           )
         }

@@ -5,20 +5,14 @@ import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import {
-  Button,
-  IconButton,
-  Loaded,
-  Screen,
-  SearchField,
-} from '../../components';
+import { IconButton, Loaded, Screen } from '../../components';
 import { useTexts } from '../../hooks/library/texts';
 import { useWordsKnownAndDue } from '../../hooks/study/tallies';
 import { useT } from '../../i18n/wording';
 import { FirstSyncProgress } from '../account/FirstSyncProgress';
 import { LibraryOverview } from './components/LibraryOverview';
+import { SearchBar } from './components/SearchBar';
 import { TextList } from './components/TextList';
 
 export function LibraryScreen(): ReactNode {
@@ -38,23 +32,7 @@ export function LibraryScreen(): ReactNode {
         />
       }
     >
-      {query !== null && (
-        <View className="min-h-14 flex-row items-center pl-4">
-          <View className="flex-1">
-            <SearchField
-              autoFocus
-              label={t('library.search.label')}
-              onSearch={setQuery}
-            />
-          </View>
-          <Button
-            look="bare"
-            size="small"
-            label={t('common.cancel')}
-            onPress={() => setQuery(null)}
-          />
-        </View>
-      )}
+      {query !== null && <SearchBar onSearch={setQuery} />}
       <FirstSyncProgress />
       <Loaded query={library}>
         {texts => (

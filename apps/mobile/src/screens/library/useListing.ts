@@ -10,7 +10,6 @@ export const libraryTabs = ['all', 'recommended'] as const;
 type Tab = (typeof libraryTabs)[number];
 
 export interface Listing {
-  shown: TextSummary[];
   /** How many the tab holds before the search and the tag narrow it. */
   total: number;
   tab: Tab;
@@ -21,7 +20,10 @@ export interface Listing {
 }
 
 /** Don't defer `query`: FlashList changes its layout while rendering, so an interrupted render breaks it. */
-export function useListing(texts: TextSummary[], query: string): Listing {
+export function useListing(
+  texts: TextSummary[],
+  query: string,
+): Listing & { shown: TextSummary[] } {
   const [{ librarySort }] = usePreferences();
   const [tab, setTab] = useState<Tab>('all');
   const [chosenTag, setTag] = useState<string | null>(null);

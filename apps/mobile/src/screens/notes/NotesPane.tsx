@@ -1,16 +1,17 @@
 /** All of the learner's notes, with their search and folders. */
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SearchField } from '../../components';
-import { useNotes } from '../../hooks/notebook/notes';
+import { useNotes, useNoteSearch } from '../../hooks/notebook/notes';
 import { useT } from '../../i18n/wording';
 import { FolderBar, type FolderChoice } from './components/FolderBar';
 import { NoteList } from './components/NoteList';
 
 export function NotesPane(choice: FolderChoice): ReactNode {
   const t = useT();
-  const [query, setQuery] = useState('');
+  const folder = choice.chosen?.name;
+  const { query, onSearch } = useNoteSearch(folder);
   const { data: notes } = useNotes({ query: '' });
   const hasControls =
     query !== '' || choice.folders.length > 0 || notes?.length !== 0;
@@ -19,12 +20,12 @@ export function NotesPane(choice: FolderChoice): ReactNode {
       {hasControls && (
         <>
           <View className="px-4 pb-1 pt-3">
-            <SearchField label={t('notes.search')} onSearch={setQuery} />
+            <SearchField label={t('notes.search')} onSearch={onSearch} />
           </View>
           <FolderBar {...choice} />
         </>
       )}
-      <NoteList folder={choice.chosen?.name} query={query} />
+      <NoteList folder={folder} query={query} />
     </>
   );
 }

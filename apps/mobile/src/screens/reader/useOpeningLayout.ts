@@ -5,7 +5,7 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 
-import { DRAW_DISTANCE } from '../../react/drawDistance';
+import { DRAW_DISTANCE } from '../../components';
 
 const LAST_FEW = 4;
 /** Long enough for the rows in view to be drawn before those above them. */

@@ -1,8 +1,7 @@
 /** A kanji's page: meanings, readings, status, and the learner's words and texts that use it. */
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { Loaded, Row, Screen, Tabs, Text } from '../../components';
+import { List, Loaded, Row, Screen, Tabs, Text } from '../../components';
 import {
   useKanji,
   useKanjiTexts,
@@ -49,14 +48,13 @@ export function KanjiScreen({
       <Loaded query={kanji}>
         {listed => (
           <>
-            <FlashList<KanjiWord | KanjiText>
+            <List<KanjiWord | KanjiText>
               data={uses[tab].data}
               keyExtractor={item =>
                 'title' in item ? item.id : wordName(item)
               }
               renderItem={renderUse}
               onEndReached={tab === 'words' ? uses.words.readMore : undefined}
-              maintainVisibleContentPosition={{ disabled: true }}
               ListHeaderComponent={
                 <>
                   <KanjiEntryView listed={listed} />

@@ -1,11 +1,10 @@
 /** A word's page: its entry, its status, and the sentences of the library that hold it. */
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { Word } from '@surayomi/japanese';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Loaded, Screen, Text } from '../../components';
+import { List, Loaded, Screen, Text } from '../../components';
 import {
   useSetWordStatus,
   useWordLookup,
@@ -34,14 +33,13 @@ export function WordScreen({
     <Screen title={t('study.word.title')}>
       <Loaded query={lookup}>
         {found => (
-          <FlashList
+          <List
             data={sentences.data}
             keyExtractor={({ textId, id }) => `${textId} ${id}`}
             renderItem={({ item }) => (
               <SentenceRow word={word} sentence={item} />
             )}
             onEndReached={sentences.readMore}
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={
               <Entry {...found} word={word} count={listed?.count} />
             }

@@ -1,10 +1,9 @@
 /** The bookmarks of one kind, or how to make the first. */
-import { FlashList } from '@shopify/flash-list';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { EmptyState, Loaded, useShowToast } from '../../../components';
+import { EmptyState, List, Loaded, useShowToast } from '../../../components';
 import {
   useBookmarks,
   useRemoveBookmark,
@@ -13,7 +12,6 @@ import {
   type BookmarkKind,
 } from '../../../hooks/notebook/bookmarks';
 import { useT } from '../../../i18n/wording';
-import { DRAW_DISTANCE } from '../../../react/drawDistance';
 import { BookmarkedRow } from './BookmarkedRow';
 
 export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
@@ -41,9 +39,8 @@ export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
             />
           </ScrollView>
         ) : (
-          <FlashList
+          <List
             data={items}
-            drawDistance={DRAW_DISTANCE}
             keyExtractor={item => item.bookmark.id}
             renderItem={({ item }) => (
               <BookmarkedRow
@@ -54,7 +51,6 @@ export function BookmarkList({ kind }: { kind: BookmarkKind }): ReactNode {
               />
             )}
             onEndReached={query.readMore}
-            maintainVisibleContentPosition={{ disabled: true }}
           />
         )
       }

@@ -9,8 +9,8 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
+import { DRAW_DISTANCE } from '../../../components';
 import type { DraftPhrase } from '../../../lib/editing/draft';
-import { DRAW_DISTANCE } from '../../../react/drawDistance';
 import type { EditorState } from '../editorState';
 import { DraftRow, type RowTools } from './DraftRow';
 

@@ -1,10 +1,10 @@
 /** The items of a word list that could be several words, for the learner to settle. */
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import {
   Badge,
   Button,
+  List,
   SheetBody,
   useSheets,
   WordRow,
@@ -68,7 +68,7 @@ export function AmbiguousList({
   }
 
   return (
-    <FlashList
+    <List
       data={ambiguous}
       keyExtractor={({ key }) => key}
       ListHeaderComponent={

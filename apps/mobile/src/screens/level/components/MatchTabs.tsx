@@ -1,9 +1,8 @@
 /** A word list's items in three tabs: matched, ambiguous and without a match. */
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Tabs, Text } from '../../../components';
+import { List, Tabs, Text } from '../../../components';
 import type { Matches } from '../../../hooks/level/wordList';
 import { useT } from '../../../i18n/wording';
 import type { Ticks } from '../useTicks';
@@ -56,7 +55,7 @@ export function MatchTabs({ matches, ticks, ...settling }: Props): ReactNode {
 
 function UnmatchedList({ unmatched }: Pick<Matches, 'unmatched'>): ReactNode {
   return (
-    <FlashList
+    <List
       data={unmatched}
       ListHeaderComponent={<ListNote tab="unmatched" />}
       renderItem={({ item }) => (

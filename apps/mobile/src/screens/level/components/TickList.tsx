@@ -1,8 +1,7 @@
 /** Dictionary entries to look over and untick. */
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode } from 'react';
 
-import { WordRow } from '../../../components';
+import { List, WordRow } from '../../../components';
 import type { DictEntry } from '../../../hooks/reading/words';
 import { describeWord } from '../../../lib/words/describeWord';
 import type { Ticks } from '../useTicks';
@@ -19,7 +18,7 @@ export function TickList({
   header,
 }: Props): ReactNode {
   return (
-    <FlashList
+    <List
       data={entries}
       keyExtractor={({ id }) => `${id}`}
       ListHeaderComponent={header}

@@ -2,7 +2,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Glyph, Ring, Text } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
@@ -34,12 +33,15 @@ export function ComprehensionRing({ text }: { text: TextSummary }): ReactNode {
   }
   const figure = formatComprehension(percent);
   return (
-    <View role="img" aria-label={t('library.row.comprehension', { figure })}>
-      <Ring share={percent / 100} size={SIZE} tone={ringTone(percent)}>
-        <Text variant="micro" weight="bold" maxFontSizeMultiplier={1.15}>
-          {figure}
-        </Text>
-      </Ring>
-    </View>
+    <Ring
+      label={t('library.row.comprehension', { figure })}
+      share={percent / 100}
+      size={SIZE}
+      tone={ringTone(percent)}
+    >
+      <Text variant="micro" weight="bold" maxFontSizeMultiplier={1.15}>
+        {figure}
+      </Text>
+    </Ring>
   );
 }

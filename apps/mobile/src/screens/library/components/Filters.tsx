@@ -1,5 +1,5 @@
 /** The tabs, the order and the tags above the list. */
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip, ChipStrip, Tabs } from '../../../components';
@@ -7,9 +7,15 @@ import { useT } from '../../../i18n/wording';
 import { libraryTabs, type Listing } from '../useListing';
 import { SortButton } from './SortButton';
 
-export function Filters({ listing }: { listing: Listing }): ReactNode {
+export const Filters = memo(function Filters({
+  tab,
+  total,
+  tags,
+  tag: chosen,
+  setTab,
+  setTag,
+}: Listing): ReactNode {
   const t = useT();
-  const { tab, total, tags, tag: chosen, setTab, setTag } = listing;
   return (
     <>
       <Tabs
@@ -37,4 +43,4 @@ export function Filters({ listing }: { listing: Listing }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,12 +1,10 @@
 /** The library's texts, under everything that scrolls away with them. */
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RowGroup, useIsShortScreen } from '../../../components';
+import { List, RowGroup, useIsShortScreen } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
-import { drawingFor } from '../../../react/drawDistance';
 import { useListing } from '../useListing';
 import { Filters } from './Filters';
 import { NothingListed } from './NothingListed';
@@ -22,32 +20,27 @@ interface Props {
 }
 
 export function TextList({ texts, query, overview }: Props): ReactNode {
-  const list = useRef<FlashListRef<TextSummary>>(null);
-  const listing = useListing(texts, query ?? '');
+  const { shown, ...listing } = useListing(texts, query ?? '');
   const recommended = listing.tab === 'recommended';
   const browsing = query === null;
   const short = useIsShortScreen();
 
-  useScrollToTop(list);
-  useEffect(() => {
-    list.current?.scrollToTop();
-  }, [query]);
+  const renderItem = useCallback<ListRenderItem<TextSummary>>(
+    ({ item }) => <TextRow text={item} recommended={recommended} />,
+    [recommended],
+  );
 
   return (
-    <FlashList
-      ref={list}
-      data={listing.shown}
-      {...drawingFor(query)}
+    <List
+      data={shown}
+      query={query ?? undefined}
+      filter={[listing.tab, listing.tag]}
       keyExtractor={text => text.id}
-      renderItem={({ item }) => (
-        <TextRow text={item} recommended={recommended} />
-      )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      renderItem={renderItem}
       ListHeaderComponent={
         <>
           {browsing && overview}
-          <Filters listing={listing} />
+          <Filters {...listing} />
           {browsing && recommended && listing.total > 0 && (
             <View className="border-b-hairline border-line py-1">
               <Shortcut to="BestWords" />

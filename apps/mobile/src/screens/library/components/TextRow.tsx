@@ -78,16 +78,19 @@ function Counts({ text }: { text: TextSummary }): ReactNode {
       ? t('library.row.finished')
       : percent && t('library.row.read', { percent }),
   ];
-  return (
+  const line = (
+    <Text variant="caption" tone="ink-faint" className="shrink">
+      {facts.filter(Boolean).join(' · ')}
+    </Text>
+  );
+  return mediaKind ? (
     <View className="flex-row items-center gap-1.5">
-      <Text variant="caption" tone="ink-faint" className="shrink">
-        {facts.filter(Boolean).join(' · ')}
-      </Text>
-      {mediaKind && (
-        <View role="img" aria-label={t(`library.row.${mediaKind}`)}>
-          <Glyph icon={mediaIcons[mediaKind]} tone="ink-faint" size={13} />
-        </View>
-      )}
+      {line}
+      <View role="img" aria-label={t(`library.row.${mediaKind}`)}>
+        <Glyph icon={mediaIcons[mediaKind]} tone="ink-faint" size={13} />
+      </View>
     </View>
+  ) : (
+    line
   );
 }

@@ -1,15 +1,13 @@
 /** The notes that pass a filter, or why there are none. */
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { EmptyState, Loaded } from '../../../components';
+import { EmptyState, List, Loaded } from '../../../components';
 import { useNotes, type NoteFilter } from '../../../hooks/notebook/notes';
 import { useT } from '../../../i18n/wording';
-import { drawingFor } from '../../../react/drawDistance';
 import { NoteRow } from './NoteRow';
 
 export function NoteList(filter: NoteFilter): ReactNode {
@@ -25,10 +23,10 @@ export function NoteList(filter: NoteFilter): ReactNode {
             <NoNotes {...filter} />
           </ScrollView>
         ) : (
-          <FlashList
+          <List
             key={filter.folder}
             data={notes}
-            {...drawingFor(filter.query)}
+            query={filter.query}
             keyExtractor={note => note.id}
             renderItem={({ item }) => (
               <NoteRow
@@ -38,9 +36,6 @@ export function NoteList(filter: NoteFilter): ReactNode {
               />
             )}
             onEndReached={query.readMore}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
           />
         )
       }

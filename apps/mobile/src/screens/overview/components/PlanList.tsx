@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Footer, Text } from '../../../components';
+import { Button, Footer, List, Text } from '../../../components';
 import type { ShownPlan } from '../../../hooks/level/overview';
 import { useT } from '../../../i18n/wording';
 import { wordName } from '../../../lib/ids';
 import { formatComprehension } from '../../../lib/reading/comprehension';
-import { CardList } from '../../study/components/CardList';
 import { PlanWord } from './PlanWord';
 
 interface Props {
@@ -55,7 +54,7 @@ export function PlanList({
   );
   return (
     <>
-      <CardList
+      <List
         data={plan.rows}
         keyExtractor={({ word }) => wordName(word)}
         ListHeaderComponent={header}

@@ -2,11 +2,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ChipStrip, Loaded } from '../../../components';
+import { ChipStrip, List, Loaded } from '../../../components';
 import { useKanjiList } from '../../../hooks/study/kanji';
 import { useTally } from '../../../hooks/study/tallies';
 import type { ListView } from '../useListView';
-import { CardList } from './CardList';
 import { KanjiRow } from './KanjiRow';
 import { SortChip, StatusChips } from './ListControls';
 import { NoCards } from './NoCards';
@@ -30,8 +29,9 @@ export function KanjiList({ view }: { view: ListView }): ReactNode {
   return (
     <Loaded query={kanji}>
       {listed => (
-        <CardList
+        <List
           data={listed}
+          filter={[status, sort]}
           keyExtractor={item => item.lemma}
           renderItem={({ item }) => <KanjiRow listed={item} />}
           onEndReached={kanji.readMore}

@@ -1,11 +1,12 @@
 /** Vocabulary: the search and the menu, the filtered words, and the bar for those selected. */
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, useSheets } from '../../../components';
+import { IconButton, SearchField, useSheets } from '../../../components';
 import { useText } from '../../../hooks/reading/reading';
 import { useTally } from '../../../hooks/study/tallies';
+import { useWordSearch } from '../../../hooks/study/vocabulary';
 import { useT } from '../../../i18n/wording';
 import type { ListView } from '../useListView';
 import { useSelection } from '../useSelection';
@@ -13,19 +14,18 @@ import { SelectionBar } from './SelectionBar';
 import { VocabularyControls } from './VocabularyControls';
 import { VocabularyList } from './VocabularyList';
 import { VocabularyMenu } from './VocabularyMenu';
-import { WordSearchField, type WordSearch } from './WordSearchField';
 
 export function Vocabulary({ view }: { view: ListView }): ReactNode {
   const t = useT();
   const sheets = useSheets();
   const selection = useSelection();
-  const [search, setSearch] = useState<WordSearch>();
 
   const text = useText(view.textId ?? '').data;
   // The filter goes when its text is deleted.
   const textId = text === null ? undefined : view.textId;
   const filter = { status: view.status, textId };
   const tally = useTally({ deck: 'words', textId }).data;
+  const search = useWordSearch(filter);
 
   const controls =
     tally && (tally.all > 0 || textId) ? (
@@ -35,7 +35,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
         text={text ?? undefined}
         tally={tally}
         selecting={Boolean(selection.ticked)}
-        searching={Boolean(search?.data)}
+        searching={Boolean(search.found.data)}
       />
     ) : null;
 
@@ -53,7 +53,11 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
     <>
       <View className="flex-row items-center gap-1 pb-1.5 pl-4 pr-1.5 pt-3">
         <View className="flex-1">
-          <WordSearchField filter={filter} onSearched={setSearch} />
+          <SearchField
+            label={t('study.words.search')}
+            placeholder={t('study.words.searchHint')}
+            onSearch={search.onSearch}
+          />
         </View>
         <IconButton
           icon={Ellipsis}
@@ -71,7 +75,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
         <SelectionBar
           selection={selection}
           filter={filter}
-          found={search?.data?.own}
+          found={search.found.data?.own}
         />
       )}
     </>

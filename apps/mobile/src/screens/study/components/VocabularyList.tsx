@@ -2,21 +2,20 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { EmptyState, Loaded } from '../../../components';
+import { EmptyState, List, Loaded } from '../../../components';
 import {
   useVocabulary,
   type FoundWords,
   type ListedWord,
+  type WordSearch,
 } from '../../../hooks/study/vocabulary';
 import { useT } from '../../../i18n/wording';
 import { wordName } from '../../../lib/ids';
 import type { ListView } from '../useListView';
 import type { Selection } from '../useSelection';
-import { CardList } from './CardList';
 import { ListHeading } from './ListHeading';
 import { NoCards } from './NoCards';
-import { VocabularyRow } from './VocabularyRow';
-import type { WordSearch } from './WordSearchField';
+import { isAddable, VocabularyRow } from './VocabularyRow';
 
 type Section = keyof FoundWords;
 type Item = ListedWord | Section;
@@ -33,9 +32,17 @@ function keyOf(item: Item): string {
   return typeof item === 'string' ? item : wordName(item);
 }
 
+/** Rows are recycled among those of the same build. */
+function typeOf(item: Item): string {
+  if (typeof item === 'string') {
+    return 'heading';
+  }
+  return isAddable(item) ? 'addable' : 'word';
+}
+
 interface Props {
   view: ListView;
-  search: WordSearch | undefined;
+  search: WordSearch;
   selection: Selection;
   header: ReactElement | null;
 }
@@ -49,7 +56,7 @@ export function VocabularyList({
   const t = useT();
   const { sort, change, ...filter } = view;
   const words = useVocabulary(filter, sort);
-  const found = search?.data;
+  const found = search.found.data;
   const results = useMemo(() => found && inSections(found), [found]);
 
   const renderItem = useCallback(
@@ -77,13 +84,14 @@ export function VocabularyList({
   );
 
   return (
-    <Loaded<unknown> query={search?.isError ? search : words}>
+    <Loaded<unknown> query={search.found.isError ? search.found : words}>
       {() => (
-        <CardList<Item>
-          query={search?.query}
+        <List<Item>
+          query={search.query}
+          filter={[filter, sort]}
           data={results ?? words.data}
           keyExtractor={keyOf}
-          getItemType={item => typeof item}
+          getItemType={typeOf}
           renderItem={renderItem}
           onEndReached={found ? undefined : words.readMore}
           ListHeaderComponent={header}

@@ -11,6 +11,10 @@ import { describeWord } from '../../../lib/words/describeWord';
 import { useMarkWithUndo } from '../useMarkWithUndo';
 import { CardStanding } from './CardStanding';
 
+export function isAddable({ count, card }: ListedWord): boolean {
+  return count === 0 && card.status === 'unknown';
+}
+
 interface Props {
   word: ListedWord;
   /** Missing unless the learner is selecting. */
@@ -24,16 +28,16 @@ export const VocabularyRow = memo(function VocabularyRow({
   onToggle,
 }: Props): ReactNode {
   const navigation = useNavigation();
-  const { lemma, reading, entry, card, count } = word;
+  const { lemma, reading, entry, card } = word;
   const inBrief = describeWord(word, entry);
   const selecting = ticked !== undefined;
-  const canAdd = !selecting && count === 0 && card.status === 'unknown';
+  const canAdd = !selecting && isAddable(word);
   return (
     <WordRow
       {...inBrief}
       tile={canAdd ? 'none' : card.status}
       ticked={ticked}
-      trailing={<CardStanding listed={word} />}
+      trailing={!canAdd && <CardStanding listed={word} />}
       action={canAdd && <AddButton word={word} headword={inBrief.headword} />}
       onPress={() =>
         selecting

@@ -1,0 +1,44 @@
+/** A long list that starts at its top. Opening, filtering or searching it draws no more than the rows in view. */
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+
+import { useSpareRows } from './useSpareRows';
+
+const settings = {
+  // Pooled rows are drawn again with each change of data, seen or not.
+  maxItemsInRecyclePool: 1,
+  // The first screen would otherwise be laid out two rows at a time.
+  overrideProps: { initialDrawBatchSize: 12 },
+  // It would follow a row that a new order has moved.
+  maintainVisibleContentPosition: { disabled: true },
+  onEndReachedThreshold: 1.5,
+  keyboardShouldPersistTaps: 'handled',
+} satisfies Partial<FlashListProps<unknown>>;
+
+interface Props<Item> extends FlashListProps<Item> {
+  /** A new search starts from the top. */
+  query?: string;
+  /** Whatever else chooses and orders the rows. */
+  filter?: readonly unknown[];
+}
+
+export function List<Item>({ query, filter, ...rest }: Props<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  const spareRows = useSpareRows(
+    JSON.stringify([query, filter]),
+    Boolean(query),
+  );
+  useScrollToTop(list);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) {
+      list.current.scrollToTop({ animated: false });
+    }
+  }, [query]);
+
+  return <FlashList ref={list} {...settings} {...spareRows} {...rest} />;
+}

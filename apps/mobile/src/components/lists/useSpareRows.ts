@@ -1,0 +1,29 @@
+/** Lets a list draw the rows in view first, and those past its edges once it has stood for a moment or is scrolled. */
+import type { FlashListProps } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+/** FlashList's own choice on a phone. In a browser it would take twice this. */
+export const DRAW_DISTANCE = 250;
+/** Long enough for the rows in view to be drawn, and a screen to slide in. */
+const SETTLE_MS = 400;
+
+/** It starts over with each new `subject`. While `searching` it waits for a scroll, or spare rows would hold up the next keystroke. */
+export function useSpareRows(
+  subject: string,
+  searching = false,
+): Pick<FlashListProps<unknown>, 'drawDistance' | 'onScroll'> {
+  const [settled, setSettled] = useState<string>();
+  const settle = useLatestCallback(() => setSettled(subject));
+  useEffect(() => {
+    if (!searching) {
+      const timer = setTimeout(settle, SETTLE_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [settle, subject, searching]);
+
+  return {
+    drawDistance: settled === subject ? DRAW_DISTANCE : 0,
+    onScroll: settle,
+  };
+}
