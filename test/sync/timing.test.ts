@@ -40,6 +40,20 @@ test('a run of edits goes in one push, and does not put it off', async () => {
   expect(push.mock.calls.map(([rows]) => rows.length)).toEqual([3]);
 });
 
+test('edits wait for work that may take them back, even if it fails', async () => {
+  const { push, mark, sync } = await launch();
+  const work = sync.holdDuring(async () => {
+    await mark('猫');
+    sync.nudge();
+    await pass(5 * AFTER_EDIT_MS);
+    throw new Error('The disk is full');
+  });
+  await expect(work).rejects.toThrow('The disk is full');
+  expect(push).not.toHaveBeenCalled();
+  await pass(AFTER_EDIT_MS);
+  expect(push).toHaveBeenCalledTimes(1);
+});
+
 test('an edit made during a round gets a round of its own', async () => {
   const { push, mark, api } = await launch();
   api.trouble.delayMs = 100;

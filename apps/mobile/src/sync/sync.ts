@@ -27,6 +27,8 @@ export interface Sync {
   now(): Promise<void>;
   /** As `now`, for callers who leave a failure to the status and the retries. */
   nudge(): void;
+  /** Only `now` starts a round until `work` ends, since it may yet take its edits back. */
+  holdDuring<T>(work: () => Promise<T>): Promise<T>;
   status(): SyncStatus;
   subscribe(listener: () => void): () => void;
   stop(): Promise<void>;
@@ -53,6 +55,7 @@ export async function createSync(
   let subscriptions: (() => void)[] = [];
   let nextRound: Promise<void> | undefined;
   let setbacks = 0;
+  let holds = 0;
 
   function report(change: Partial<SyncStatus>): void {
     status = { ...status, ...change };
@@ -102,7 +105,11 @@ export async function createSync(
   }
 
   function nudge(): void {
-    now().catch(() => undefined);
+    if (holds > 0) {
+      planRound(AFTER_EDIT_MS);
+    } else {
+      now().catch(() => undefined);
+    }
   }
 
   /** A round that is running looks at the queue as it ends, and one that failed keeps to its backoff. */
@@ -126,6 +133,14 @@ export async function createSync(
         device.network.subscribe(onConnectionChanged),
       ];
       nudge();
+    },
+    async holdDuring(work) {
+      holds++;
+      try {
+        return await work();
+      } finally {
+        holds--;
+      }
     },
     status: () => status,
     subscribe: listeners.subscribe,

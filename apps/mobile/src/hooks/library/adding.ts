@@ -2,6 +2,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { yieldNow } from '../../lib/async/yielding';
 import { importFile, type ImportedText } from '../../lib/importing/importText';
 import { addText, type NewText } from '../../services/library/saveText';
 import { useLearner } from '../../store/learner';
@@ -43,12 +44,15 @@ export function useAddText(): Adding {
   useEffect(() => cancel, [cancel]);
 
   const { mutateAsync } = useMutation({
-    mutationFn(text: NewText) {
+    async mutationFn(text: NewText) {
       attempt.current = new AbortController();
+      const { signal } = attempt.current;
       const isLong = text.imported.phrases.length > QUICK_PHRASES;
       setProgress(isLong ? 0 : null);
+      // Drawing the progress gets a slice of its own.
+      await yieldNow();
       return addText(learner, text, {
-        signal: attempt.current.signal,
+        signal,
         onProgress: isLong ? setProgress : undefined,
       });
     },

@@ -1,5 +1,5 @@
 /** Fills in the title and author that a source offers, but never over what the learner has entered. */
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 
 import type { Heading } from '../../lib/importing/aozora';
 import type { DetailsForm } from './useDetailsForm';
@@ -20,7 +20,8 @@ export function useSuggestions(
       }
     }
     last.current = offered;
-    setTurn(current => current + 1);
+    // Apart from the file's preview, since drawing both at once would freeze the screen.
+    startTransition(() => setTurn(current => current + 1));
   }
 
   return [turn, suggest];

@@ -53,10 +53,18 @@ async function writeText(
 }
 
 /** Gives the text's id once it is analysed, or null if that was cancelled. A cancel or a failure leaves nothing behind. */
-export async function addText(
+export function addText(
+  learner: Learner,
+  text: NewText,
+  watch: Watch = {},
+): Promise<string | null> {
+  return learner.sync.holdDuring(() => storeAndAnalyse(learner, text, watch));
+}
+
+async function storeAndAnalyse(
   learner: Learner,
   { imported, ...edit }: NewText,
-  watch: Watch = {},
+  watch: Watch,
 ): Promise<string | null> {
   const { analysis, database, device } = learner;
   const textId = device.randomId();

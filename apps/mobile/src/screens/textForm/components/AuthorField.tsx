@@ -1,4 +1,4 @@
-/** Picks an author from the registry. "New author" opens a line below, since iOS could not show a sheet while the list closes. */
+/** Picks an author from the registry. "New author" opens a line below. */
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
