@@ -17,7 +17,7 @@ interface ChipProps {
   trailingIcon?: LucideIcon;
 }
 
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   brief,
   onPress,
@@ -25,6 +25,20 @@ export function Chip({
   trailingIcon,
 }: ChipProps): ReactNode {
   const tone = selected ? 'page' : 'ink-soft';
+  const pill = clsx(
+    'max-w-56 rounded-full px-3 py-2',
+    selected ? 'bg-ink' : 'bg-fill',
+  );
+  const text = (
+    <Text
+      variant="footnote"
+      tone={tone}
+      numberOfLines={1}
+      className={clsx('shrink text-center', !trailingIcon && pill)}
+    >
+      {brief ?? label}
+    </Text>
+  );
   return (
     <Pressable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -33,25 +47,17 @@ export function Chip({
       onPress={() => onPress()}
       className="min-h-11 min-w-11 justify-center active:opacity-60"
     >
-      <View
-        className={clsx(
-          'max-w-56 flex-row items-center justify-center gap-1 rounded-full px-3 py-2',
-          selected ? 'bg-ink' : 'bg-fill',
-        )}
-      >
-        <Text
-          variant="footnote"
-          tone={tone}
-          numberOfLines={1}
-          className="shrink"
-        >
-          {brief ?? label}
-        </Text>
-        {trailingIcon && <Glyph icon={trailingIcon} tone={tone} size={14} />}
-      </View>
+      {trailingIcon ? (
+        <View className={clsx('flex-row items-center gap-1', pill)}>
+          {text}
+          <Glyph icon={trailingIcon} tone={tone} size={14} />
+        </View>
+      ) : (
+        text
+      )}
     </Pressable>
   );
-}
+});
 
 /** A line of chips that scrolls sideways. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {

@@ -10,8 +10,6 @@ import type { WordInBrief } from '../../lib/words/describeWord';
 import { Glyph } from '../Glyph';
 import { Text } from '../Text';
 
-const ruled = 'mx-4 border-b-hairline border-line';
-
 interface Props extends WordInBrief {
   /** Leads with the first character, tinted by this status. */
   tile?: TileProps['status'];
@@ -41,48 +39,42 @@ export function WordRow({
 }: Props): ReactNode {
   const t = useT();
   const [initial] = headword;
-  const row = (
-    <Pressable
-      testID="word-row"
-      role={onPress && (ticked === undefined ? 'button' : 'checkbox')}
-      aria-checked={ticked}
-      disabled={!onPress}
-      onPress={() => onPress?.()}
-      onLongPress={onLongPress}
-      className={clsx(
-        'min-h-16 flex-row items-center gap-3 py-2 active:opacity-60',
-        action ? 'flex-1' : ruled,
-      )}
-    >
-      {ticked === undefined ? (
-        tile && <Tile char={initial} status={tile} />
-      ) : (
-        <Tick ticked={ticked} />
-      )}
-      <View className="flex-1">
-        <Text japanese variant="subheading" numberOfLines={1}>
-          {headword}
-          {reading !== '' && <Text tone="ink-faint">{`\u2002${reading}`}</Text>}
-        </Text>
-        <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
-          {meaning || t('common.noEntry')}
-        </Text>
-        {caption !== undefined && (
-          <Text variant="caption" tone="ink-faint" numberOfLines={1}>
-            {caption}
-          </Text>
+  return (
+    <View className="mx-4 flex-row items-center border-b-hairline border-line">
+      <Pressable
+        testID="word-row"
+        role={onPress && (ticked === undefined ? 'button' : 'checkbox')}
+        aria-checked={ticked}
+        disabled={!onPress}
+        onPress={() => onPress?.()}
+        onLongPress={onLongPress}
+        className="min-h-16 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
+      >
+        {ticked === undefined ? (
+          tile && <Tile char={initial} status={tile} />
+        ) : (
+          <Tick ticked={ticked} />
         )}
-      </View>
-      {trailing}
-    </Pressable>
-  );
-  return action ? (
-    <View className={clsx('flex-row items-center', ruled)}>
-      {row}
+        <View className="flex-1">
+          <Text japanese variant="subheading" numberOfLines={1}>
+            {headword}
+            {reading !== '' && (
+              <Text tone="ink-faint">{`\u2002${reading}`}</Text>
+            )}
+          </Text>
+          <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
+            {meaning || t('common.noEntry')}
+          </Text>
+          {caption !== undefined && (
+            <Text variant="caption" tone="ink-faint" numberOfLines={1}>
+              {caption}
+            </Text>
+          )}
+        </View>
+        {trailing}
+      </Pressable>
       {action}
     </View>
-  ) : (
-    row
   );
 }
 

@@ -21,6 +21,12 @@ export interface DictEntry extends Word {
   rank: number | null;
 }
 
+/** As much of an entry as a list shows: its names, and the glosses of its first sense. */
+export interface BriefEntry extends Word {
+  headword: string;
+  senses: Pick<Sense, 'glosses'>[];
+}
+
 export interface KanjiEntry {
   char: string;
   meanings: string[];
@@ -36,8 +42,8 @@ export interface Dictionary {
   version(): Promise<string>;
   entries(words: readonly Word[]): Promise<(DictEntry | undefined)[]>;
   kanji(chars: readonly string[]): Promise<(KanjiEntry | undefined)[]>;
-  /** The words for kanji, kana, romaji or English, exact and common ones first. */
-  search(query: string, limit: number): Promise<Word[]>;
+  /** Entries for kanji, kana, romaji or English, exact and common ones first. */
+  search(query: string, limit: number): Promise<BriefEntry[]>;
   /** For each form, the entries spelled or read exactly so, commonest first. */
   withForms(forms: readonly string[]): Promise<DictEntry[][]>;
   /** The entries ranked `from` to `to`, inclusive. */

@@ -1,7 +1,7 @@
 /** How entries and kanji are kept as rows of entries.db. Lists are joined text, which is far smaller than JSON. */
-import { toHiragana, type Word } from '@surayomi/japanese';
+import { toHiragana } from '@surayomi/japanese';
 import type { SqlValue } from '../../device/sql';
-import type { DictEntry, KanjiEntry, Sense } from './dictionary';
+import type { BriefEntry, DictEntry, KanjiEntry, Sense } from './dictionary';
 
 /** EDICT parts its glosses with slashes, so none holds one. */
 const join = (items: string[]): string => items.join('/');
@@ -37,16 +37,26 @@ function toSense(line: string): Sense {
   return { pos, tags, glosses };
 }
 
+function namesOf(
+  headword: SqlValue,
+  spelling: string | undefined,
+  reading: string,
+): Omit<BriefEntry, 'senses'> {
+  const lemma = spelling || reading;
+  return {
+    lemma,
+    reading: toHiragana(reading),
+    headword: String(headword ?? lemma),
+  };
+}
+
 export function entryFromRow(row: SqlValue[]): DictEntry {
   const [id, rank, headword, , , senses] = row;
   const spellings = split(row[3]);
   const readings = split(row[4]);
-  const { lemma, reading } = wordFromRow([spellings[0], readings[0]]);
   return {
     id: Number(id),
-    lemma,
-    reading,
-    headword: String(headword ?? lemma),
+    ...namesOf(headword, spellings[0], readings[0]),
     spellings,
     readings,
     senses: split(senses, '\n').map(toSense),
@@ -54,14 +64,20 @@ export function entryFromRow(row: SqlValue[]): DictEntry {
   };
 }
 
-const firstOf = (list: string): string =>
-  `substr(${list}, 1, instr(${list} || '/', '/') - 1)`;
+const firstOf = (column: string, separator = "'/'"): string =>
+  `substr(${column}, 1, instr(${column} || ${separator}, ${separator}) - 1)`;
 
-/** Just enough of an entry's row to name it, for `wordFromRow`. */
-export const nameColumns = `${firstOf('spellings')}, ${firstOf('readings')}`;
+/** The columns that `briefFromRow` reads. */
+export const briefColumns = `headword, ${firstOf('spellings')}, ${firstOf('readings')}, ${firstOf('senses', 'char(10)')}`;
 
-export function wordFromRow([spelling, reading]: readonly string[]): Word {
-  return { lemma: spelling || reading, reading: toHiragana(reading) };
+export function briefFromRow([
+  headword,
+  spelling,
+  reading,
+  sense,
+]: readonly string[]): BriefEntry {
+  const glosses = split(sense.slice(sense.lastIndexOf('\t') + 1));
+  return { ...namesOf(headword, spelling, reading), senses: [{ glosses }] };
 }
 
 export function kanjiToRow({

@@ -1,8 +1,8 @@
 /** Searches the dictionary in kanji, kana, romaji or English. */
-import type { Word } from '@surayomi/japanese';
 import { toHiragana as romajiToKana } from 'wanakana';
 import type { SqlConnection } from '../../device/sql';
-import { nameColumns, wordFromRow } from './rows';
+import type { BriefEntry } from './dictionary';
+import { briefColumns, briefFromRow } from './rows';
 import { closenesses, englishWords, japaneseTerm, meaningTerm } from './terms';
 
 /**
@@ -82,7 +82,7 @@ export async function search(
   connection: SqlConnection,
   query: string,
   limit: number,
-): Promise<Word[]> {
+): Promise<BriefEntry[]> {
   const probes = probesFor(
     query.trim().slice(0, LONGEST_QUERY).normalize('NFKC'),
   );
@@ -94,12 +94,12 @@ export async function search(
       `select * from (select rowid as id, ${looseness} as looseness from ${index}(?) order by rowid limit ?)`,
   );
   // One cell of JSON crosses from SQLite several times faster than hundreds of rows.
-  const [[names]] = await connection.query(
-    `select json_group_array(json_array(${nameColumns}) order by place, id) from (
+  const [[rows]] = await connection.query(
+    `select json_group_array(json_array(${briefColumns}) order by place, id) from (
        select id, (id + ${HEAD_START}) * min(looseness) as place from (${hits.join(' union all ')})
        group by id order by place, id limit ?
      ) join entries using (id)`,
     [...probes.flatMap(({ match }) => [match, limit]), limit],
   );
-  return JSON.parse(String(names)).map(wordFromRow);
+  return JSON.parse(String(rows)).map(briefFromRow);
 }

@@ -1,5 +1,10 @@
 /** Searches the learner's words and the whole dictionary together. */
-import { toHiragana, type Analyser, type Word } from '@surayomi/japanese';
+import {
+  isKana,
+  toHiragana,
+  type Analyser,
+  type Word,
+} from '@surayomi/japanese';
 import { sql, type SQL } from 'drizzle-orm';
 import { toHiragana as romajiToKana } from 'wanakana';
 
@@ -7,7 +12,7 @@ import { wordName } from '../../lib/ids';
 import { LONGEST_PHRASE } from '../../lib/importing/sentences';
 import { wordOf } from '../../lib/reading/shownToken';
 import type { ReviewScope, VocabularyFilter } from '../../lib/review/scope';
-import type { Dictionary } from '../dictionary/dictionary';
+import type { BriefEntry, Dictionary } from '../dictionary/dictionary';
 import type { Db } from '../orm';
 import { isAnyWordOf } from '../words/wordKeys';
 import { cardOrders, readCards, unlistedCard, type ListedCard } from './cards';
@@ -27,7 +32,7 @@ interface References {
 const MOST_SHOWN = 30;
 const USUAL_HITS = 2 * MOST_SHOWN;
 /** Only the dictionary knows English, and a rare word of the learner's stands far down its hits. */
-const ENGLISH_HITS = 400;
+const ENGLISH_HITS = 200;
 const FIRST_JAPANESE = '\u3000';
 const LAST_CHARACTER = '\u{10ffff}';
 
@@ -43,7 +48,7 @@ function isLatin(query: string): boolean {
 async function lookUp(
   { dictionary, analyser }: References,
   query: string,
-): Promise<Word[]> {
+): Promise<BriefEntry[]> {
   if (isLatin(query)) {
     // A letter or two names no rare word yet.
     return dictionary.search(
@@ -63,8 +68,8 @@ async function lookUp(
 
 /** A condition that the indexes of names answer alone, which are a fraction of the table. */
 function isSpelledWith(query: string, kana: string): SQL {
-  if (isLatin(query)) {
-    // A short English word spells a few kana, which the middle of too many readings would hold.
+  if (isLatin(query) || (kana.length === 1 && isKana(kana))) {
+    // One kana, or the few that a short English word spells, stand in the middle of too many readings.
     return sql`key in (
       select key from words where lemma < ${FIRST_JAPANESE} and instr(lemma, ${query})
       union all select key from words where reading between ${kana} and ${kana + LAST_CHARACTER})`;
@@ -86,6 +91,16 @@ function readSpelledWith(
   });
 }
 
+function withCards(
+  entries: readonly BriefEntry[],
+  cards: ReadonlyMap<string, ListedCard>,
+): ListedWord[] {
+  return entries.map(entry => ({
+    ...(cards.get(wordName(entry)) ?? unlistedCard(entry)),
+    entry,
+  }));
+}
+
 export async function searchWords(
   db: Db,
   references: References,
@@ -94,29 +109,27 @@ export async function searchWords(
 ): Promise<FoundWords> {
   const scope: ReviewScope = { deck: 'words', ...filter };
   const query = typed.normalize('NFKC');
-  const hits = await lookUp(references, query);
+  const [hits, spelled] = await Promise.all([
+    lookUp(references, query),
+    readSpelledWith(db, scope, query),
+  ]);
 
   const held = byName(await readCards(db, scope, { where: isAnyWordOf(hits) }));
-  const ownHits = hits.flatMap(hit => held.get(wordName(hit)) ?? []);
-  const spelled =
-    ownHits.length < MOST_SHOWN ? await readSpelledWith(db, scope, query) : [];
-  const own = [...byName([...ownHits, ...spelled]).values()].slice(
-    0,
-    MOST_SHOWN,
-  );
+  const isHeld = (word: Word): boolean => held.has(wordName(word));
+  const own = hits.filter(isHeld).slice(0, MOST_SHOWN);
+  const ownBySpelling = spelled
+    .filter(card => !isHeld(card))
+    .slice(0, MOST_SHOWN - own.length);
+  const others = hits.filter(hit => !isHeld(hit)).slice(0, MOST_SHOWN);
 
-  const otherHits = hits
-    .filter(hit => !held.has(wordName(hit)))
-    .slice(0, MOST_SHOWN);
-  const filteredOut = byName(
+  const [alsoOwn, filteredOut] = await Promise.all([
+    withEntries(references.dictionary, ownBySpelling),
     filter.status || filter.textId
-      ? await readCards(db, { deck: 'chosenWords', words: otherHits })
+      ? readCards(db, { deck: 'chosenWords', words: others })
       : [],
-  );
-  const others = otherHits.map(
-    hit => filteredOut.get(wordName(hit)) ?? unlistedCard(hit),
-  );
-
-  const found = await withEntries(references.dictionary, [...own, ...others]);
-  return { own: found.slice(0, own.length), others: found.slice(own.length) };
+  ]);
+  return {
+    own: [...withCards(own, held), ...alsoOwn],
+    others: withCards(others, byName(filteredOut)),
+  };
 }

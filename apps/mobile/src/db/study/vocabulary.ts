@@ -3,25 +3,30 @@ import type { Word } from '@surayomi/japanese';
 
 import { chunks } from '../../lib/lists/chunks';
 import type { VocabularyFilter } from '../../lib/review/scope';
-import type { DictEntry, Dictionary } from '../dictionary/dictionary';
+import type {
+  BriefEntry,
+  DictEntry,
+  Dictionary,
+} from '../dictionary/dictionary';
 import type { Db } from '../orm';
 import { readCards, type ListedCard } from './cards';
 import { withSources, type WordSource } from './sources';
 
 export interface ListedWord extends ListedCard {
   /** Null for a word that the dictionary lacks. */
-  entry: DictEntry | null;
+  entry: BriefEntry | null;
 }
 
 export interface SourcedWord extends ListedWord {
+  entry: DictEntry | null;
   source?: WordSource;
 }
 
 export async function withEntries<T extends Word>(
   dictionary: Dictionary,
   list: readonly T[],
-): Promise<(T & Pick<ListedWord, 'entry'>)[]> {
-  const entries = await dictionary.entries(list);
+): Promise<(T & Pick<SourcedWord, 'entry'>)[]> {
+  const entries = list.length > 0 ? await dictionary.entries(list) : [];
   return list.map((word, at) => ({ ...word, entry: entries[at] ?? null }));
 }
 

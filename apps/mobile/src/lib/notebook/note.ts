@@ -1,6 +1,7 @@
 /** What a note is, and how much it may hold. */
 import { countCharacters, limits, type Payload } from '@surayomi/contract';
 
+import { firstColumns } from '../text/characters';
 import { htmlToText } from './html';
 
 export type Note = Payload<'notes'>;
@@ -42,6 +43,9 @@ export function splitByFit(
   return { fitting, excess };
 }
 
+/** More than two lines of a large phone hold. Setting what is cut off would cost as much as the rest. */
+const EXCERPT_COLUMNS = 120;
+
 /** A note's two lines in a list. One without a title goes by its first line. */
 export function headline(
   title: string,
@@ -49,5 +53,5 @@ export function headline(
 ): { name: string; excerpt: string } {
   const lines = opening.split('\n');
   const name = title || (lines.shift() ?? '');
-  return { name, excerpt: lines.join(' ') };
+  return { name, excerpt: firstColumns(lines.join(' '), EXCERPT_COLUMNS) };
 }

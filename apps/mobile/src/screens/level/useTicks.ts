@@ -1,7 +1,7 @@
 /** Which entries of a list are ticked. All are, to begin with. */
 import { useCallback, useState } from 'react';
 
-import type { DictEntry } from '../../hooks/reading/words';
+import type { DictEntry } from '../../hooks/reading/lookup';
 
 export interface Ticks {
   unticked: ReadonlySet<number>;

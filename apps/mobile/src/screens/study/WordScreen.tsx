@@ -5,11 +5,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { List, Loaded, Screen, Text } from '../../components';
-import {
-  useSetWordStatus,
-  useWordLookup,
-  type WordLookup,
-} from '../../hooks/reading/words';
+import { useWordLookup, type WordLookup } from '../../hooks/reading/lookup';
+import { useSetWordStatus } from '../../hooks/reading/words';
 import { useSentencesWith, useWordCard } from '../../hooks/study/vocabulary';
 import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';

@@ -10,7 +10,7 @@ import {
   WordRow,
 } from '../../../components';
 import type { Ambiguity } from '../../../hooks/level/wordList';
-import type { DictEntry } from '../../../hooks/reading/words';
+import type { DictEntry } from '../../../hooks/reading/lookup';
 import { useT } from '../../../i18n/wording';
 import {
   describeWord,

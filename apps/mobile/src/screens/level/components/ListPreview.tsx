@@ -9,7 +9,7 @@ import {
   type Matches,
   type WordList,
 } from '../../../hooks/level/wordList';
-import type { DictEntry } from '../../../hooks/reading/words';
+import type { DictEntry } from '../../../hooks/reading/lookup';
 import { useT } from '../../../i18n/wording';
 import { findColumns } from '../../../lib/wordList/columns';
 import { useTicks, type Ticks } from '../useTicks';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Springy, Text } from '../../../components';
-import type { DictEntry } from '../../../hooks/reading/words';
+import type { DictEntry } from '../../../hooks/reading/lookup';
 import { useT } from '../../../i18n/wording';
 import { describeWord } from '../../../lib/words/describeWord';
 import { Headword } from '../../review/components/Faces';

@@ -2,7 +2,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { List, WordRow } from '../../../components';
-import type { DictEntry } from '../../../hooks/reading/words';
+import type { DictEntry } from '../../../hooks/reading/lookup';
 import { describeWord } from '../../../lib/words/describeWord';
 import type { Ticks } from '../useTicks';
 

@@ -12,7 +12,7 @@ import { AnswerButton } from './AnswerButton';
 import { Back, Front } from './Faces';
 import { Flip } from './Flip';
 import { KanjiAnswer } from './KanjiAnswer';
-import { WordAnswer } from './WordAnswer';
+import { ReadAhead, WordAnswer } from './WordAnswer';
 
 interface Props {
   drawn: ReviewCard;
@@ -48,6 +48,7 @@ export function Flashcard({ drawn, secondLook, onAnswer }: Props): ReactNode {
 
   return (
     <>
+      {!isKanji && <ReadAhead drawn={drawn} />}
       <View className="flex-1 overflow-hidden">
         <Flip turned={turned} front={front} back={back} />
       </View>

@@ -33,6 +33,12 @@ export function WordAnswer({ drawn }: { drawn: SourcedWord }): ReactNode {
   );
 }
 
+/** Reads a card's sentences while its front is showing, so that its back is drawn whole. */
+export function ReadAhead({ drawn }: { drawn: SourcedWord }): ReactNode {
+  useCardSentences(drawn);
+  return null;
+}
+
 interface ExampleProps {
   kind: 'source' | 'easy';
   word: Word;

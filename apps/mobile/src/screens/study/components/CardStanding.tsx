@@ -19,14 +19,9 @@ export function CardStanding({
   place,
 }: Props): ReactNode {
   const t = useT();
-  const today = useToday();
-  const isDue = card.dueAt !== null && daysUntil(card.dueAt, today) === 0;
   return (
     <View className="max-w-[36%] items-end gap-1">
-      {isDue && <Badge label={t('study.dueNow')} tone="amber-ink" />}
-      {!isDue && card.status !== 'unknown' && (
-        <StatusBadge status={card.status} />
-      )}
+      <CardBadge card={card} />
       {count > 0 && (
         <Text variant="caption" tone="ink-faint" numberOfLines={1}>
           {place
@@ -35,5 +30,28 @@ export function CardStanding({
         </Text>
       )}
     </View>
+  );
+}
+
+export function CardBadge({
+  card: { status, dueAt },
+}: Pick<ListedCard, 'card'>): ReactNode {
+  const badge = status !== 'unknown' && <StatusBadge status={status} />;
+  return dueAt === null ? badge : <UnlessDue dueAt={dueAt}>{badge}</UnlessDue>;
+}
+
+/** Apart, so that only a card with a date watches the clock. */
+function UnlessDue({
+  dueAt,
+  children,
+}: {
+  dueAt: string;
+  children: ReactNode;
+}): ReactNode {
+  const t = useT();
+  return daysUntil(dueAt, useToday()) === 0 ? (
+    <Badge label={t('study.dueNow')} tone="amber-ink" />
+  ) : (
+    children
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { KanjiEntry } from '../../../hooks/reading/words';
+import type { KanjiEntry } from '../../../hooks/reading/lookup';
 import { useT } from '../../../i18n/wording';
 
 export function KanjiReadings({ kanji }: { kanji: KanjiEntry }): ReactNode {

@@ -2,6 +2,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton, SearchField, useSheets } from '../../../components';
 import { useText } from '../../../hooks/reading/reading';
@@ -39,7 +40,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
       />
     ) : null;
 
-  function openMenu(): void {
+  const openMenu = useLatestCallback(() => {
     sheets.show(
       <VocabularyMenu
         filter={filter}
@@ -47,7 +48,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
         onSelect={() => selection.select([])}
       />,
     );
-  }
+  });
 
   return (
     <>

@@ -1,6 +1,8 @@
 /** The words of a filter, or what a search found among them and in the dictionary. */
+import type { Word } from '@surayomi/japanese';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState, List, Loaded } from '../../../components';
 import {
@@ -12,10 +14,11 @@ import {
 import { useT } from '../../../i18n/wording';
 import { wordName } from '../../../lib/ids';
 import type { ListView } from '../useListView';
+import { useMarkWithUndo } from '../useMarkWithUndo';
 import type { Selection } from '../useSelection';
 import { ListHeading } from './ListHeading';
 import { NoCards } from './NoCards';
-import { isAddable, VocabularyRow } from './VocabularyRow';
+import { VocabularyRow } from './VocabularyRow';
 
 type Section = keyof FoundWords;
 type Item = ListedWord | Section;
@@ -30,14 +33,6 @@ function inSections(found: FoundWords): Item[] {
 
 function keyOf(item: Item): string {
   return typeof item === 'string' ? item : wordName(item);
-}
-
-/** Rows are recycled among those of the same build. */
-function typeOf(item: Item): string {
-  if (typeof item === 'string') {
-    return 'heading';
-  }
-  return isAddable(item) ? 'addable' : 'word';
 }
 
 interface Props {
@@ -58,6 +53,9 @@ export function VocabularyList({
   const words = useVocabulary(filter, sort);
   const found = search.found.data;
   const results = useMemo(() => found && inSections(found), [found]);
+  const searching = Boolean(found);
+  const { mark } = useMarkWithUndo();
+  const add = useLatestCallback((word: Word) => mark([word], 'learning'));
 
   const renderItem = useCallback(
     ({ item }: { item: Item }): ReactElement =>
@@ -67,10 +65,12 @@ export function VocabularyList({
         <VocabularyRow
           word={item}
           ticked={ticked?.has(wordName(item))}
+          found={searching}
           onToggle={toggle}
+          onAdd={add}
         />
       ),
-    [t, ticked, toggle],
+    [t, ticked, searching, toggle, add],
   );
 
   const empty = found ? (
@@ -91,7 +91,7 @@ export function VocabularyList({
           filter={[filter, sort]}
           data={results ?? words.data}
           keyExtractor={keyOf}
-          getItemType={typeOf}
+          getItemType={item => typeof item}
           renderItem={renderItem}
           onEndReached={found ? undefined : words.readMore}
           ListHeaderComponent={header}

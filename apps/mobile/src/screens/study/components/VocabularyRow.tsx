@@ -8,37 +8,48 @@ import { IconButton, WordRow } from '../../../components';
 import type { ListedWord } from '../../../hooks/study/vocabulary';
 import { useT } from '../../../i18n/wording';
 import { describeWord } from '../../../lib/words/describeWord';
-import { useMarkWithUndo } from '../useMarkWithUndo';
-import { CardStanding } from './CardStanding';
-
-export function isAddable({ count, card }: ListedWord): boolean {
-  return count === 0 && card.status === 'unknown';
-}
+import { CardBadge, CardStanding } from './CardStanding';
 
 interface Props {
   word: ListedWord;
   /** Missing unless the learner is selecting. */
   ticked?: boolean;
+  /** A search result, which is not ordered by its count and leaves it out. */
+  found: boolean;
   onToggle: (word: Word) => void;
+  onAdd: (word: Word) => void;
 }
 
 export const VocabularyRow = memo(function VocabularyRow({
   word,
   ticked,
+  found,
   onToggle,
+  onAdd,
 }: Props): ReactNode {
+  const t = useT();
   const navigation = useNavigation();
-  const { lemma, reading, entry, card } = word;
+  const { lemma, reading, entry, card, count } = word;
   const inBrief = describeWord(word, entry);
   const selecting = ticked !== undefined;
-  const canAdd = !selecting && isAddable(word);
+  const canAdd = !selecting && count === 0 && card.status === 'unknown';
   return (
     <WordRow
       {...inBrief}
       tile={canAdd ? 'none' : card.status}
       ticked={ticked}
-      trailing={!canAdd && <CardStanding listed={word} />}
-      action={canAdd && <AddButton word={word} headword={inBrief.headword} />}
+      trailing={
+        found ? <CardBadge card={card} /> : <CardStanding listed={word} />
+      }
+      action={
+        canAdd && (
+          <IconButton
+            icon={Plus}
+            label={t('study.words.add', { word: inBrief.headword })}
+            onPress={() => onAdd(word)}
+          />
+        )
+      }
       onPress={() =>
         selecting
           ? onToggle(word)
@@ -48,21 +59,3 @@ export const VocabularyRow = memo(function VocabularyRow({
     />
   );
 });
-
-function AddButton({
-  word,
-  headword,
-}: {
-  word: Word;
-  headword: string;
-}): ReactNode {
-  const t = useT();
-  const { mark } = useMarkWithUndo();
-  return (
-    <IconButton
-      icon={Plus}
-      label={t('study.words.add', { word: headword })}
-      onPress={() => mark([word], 'learning')}
-    />
-  );
-}
