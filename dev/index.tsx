@@ -6,6 +6,7 @@ import { App } from '../apps/mobile/App';
 import { createServices } from '../apps/mobile/src/services/services';
 import { createBrowserDevice } from './device/browserDevice';
 import { storageKeys } from './device/storageKeys';
+import { closeSheetsOnEscape } from './preview/escapeKey';
 import { loadFonts } from './preview/fonts';
 import { showNotice } from './preview/notice';
 import { needsPhoneFrame, showPhoneFrame } from './preview/phoneFrame';
@@ -22,6 +23,7 @@ async function start(): Promise<void> {
     throw new Error('EXPO_PUBLIC_SERVER_URL is not set');
   }
   const [device] = await Promise.all([createBrowserDevice(), loadFonts()]);
+  closeSheetsOnEscape();
 
   // A phone has all of the above installed, so its launch begins here.
   performance.mark('launch');

@@ -1,4 +1,4 @@
-/** Turns the tokens into classes. Roles are variables on :root, so that they reach modals too. */
+/** Turns the tokens into classes. Roles are variables on :root, which follow the theme. */
 const path = require('node:path');
 
 const {

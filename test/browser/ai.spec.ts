@@ -1,6 +1,7 @@
 /** AI Chat and Explain, against a scripted model. */
 import type { Page } from '@playwright/test';
 
+import { expectToastInFront } from '../support/browser/layout';
 import {
   expect,
   expectAccessible,
@@ -200,6 +201,7 @@ test('a sentence is explained, saved to Notes and asked about', async ({
   await expectAccessible(page);
 
   await button(sheet(page), 'Save to Notes').click();
+  await expectToastInFront(page);
   await button(sheet(page), 'Open note').click();
   await expect(page.locator('[contenteditable]')).toContainText(translation);
   await expect

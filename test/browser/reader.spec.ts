@@ -25,6 +25,8 @@ import {
   word,
 } from '../support/steps/reader';
 
+const standingSheet = page => page.getByRole('dialog', { includeHidden: true });
+
 const threeSentences =
   '猫が好きです。猫は魚を食べます。\n\n　私も魚を食べました。';
 
@@ -88,6 +90,35 @@ test('check 5: offline, a tap on a word shows its dictionary entry', async ({
   await expectAccessible(page);
 });
 
+test('touching a word opens nothing, and a tap then opens its own word', async ({
+  page,
+}) => {
+  await addText(page, '猫', threeSentences);
+  await markWord(page, word(page, '猫'), 'Known');
+  await word(page, '私').hover();
+  const { x, y } = await word(page, '私').boundingBox();
+  const screen = await page.context().newCDPSession(page);
+  await screen.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 8, y: y + 24 }],
+  });
+  await screen.send('Input.dispatchTouchEvent', {
+    type: 'touchCancel',
+    touchPoints: [],
+  });
+  await expect(standingSheet(page)).toContainText('わたし');
+  await expect(sheet(page)).toBeHidden();
+  await expectAccessible(page);
+
+  await word(page, '猫').click();
+  await expect(sheet(page).getByRole('heading')).toHaveText('猫');
+  await expect(sheet(page).getByRole('radio', { checked: true })).toHaveText(
+    'Known',
+  );
+  await page.keyboard.press('Escape');
+  await expect(sheet(page)).toBeHidden();
+});
+
 test('furigana stands over the kanji of new words, all words or none', async ({
   page,
 }) => {
@@ -135,6 +166,36 @@ test('"Not this word?" changes a word throughout the text, and on another device
   await expect(second.getByTestId('phrase-1')).toContainText(other);
 });
 
+test('a text opens at its place and stays there, however tall the phrases above', async ({
+  account,
+  openDevice,
+}) => {
+  const speech = `${'猫は庭で静かに寝て、'.repeat(28)}目を覚ました。`;
+  const opening = 'はい。'.repeat(60) + speech.repeat(2);
+  const cases = [
+    { title: '途中', linesAfter: 60, place: 62 },
+    { title: '結末', linesAfter: 14, place: 75 },
+  ];
+  for (const { title, linesAfter, place } of cases) {
+    const text = seedText(title, opening + 'はい。'.repeat(linesAfter));
+    const position = {
+      phraseId: text.phrases[place].id,
+      readAt: new Date().toISOString(),
+    };
+    await account.push([...text.rows, row('positions', position, text.id)]);
+  }
+  const page = await openDevice(account);
+
+  for (const { title, place } of cases) {
+    await openText(page, title);
+    // The sheet comes to stand by once every row has been drawn.
+    await expect(standingSheet(page)).toBeAttached();
+    await expect(page.getByTestId('phrase-61')).toBeAttached();
+    await expect(page.getByTestId(`phrase-${place}`)).toBeInViewport();
+    await goBack(page);
+  }
+});
+
 test('a long text keeps its place through a search and a restart, and can be finished', async ({
   account,
   openDevice,
@@ -162,6 +223,7 @@ test('a long text keeps its place through a search and a restart, and can be fin
 
   await button(page, 'Find in text').click();
   await page.getByRole('searchbox').fill('走る');
+  await page.getByTestId('match-row').click();
   await expect(
     page.getByTestId('phrase-900').getByTestId('highlight'),
   ).toBeInViewport();

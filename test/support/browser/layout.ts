@@ -1,4 +1,4 @@
-/** Checks that what is in front fits the phone's width, and can be pressed with a thumb. */
+/** Checks what is in front: that it fits the phone's width, and can be pressed with a thumb. */
 import { expect, type Page } from '@playwright/test';
 
 /** Runs inside the page. */
@@ -6,7 +6,9 @@ function findFaults(): string[] {
   const THUMB = 44;
   const controls =
     'input:not([role=switch]), textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=slider]';
-  const front = document.querySelector('[role=dialog]') ?? document.body;
+  const front =
+    document.querySelector('[role=dialog]:not([aria-hidden=true])') ??
+    document.body;
 
   function isClippedOnPurpose({ parentElement: parent }: Element): boolean {
     if (!parent) {
@@ -42,4 +44,19 @@ function findFaults(): string[] {
 /** Words in running text are as large as their type, and the system's switch has a margin that a browser lacks. */
 export function expectSoundLayout(page: Page): Promise<void> {
   return expect.poll(() => page.evaluate(findFaults)).toEqual([]);
+}
+
+/** A toast lets touches through, so it is made touchable to see whether anything covers it. */
+export async function expectToastInFront(page: Page): Promise<void> {
+  const inFront = await page
+    .getByRole('status')
+    .last()
+    .evaluate(toast => {
+      toast.style.setProperty('pointer-events', 'auto', 'important');
+      const { left, top, width, height } = toast.getBoundingClientRect();
+      return toast.contains(
+        document.elementFromPoint(left + width / 2, top + height / 2),
+      );
+    });
+  expect(inFront).toBe(true);
 }

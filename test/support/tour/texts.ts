@@ -13,6 +13,10 @@ import type { Tour } from './tour';
 export async function library(tour: Tour): Promise<void> {
   const { page, press, look, open, openTab, visitSheet, visitScreen } = tour;
   await look(textRows(page, storyTitle).getByText(/\d\.\d%/));
+  await press('Search');
+  await page.getByRole('searchbox').fill('楠山');
+  await look(button(page, 'Clear'));
+  await press('Cancel');
   await visitSheet(/^Sort by/, 'Comprehension');
   await open(`Actions for ${storyTitle}`, 'Edit details');
   await visitSheet('Delete text', 'It goes from all your devices');
@@ -69,8 +73,10 @@ export async function reading(tour: Tour): Promise<void> {
   await visitScreen('Notes on this text', 'Everything that');
   await visitScreen('Training Mode', 'Add timings in Edit');
   await visitScreen('Edit', 'Training Mode needs timings');
-  await press('Find in text');
+  await open('Find in text', 'Find a word in any of its forms');
   await page.getByRole('searchbox').fill('電車');
+  await look('In 3 phrases');
+  await press(page.getByTestId('match-row').first());
   await look(/\d of 3/);
   await goBack(page);
 }

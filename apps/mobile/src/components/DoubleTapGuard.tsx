@@ -47,7 +47,7 @@ function noteTouch({ nativeEvent }: GestureResponderEvent): boolean {
   );
 }
 
-/** It must fill its window, so the app has one and the sheet another. */
+/** It must fill the window. */
 export function DoubleTapGuard({
   children,
 }: {
@@ -76,7 +76,7 @@ function Cover(): ReactNode {
     spot && (
       <View
         collapsable={false}
-        className="absolute bottom-0 right-0"
+        className="absolute bottom-0 right-0 z-10"
         style={{
           left: spot.x - REACH,
           top: spot.y - REACH,

@@ -14,6 +14,7 @@ import { NoteScreen } from '../screens/notes/NoteScreen';
 import { TextNotesScreen } from '../screens/notes/TextNotesScreen';
 import { BestWordsScreen } from '../screens/overview/BestWordsScreen';
 import { TextOverviewScreen } from '../screens/overview/TextOverviewScreen';
+import { FindScreen } from '../screens/reader/FindScreen';
 import { TextViewScreen } from '../screens/reader/TextViewScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -32,6 +33,7 @@ export function SignedInScreens({ options }: StackProps): ReactNode {
       <Stack.Screen name="TextForm" component={TextFormScreen} />
       <Stack.Screen name="Authors" component={AuthorsScreen} />
       <Stack.Screen name="TextView" component={TextViewScreen} />
+      <Stack.Screen name="Find" component={FindScreen} />
       <Stack.Screen name="TextEditor" component={TextEditorScreen} />
       <Stack.Screen name="TextOverview" component={TextOverviewScreen} />
       <Stack.Screen name="TextVocabulary" component={TextVocabularyScreen} />

@@ -13,6 +13,12 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** What Find looked for, and the index of the phrase chosen from its matches. */
+export interface Found {
+  query: string;
+  index: number;
+}
+
 export type Routes = {
   SignIn: undefined;
   CreateAccount: { email: string };
@@ -24,7 +30,8 @@ export type Routes = {
   TextForm: { textId?: string };
   Authors: undefined;
   /** Opens at `phraseId`, highlighted, or else where the learner stopped. */
-  TextView: { textId: string; phraseId?: string };
+  TextView: { textId: string; phraseId?: string; found?: Found };
+  Find: { textId: string; query?: string };
   TextEditor: { textId: string; phraseIndex?: number };
   TextOverview: { textId: string };
   TextVocabulary: { textId: string };

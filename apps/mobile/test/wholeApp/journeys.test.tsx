@@ -7,6 +7,7 @@ import { afterEach, expect, jest, test } from '@jest/globals';
 import { configure, fireEvent, screen } from '@testing-library/react-native';
 
 import { fonts, palettes } from '../../src/theme/tokens';
+import { createDevice } from './device';
 import { back, faults, fill, launch, pick, press, see, signIn } from './steps';
 
 jest.setTimeout(300_000);
@@ -14,8 +15,8 @@ configure({ asyncUtilTimeout: 20_000 });
 
 afterEach(() => expect([...faults]).toEqual([]));
 
-async function addStory() {
-  await signIn(await launch());
+async function addStory(device?) {
+  await signIn(await launch(device));
   await press('Add');
   await fill('Text', '猫が本を読む。');
   await fill('Title', 'Story');
@@ -67,6 +68,11 @@ test('a text is read, looked up, explained and studied', async () => {
   await press('Comprehension 33.3%');
   await see('66.7%');
   await back();
+  await press('Find in text');
+  await fill('Find in text', 'よむ');
+  await press(/^猫が本を読む/);
+  await see('1 of 1');
+  await press('Done');
   await press('Achievements');
   await see('Streak');
   await back();
@@ -102,6 +108,36 @@ test('a text is read, looked up, explained and studied', async () => {
   await press('Send');
   await press('Copy reply');
   await see('Copied');
+});
+
+test('a status shows before it is stored, and goes again if it cannot be', async () => {
+  const device = createDevice();
+  const { open } = device.databases;
+  let disk = Promise.resolve();
+  device.databases.open = async name => {
+    const { query, close } = await open(name);
+    return {
+      close,
+      query: (sql, params) =>
+        sql === 'commit' ? disk.then(() => query(sql)) : query(sql, params),
+    };
+  };
+  await addStory(device);
+  await press('猫');
+  await press('Learning', 'radio');
+  await press('Bookmark word');
+  await screen.findByLabelText('Remove bookmark');
+
+  let fail;
+  disk = new Promise((_resolve, reject) => (fail = reject));
+  await press('Known', 'radio');
+  await pick('Close');
+  await see('33.3%');
+  expect(screen.getByTestId('word-known')).toHaveAccessibleName('猫');
+
+  fail(new Error('The disk is full'));
+  await see('0.0%');
+  expect(await screen.findByTestId('word-learning')).toHaveAccessibleName('猫');
 });
 
 test('subtitles are trained with and retimed', async () => {

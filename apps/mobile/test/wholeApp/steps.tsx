@@ -80,13 +80,13 @@ export async function back(screens = 1) {
 }
 
 /** Ends on Sign in, and gives the details of an account that the server has. */
-export async function launch() {
+export async function launch(device = createDevice()) {
   faults.clear();
   // NativeWind tells of a remount through `log`.
   for (const level of ['log', 'warn', 'error'] as const) {
     jest.spyOn(console, level).mockImplementation(noteLog);
   }
-  const services = createServices(createDevice(), '');
+  const services = createServices(device, '');
   const api = createFakeClient(services.sessions);
   const account = { email: 'hana@example.com', password: crypto.randomUUID() };
   await api.register(account);

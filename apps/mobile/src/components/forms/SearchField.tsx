@@ -9,14 +9,17 @@ import { IconButton } from '../buttons/IconButton';
 import { Glyph } from '../Glyph';
 import { Input, type InputHandle, type InputProps } from './Input';
 
-interface Props extends Omit<InputProps, 'onChangeText' | 'ref'> {
+export interface SearchFieldProps extends Omit<
+  InputProps,
+  'onChangeText' | 'ref'
+> {
   onSearch: (query: string) => void;
 }
 
 export const SearchField = memo(function SearchField({
   onSearch,
   ...rest
-}: Props): ReactNode {
+}: SearchFieldProps): ReactNode {
   const t = useT();
   const input = useRef<InputHandle>(null);
   const [filled, setFilled] = useState(Boolean(rest.defaultValue));

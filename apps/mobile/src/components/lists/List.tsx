@@ -10,8 +10,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useSpareRows } from './useSpareRows';
 
 const settings = {
-  // Pooled rows are drawn again with each change of data, seen or not.
-  maxItemsInRecyclePool: 1,
+  // A row that leaves is still reused by one that enters. Any kept beyond that are drawn again with each change of data.
+  maxItemsInRecyclePool: 0,
   // The first screen would otherwise be laid out two rows at a time.
   overrideProps: { initialDrawBatchSize: 12 },
   // It would follow a row that a new order has moved.

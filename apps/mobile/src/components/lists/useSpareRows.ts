@@ -5,6 +5,8 @@ import useLatestCallback from 'use-latest-callback';
 
 /** FlashList's own choice on a phone. In a browser it would take twice this. */
 export const DRAW_DISTANCE = 250;
+/** At zero it still draws as far past the end as its header is high. It never draws less than the view. */
+const ONLY_IN_VIEW = -1000;
 /** Long enough for the rows in view to be drawn, and a screen to slide in. */
 const SETTLE_MS = 400;
 
@@ -23,7 +25,7 @@ export function useSpareRows(
   }, [settle, subject, searching]);
 
   return {
-    drawDistance: settled === subject ? DRAW_DISTANCE : 0,
+    drawDistance: settled === subject ? DRAW_DISTANCE : ONLY_IN_VIEW,
     onScroll: settle,
   };
 }

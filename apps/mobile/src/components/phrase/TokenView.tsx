@@ -9,6 +9,9 @@ import { RubyText } from './RubyText';
 import type { TokenStyles } from './tokenStyles';
 import type { WordActions } from './useWordActions';
 
+/** As on a phone. A browser would wait 50 ms, in which the word could be looked up. */
+const pressesInAtOnce = { delayPressIn: 0 };
+
 interface Props extends Piece {
   content: string;
   look: TokenStyles;
@@ -80,6 +83,7 @@ export const TokenView = memo(function TokenView({
       {...actions.sentence}
       testID={counted && from === 0 ? `word-${status}` : undefined}
       cssInterop={false}
+      {...pressesInAtOnce}
       onPressIn={() => actions.touch(token)}
       onPress={() => actions.press(token)}
       style={({ pressed }) => (pressed ? [box, look.pressed] : box)}

@@ -32,7 +32,7 @@ export function NameSheet({
   const [busy, setBusy] = useState(false);
   const input = useRef<InputHandle>(null);
 
-  // `autoFocus` comes before Android has focused the sheet's window, and brings no keyboard.
+  // With `autoFocus` the keyboard would push the sheet up while it is still sliding in.
   useEffect(() => {
     const timer = setTimeout(() => input.current?.focus(), SLIDE_MS);
     return () => clearTimeout(timer);

@@ -1,5 +1,5 @@
 /** The bar at the top of a sheet, by which it is dragged down. */
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { withTiming, type SharedValue } from 'react-native-reanimated';
@@ -22,14 +22,14 @@ interface Props {
   onClose: () => void;
 }
 
-export function SheetHandle(props: Props): ReactNode {
+export const SheetHandle = memo(function SheetHandle(props: Props): ReactNode {
   const [draggable, setDraggable] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setDraggable(true), DRAGGABLE_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
   return draggable ? <DraggableBar {...props} /> : bar;
-}
+});
 
 function DraggableBar({ drop, onClose }: Props): ReactNode {
   const drag = usePanGesture({

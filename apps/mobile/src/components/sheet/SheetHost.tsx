@@ -1,28 +1,37 @@
-/** The app's one bottom sheet. iOS cannot show two modals at once, so every sheet takes its turn here. */
+/** The app's one bottom sheet, in which every sheet takes its turn. */
 import {
   createContext,
   Fragment,
+  startTransition,
+  useDeferredValue,
   useMemo,
   useRef,
   useState,
   type ReactNode,
 } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
-import Modal from 'react-native-modal';
+import { Keyboard, View } from 'react-native';
 
-import { useT } from '../../i18n/wording';
 import { useRequiredContext } from '../../react/useRequiredContext';
 import { DoubleTapGuard, guardDoubleTap } from '../DoubleTapGuard';
 import { ToastOutlet } from '../toast/ToastOutlet';
-import { SheetPanel, SLIDE_MS } from './SheetPanel';
+import { SheetModal } from './SheetModal';
 
 export interface Sheets {
   /** Shows `content`, in place of any open sheet. It keeps the props given here, so it reads live data through hooks. */
   show(content: ReactNode): void;
-  /** Settles once the sheet has gone, when it is safe to open a system dialog. */
+  /** Keeps `content` drawn out of sight while no sheet is showing, so that showing it takes no time. */
+  standBy(content: ReactNode): void;
+  /** Settles once the sheet has gone. */
   close(): Promise<void>;
   /** Settles when the sheet now showing is replaced or starts to close. */
   dismissed(): Promise<void>;
+}
+
+interface Shown {
+  content: ReactNode;
+  open: boolean;
+  /** How many sheets it has replaced since one came up. The first may be the one that stood by. */
+  turn: number;
 }
 
 const SheetsContext = createContext<Sheets | null>(null);
@@ -32,15 +41,12 @@ function settle(waiting: (() => void)[]): void {
 }
 
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const t = useT();
-  const [sheet, setSheet] = useState({
-    open: false,
-    turn: 0,
-    content: null as ReactNode,
-  });
-  const wanted = useRef(false);
-  const onScreen = useRef(false);
-  const untilHidden = useRef<(() => void)[]>([]);
+  const [shown, setShown] = useState<Shown | null>(null);
+  const [expected, setExpected] = useState<ReactNode>(null);
+  // Drawn in the background, also when it comes back after another sheet has gone.
+  const standing = useDeferredValue(shown ? null : expected);
+  const stage = useRef<'open' | 'closing' | 'gone'>('gone');
+  const untilGone = useRef<(() => void)[]>([]);
   const untilDismissed = useRef<(() => void)[]>([]);
 
   const sheets = useMemo<Sheets>(
@@ -49,17 +55,21 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         Keyboard.dismiss();
         guardDoubleTap();
         settle(untilDismissed.current);
-        wanted.current = true;
-        onScreen.current = true;
-        setSheet(({ turn }) => ({ open: true, turn: turn + 1, content }));
+        stage.current = 'open';
+        setShown(last => ({
+          content,
+          open: true,
+          turn: last ? last.turn + 1 : 0,
+        }));
       },
+      standBy: content => startTransition(() => setExpected(content)),
       async close() {
         settle(untilDismissed.current);
-        wanted.current = false;
-        if (onScreen.current) {
+        if (stage.current !== 'gone') {
           guardDoubleTap();
-          setSheet(current => ({ ...current, open: false }));
-          await new Promise<void>(resolve => untilHidden.current.push(resolve));
+          stage.current = 'closing';
+          setShown(last => last && { ...last, open: false });
+          await new Promise<void>(resolve => untilGone.current.push(resolve));
         }
       },
       dismissed: () =>
@@ -68,41 +78,38 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     [],
   );
 
-  function onHidden(): void {
-    onScreen.current = wanted.current;
-    settle(untilHidden.current);
+  function onGone(): void {
+    if (stage.current === 'closing') {
+      stage.current = 'gone';
+      setShown(null);
+    }
+    settle(untilGone.current);
   }
 
+  const { open = false, turn = 0 } = shown ?? {};
   return (
     <SheetsContext value={sheets}>
       <DoubleTapGuard>
-        {children}
-        {!sheet.open && <ToastOutlet edge="bottom" />}
+        <View
+          collapsable={false}
+          accessibilityElementsHidden={open}
+          importantForAccessibility={open ? 'no-hide-descendants' : 'auto'}
+          className="flex-1"
+        >
+          {children}
+        </View>
+        {(shown || standing) && (
+          <SheetModal
+            stage={shown ? (open ? 'open' : 'closing') : 'standingBy'}
+            turn={turn}
+            onClose={sheets.close}
+            onGone={onGone}
+          >
+            <Fragment key={turn}>{shown?.content ?? standing}</Fragment>
+          </SheetModal>
+        )}
+        <ToastOutlet edge={open ? 'top' : 'bottom'} />
       </DoubleTapGuard>
-      <Modal
-        aria-label={t('common.sheet')}
-        isVisible={sheet.open}
-        hasBackdrop={false}
-        animationIn="fadeIn"
-        animationOut="fadeOut"
-        animationInTiming={SLIDE_MS / 2}
-        animationOutTiming={SLIDE_MS}
-        statusBarTranslucent
-        onBackButtonPress={sheets.close}
-        useNativeDriver={Platform.OS !== 'web'}
-        // iOS dismisses a little after the fade, and can present nothing until then.
-        {...(Platform.OS === 'ios'
-          ? { onDismiss: onHidden }
-          : { onModalHide: onHidden })}
-        style={styles.modal}
-      >
-        <DoubleTapGuard>
-          <SheetPanel open={sheet.open} onClose={sheets.close}>
-            <Fragment key={sheet.turn}>{sheet.content}</Fragment>
-          </SheetPanel>
-          {sheet.open && <ToastOutlet edge="top" />}
-        </DoubleTapGuard>
-      </Modal>
     </SheetsContext>
   );
 }
@@ -110,5 +117,3 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
 export function useSheets(): Sheets {
   return useRequiredContext(SheetsContext);
 }
-
-const styles = StyleSheet.create({ modal: { margin: 0 } });

@@ -1,4 +1,4 @@
-/** Draws the current toast. A modal hides the app's outlet, so the sheet has its own. */
+/** Draws the current toast. */
 import type { ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +22,7 @@ export function ToastOutlet({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   return (
     <View
       role="status"
-      className="absolute inset-x-4 flex-row items-center rounded-control bg-ink"
+      className="absolute inset-x-4 z-10 flex-row items-center rounded-control bg-ink"
       style={[place, !toast.action && styles.untouchable]}
     >
       <Text tone="page" weight="medium" className="flex-1 px-4 py-3.5">

@@ -22,7 +22,9 @@ export interface PlacedBookmark {
   phraseContent: string | null;
 }
 
-export function bookmarkId({ kind, targetId }: BookmarkTarget): string {
+export type BookmarkName = Pick<Bookmark, 'kind' | 'targetId'>;
+
+export function bookmarkId({ kind, targetId }: BookmarkName): string {
   return derivedId('bookmarks', kind, targetId);
 }
 
@@ -32,7 +34,7 @@ export function toSnippet(text: string): string {
 
 export async function isBookmarked(
   db: Db,
-  target: BookmarkTarget,
+  target: BookmarkName,
 ): Promise<boolean> {
   return (await db.$count(bookmarks, eq(bookmarks.id, bookmarkId(target)))) > 0;
 }

@@ -1,6 +1,7 @@
 /** What the learner has made of a word, and how they change it. */
 import type { Payload, Status } from '@surayomi/contract';
 import type { Word } from '@surayomi/japanese';
+import { sql } from 'drizzle-orm';
 
 import { forEachYielding } from '../../lib/async/yielding';
 import { vocabId, wordName } from '../../lib/ids';
@@ -40,6 +41,26 @@ export async function readStatuses(
     .where(isAnyWordOf(list));
   const byName = new Map(rows.map(row => [wordName(row), row.status]));
   return list.map(word => byName.get(wordName(word)) ?? newCard.status);
+}
+
+export interface Standing {
+  status: Status;
+  /** How often the word stands in one text. */
+  count: number;
+}
+
+export async function readStanding(
+  db: Db,
+  { lemma, reading }: Word,
+  textId: string,
+): Promise<Standing> {
+  const [[status, count] = [newCard.status, 0]] = await db.values<
+    [Status, number]
+  >(sql`
+    select status, coalesce(count, 0) from words
+    left join text_words on word_key = words.key and text_id = ${textId}
+    where lemma = ${lemma} and reading = ${reading}`);
+  return { status, count };
 }
 
 /** Changes each word's card. A word takes the source given when it has none, or when it starts being learned. */

@@ -1,4 +1,7 @@
 /** Bookmarks of words, sentences and texts. */
+import type { QueryKey } from '@tanstack/react-query';
+import useLatestCallback from 'use-latest-callback';
+
 import {
   countBookmarks,
   isBookmarked,
@@ -7,6 +10,7 @@ import {
   type Bookmark,
   type BookmarkCounts,
   type BookmarkKind,
+  type BookmarkName,
   type BookmarkTarget,
   type PlacedBookmark,
 } from '../../db/notebook/bookmarks';
@@ -16,6 +20,7 @@ import {
   useLocalQuery,
   type Mutation,
   type Query,
+  type Read,
 } from '../local';
 import { usePagedQuery, type PagedQuery } from '../paged';
 
@@ -26,15 +31,19 @@ export interface BookmarkSwitch {
   toggle: () => void;
 }
 
-export function useBookmark(target: BookmarkTarget): BookmarkSwitch {
-  const { data: bookmarked = false } = useLocalQuery(
+export function bookmarkOf(target: BookmarkName): [QueryKey, Read<boolean>] {
+  return [
     ['bookmarks', target.kind, target.targetId],
     db => isBookmarked(db, target),
-  );
+  ];
+}
+
+export function useBookmark(target: BookmarkTarget): BookmarkSwitch {
+  const { data: bookmarked = false } = useLocalQuery(...bookmarkOf(target));
   const { mutate } = useLocalMutation<boolean>((tx, wanted) =>
     setBookmarked(tx, target, wanted),
   );
-  return { bookmarked, toggle: () => mutate(!bookmarked) };
+  return { bookmarked, toggle: useLatestCallback(() => mutate(!bookmarked)) };
 }
 
 export interface ListedBookmark extends PlacedBookmark {

@@ -1,14 +1,12 @@
 /** A text, its phrases and the learner's place in it. */
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQueries } from '@tanstack/react-query';
+import { useMutation, useQueries, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { toHiragana } from 'wanakana';
 
 import { readPhrases } from '../../db/texts/phrases';
 import {
   findPhraseIndex,
   savePosition,
-  searchPhrases,
   setFinished,
 } from '../../db/texts/reading';
 import { readPhraseRange, type ShownPhrase } from '../../db/texts/shownPhrases';
@@ -28,9 +26,20 @@ import {
 
 export type { ShownPhrase, TextSummary };
 
+export const textKey = (textId: string): QueryKey => [
+  'texts',
+  textId,
+  'summary',
+];
+export const phrasePagesKey = (textId: string): QueryKey => [
+  'texts',
+  textId,
+  'phrases',
+];
+
 /** Null once the text has been deleted. */
 export function useText(textId: string): Query<TextSummary | null> {
-  return useLocalQuery(['texts', textId], db => readTextSummary(db, textId));
+  return useLocalQuery(textKey(textId), db => readTextSummary(db, textId));
 }
 
 export function usePhraseIndex(
@@ -69,26 +78,13 @@ export function usePhraseWindow(textId: string, page: number): PhraseWindow {
     .map(near => near * PHRASES_PER_PAGE);
   return useQueries({
     queries: starts.map(first => ({
-      ...localQuery(learner, ['texts', textId, 'phrases', first], db =>
+      ...localQuery(learner, [...phrasePagesKey(textId), first], db =>
         readPhraseRange(db, textId, first, first + PHRASES_PER_PAGE - 1),
       ),
       enabled,
     })),
     combine: combinePages,
   });
-}
-
-/** The indexes of the phrases that hold `query`, in any conjugation. */
-export function usePhraseSearch(
-  textId: string,
-  query: string,
-): Query<number[]> {
-  return useLocalQuery(
-    ['texts', textId, 'search', query],
-    async db =>
-      query === '' ? [] : searchPhrases(db, textId, query, toHiragana(query)),
-    { keepPrevious: true },
-  );
 }
 
 /** Moves an open text ahead of the others that wait for the analyser. */

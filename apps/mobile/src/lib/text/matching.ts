@@ -1,5 +1,5 @@
 /** Compares names, and what is searched for, as a person would. */
-import { toHiragana } from 'wanakana';
+import { toHiragana } from '@surayomi/japanese';
 
 /** Case, width and spacing make no difference: 夏目 漱石 is 夏目漱石. */
 export function nameKey(name: string): string {
@@ -8,7 +8,7 @@ export function nameKey(name: string): string {
 
 /** Nor does the choice of kana. */
 export function searchKey(text: string): string {
-  return nameKey(text).replace(/[ァ-ヶ]+/g, katakana => toHiragana(katakana));
+  return toHiragana(nameKey(text));
 }
 
 /** The key of each word of a query. A match must hold them all. */

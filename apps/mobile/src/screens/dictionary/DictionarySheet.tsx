@@ -1,33 +1,37 @@
 /** The Dictionary sheet: a word's entry, or the other words that the tapped spot could be. */
-import type { Token, Word } from '@surayomi/japanese';
-import { useState, type ReactNode } from 'react';
+import type { Token } from '@surayomi/japanese';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 
 import { Loaded } from '../../components';
+import { useWordLookup } from '../../hooks/reading/lookup';
 import type { ShownPhrase } from '../../hooks/reading/reading';
-import { useWordLookup } from '../../hooks/reading/words';
-import { wordOf } from '../../lib/reading/shownToken';
+import { wordOf, type ShownToken } from '../../lib/reading/shownToken';
 import { Alternatives } from './components/Alternatives';
 import { EntryPage } from './components/EntryPage';
 
 interface Props {
-  word: Word;
-  token?: Token;
+  tapped: ShownToken;
   phrase?: ShownPhrase;
 }
 
-export function DictionarySheet({ phrase, ...tapped }: Props): ReactNode {
-  const [{ word, token }, setShown] = useState(tapped);
+export const DictionarySheet = memo(function DictionarySheet({
+  tapped,
+  phrase,
+}: Props): ReactNode {
+  const [corrected, setCorrected] = useState<ShownToken>();
+  const token = corrected ?? tapped;
   const [doubting, setDoubting] = useState(false);
-  const lookup = useWordLookup(word, token?.surface);
+  const lookup = useWordLookup(wordOf(token), token.surface);
+  const doubt = useCallback(() => setDoubting(true), []);
 
   function settle(chosen?: Token): void {
     setDoubting(false);
     if (chosen) {
-      setShown({ word: wordOf(chosen), token: chosen });
+      setCorrected({ ...chosen, status: 'unknown' });
     }
   }
 
-  if (doubting && token && phrase) {
+  if (doubting && phrase) {
     return <Alternatives phrase={phrase} current={token} onDone={settle} />;
   }
   return (
@@ -35,12 +39,11 @@ export function DictionarySheet({ phrase, ...tapped }: Props): ReactNode {
       {found => (
         <EntryPage
           {...found}
-          word={word}
           token={token}
           phrase={phrase}
-          onDoubt={token && phrase && (() => setDoubting(true))}
+          onDoubt={phrase && doubt}
         />
       )}
     </Loaded>
   );
-}
+});

@@ -1,27 +1,43 @@
 /** Opens the Dictionary sheet on a tapped token. */
-import type { Token } from '@surayomi/japanese';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useSheets } from '../../components';
 import type { ShownPhrase } from '../../hooks/reading/reading';
-import { usePrefetchLookup } from '../../hooks/reading/words';
-import { wordOf } from '../../lib/reading/shownToken';
+import { usePrefetchLookup } from '../../hooks/reading/lookup';
+import type { ShownToken } from '../../lib/reading/shownToken';
 import { DictionarySheet } from './DictionarySheet';
 
-/** The sheet waits for its entry, so that it is drawn once and at its full height, unless the database is busy. */
+/** The sheet waits for its entry, so that it is drawn once and at its full height, unless the dictionary is still opening. */
 const LONGEST_WAIT_MS = 100;
 
 /** `phrase` is left out for Japanese that is not in the library. */
-export function useLookUp(): (token: Token, phrase?: ShownPhrase) => void {
+export function useLookUp(): (token: ShownToken, phrase?: ShownPhrase) => void {
   const sheets = useSheets();
   const prefetch = usePrefetchLookup();
-  return useLatestCallback(async (token: Token, phrase?: ShownPhrase) => {
+  return useLatestCallback(async (token: ShownToken, phrase?: ShownPhrase) => {
     await Promise.race([
-      prefetch(token),
+      prefetch(token, phrase?.textId),
       new Promise(resolve => setTimeout(resolve, LONGEST_WAIT_MS)),
     ]);
-    sheets.show(
-      <DictionarySheet word={wordOf(token)} token={token} phrase={phrase} />,
-    );
+    sheets.show(<DictionarySheet tapped={token} phrase={phrase} />);
+  });
+}
+
+/** Draws the sheet out of sight for a token that may be about to be tapped. It stands by until the screen is left. */
+export function useReadyLookUp(): (
+  token: ShownToken,
+  phrase: ShownPhrase,
+) => void {
+  const sheets = useSheets();
+  const prefetch = usePrefetchLookup();
+  const navigation = useNavigation();
+  useFocusEffect(useCallback(() => () => sheets.standBy(null), [sheets]));
+  return useLatestCallback(async (token: ShownToken, phrase: ShownPhrase) => {
+    await prefetch(token, phrase.textId);
+    if (navigation.isFocused()) {
+      sheets.standBy(<DictionarySheet tapped={token} phrase={phrase} />);
+    }
   });
 }

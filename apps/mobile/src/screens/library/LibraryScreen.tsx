@@ -4,15 +4,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 
-import { IconButton, Loaded, Screen } from '../../components';
+import { IconButton, Loaded, Screen, SearchHeader } from '../../components';
 import { useTexts } from '../../hooks/library/texts';
 import { useWordsKnownAndDue } from '../../hooks/study/tallies';
 import { useT } from '../../i18n/wording';
 import { FirstSyncProgress } from '../account/FirstSyncProgress';
 import { LibraryOverview } from './components/LibraryOverview';
-import { SearchBar } from './components/SearchBar';
 import { TextList } from './components/TextList';
 
 export function LibraryScreen(): ReactNode {
@@ -21,6 +20,7 @@ export function LibraryScreen(): ReactNode {
   const words = useWordsKnownAndDue().data;
   const library = useTexts();
   const [query, setQuery] = useState<string | null>(null);
+  const closeSearch = useCallback(() => setQuery(null), []);
 
   return (
     <Screen
@@ -32,7 +32,13 @@ export function LibraryScreen(): ReactNode {
         />
       }
     >
-      {query !== null && <SearchBar onSearch={setQuery} />}
+      {query !== null && (
+        <SearchHeader
+          label={t('library.search.label')}
+          onSearch={setQuery}
+          onCancel={closeSearch}
+        />
+      )}
       <FirstSyncProgress />
       <Loaded query={library}>
         {texts => (

@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Reader } from './components/Reader';
 
 export function TextViewScreen({ route }: ScreenProps<'TextView'>): ReactNode {
-  const { textId, phraseId } = route.params;
+  const { textId, phraseId, found } = route.params;
   const text = useText(textId);
   const sought = usePhraseIndex(textId, phraseId);
 
@@ -17,12 +17,13 @@ export function TextViewScreen({ route }: ScreenProps<'TextView'>): ReactNode {
         key={`${textId} ${phraseId}`}
         text={text.data}
         soughtIndex={sought.data ?? null}
+        found={found}
       />
     );
   }
   return (
     <Screen title="">
-      <Loaded query={text}>{found => !found && <TextGone />}</Loaded>
+      <Loaded query={text}>{summary => !summary && <TextGone />}</Loaded>
     </Screen>
   );
 }

@@ -1,14 +1,15 @@
 /** Follows where the learner is in a text, here or on another device, and saves it as they read. */
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useShowToast } from '../../components';
 import type { TextSummary } from '../../hooks/reading/reading';
 import { useT } from '../../i18n/wording';
 import { afterScroll, type Visit } from '../../lib/reading/readingPlace';
+import type { Found } from '../../navigation/routes';
 import { useDelayedSave } from './useDelayedSave';
 
-/** A phrase that the view is sent to. Each jump that moves the view has a new `turn`. */
+/** A phrase that the view is sent to. Each jump has a new `turn`. */
 interface Destination extends Omit<Visit, 'stage'> {
   turn: number;
   /** What Find is looking for there. */
@@ -19,8 +20,6 @@ export interface ReadingPlace {
   destination: Destination;
   /** The first phrase in view. */
   index: number;
-  /** Shows a phrase, and leaves the saved position alone. */
-  jumpTo(index: number, lookingUp: boolean, sought?: string): void;
   /** Makes a phrase the learner's place, and offers the way back. */
   moveTo(index: number): void;
   onScrolled(first: number, last: number): void;
@@ -31,6 +30,7 @@ export interface ReadingPlace {
 export function useReadingPlace(
   text: TextSummary,
   soughtIndex: number | null,
+  found: Found | undefined,
 ): ReadingPlace {
   const t = useT();
   const showToast = useShowToast();
@@ -52,31 +52,31 @@ export function useReadingPlace(
     saveSoon(position);
   }
 
-  const jumpTo = useLatestCallback(
-    (anchor: number, lookingUp: boolean, sought?: string) => {
-      // Most keystrokes of a search keep its match, and need no new list.
-      const isThere = anchor === destination.anchor && anchor === index;
-      visit.current = {
-        anchor,
-        lookingUp,
-        stage: isThere ? 'arrived' : 'arriving',
-      };
-      setIndex(anchor);
-      setDestination(({ turn }) => ({
-        anchor,
-        lookingUp,
-        sought,
-        turn: isThere ? turn : turn + 1,
-      }));
-    },
-  );
+  /** Shows a phrase, and leaves the saved position alone. */
+  const jumpTo = useLatestCallback((anchor: number, sought?: string) => {
+    const lookingUp = sought !== undefined;
+    visit.current = { anchor, lookingUp, stage: 'arriving' };
+    setIndex(anchor);
+    setDestination(({ turn }) => ({
+      anchor,
+      lookingUp,
+      sought,
+      turn: turn + 1,
+    }));
+  });
+
+  useLayoutEffect(() => {
+    if (found) {
+      jumpTo(found.index, found.query);
+    }
+  }, [jumpTo, found]);
 
   function jumpWithWayBack(anchor: number): void {
-    jumpTo(anchor, false);
+    jumpTo(anchor);
     showToast(t('reader.jumped', { phrase: anchor + 1 }), {
       label: t('reader.goBack'),
       onPress() {
-        jumpTo(index, false);
+        jumpTo(index);
         save(index);
       },
     });
@@ -113,7 +113,7 @@ export function useReadingPlace(
   useEffect(followOtherDevice, [followOtherDevice, text.readAt]);
 
   return useMemo(
-    () => ({ destination, index, jumpTo, moveTo, onScrolled, onRead }),
-    [destination, index, jumpTo, moveTo, onScrolled, onRead],
+    () => ({ destination, index, moveTo, onScrolled, onRead }),
+    [destination, index, moveTo, onScrolled, onRead],
   );
 }

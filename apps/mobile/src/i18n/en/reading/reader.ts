@@ -17,9 +17,19 @@ export const reader = {
     label: 'Find in text',
     previous: 'Previous match',
     next: 'Next match',
-    none: 'No matches',
+    all: 'All matches',
     count: '{{match, number}} of {{total, number}}',
-    hint: 'Finds a word in any of its forms',
+    total_one: 'In {{count, number}} phrase',
+    total_other: 'In {{count, number}} phrases',
+    phrase: '{{phrase, number}}',
+    hint: {
+      title: 'Find a word in any of its forms',
+      message: 'Type it in kanji, kana or romaji.',
+    },
+    none: {
+      title: 'No matches',
+      message: 'Try the word’s dictionary form, or only a part of it.',
+    },
   },
   display: {
     title: 'Text size and furigana',

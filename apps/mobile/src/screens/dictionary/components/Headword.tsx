@@ -2,12 +2,14 @@
 import { toHiragana, type Token } from '@surayomi/japanese';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Badge, IconButton, Text } from '../../../components';
 import { useBookmark } from '../../../hooks/notebook/bookmarks';
-import type { DictEntry, MetWord } from '../../../hooks/reading/words';
+import type { DictEntry } from '../../../hooks/reading/lookup';
+import type { MetWord } from '../../../hooks/reading/words';
 import { describeForms } from '../../../i18n/describeForms';
 import { useT } from '../../../i18n/wording';
 import { vocabId } from '../../../lib/ids';
@@ -20,11 +22,7 @@ interface Props {
   token?: Token;
 }
 
-export const Headword = memo(function Headword({
-  word,
-  entry,
-  token,
-}: Props): ReactNode {
+export function Headword({ word, entry, token }: Props): ReactNode {
   const t = useT();
   const { device } = useServices();
   const headword = entry?.headword ?? word.lemma;
@@ -39,6 +37,7 @@ export const Headword = memo(function Headword({
     textId: word.source?.textId ?? null,
     phraseId: word.source?.phraseId ?? null,
   });
+  const speak = useLatestCallback(() => device.speak(reading || headword));
 
   return (
     <View className="gap-1 pb-3 pl-4 pr-1.5">
@@ -55,7 +54,7 @@ export const Headword = memo(function Headword({
         <IconButton
           icon={Volume2}
           label={t('dictionary.speak')}
-          onPress={() => device.speak(reading || headword)}
+          onPress={speak}
         />
         <IconButton
           icon={Bookmark}
@@ -90,4 +89,4 @@ export const Headword = memo(function Headword({
       ) : null}
     </View>
   );
-});
+}

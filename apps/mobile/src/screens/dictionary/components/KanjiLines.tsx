@@ -1,20 +1,17 @@
 /** The kanji of a word with their meanings. Each opens its own page. */
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Glyph, Text } from '../../../components';
-import type { KanjiEntry } from '../../../hooks/reading/words';
+import type { KanjiEntry } from '../../../hooks/reading/lookup';
 
 interface Props {
   kanji: KanjiEntry[];
   onOpen: (char: string) => void;
 }
 
-export const KanjiLines = memo(function KanjiLines({
-  kanji,
-  onOpen,
-}: Props): ReactNode {
+export function KanjiLines({ kanji, onOpen }: Props): ReactNode {
   if (kanji.length === 0) {
     return null;
   }
@@ -27,11 +24,13 @@ export const KanjiLines = memo(function KanjiLines({
           onPress={() => onOpen(char)}
           className="min-h-11 flex-row items-center gap-3 px-4 active:opacity-60"
         >
-          <View className="min-h-9 min-w-9 items-center justify-center rounded-small bg-fill">
-            <Text variant="heading" weight="regular">
-              {char}
-            </Text>
-          </View>
+          <Text
+            variant="heading"
+            weight="regular"
+            className="min-w-9 rounded-small bg-fill py-[5px] text-center"
+          >
+            {char}
+          </Text>
           <Text tone="ink-soft" numberOfLines={1} className="flex-1">
             {meanings.join(', ')}
           </Text>
@@ -40,4 +39,4 @@ export const KanjiLines = memo(function KanjiLines({
       ))}
     </View>
   );
-});
+}

@@ -1,9 +1,9 @@
 /** An entry's meanings, numbered, with the part of speech named wherever it changes. */
-import { memo, useState, type ReactNode } from 'react';
+import { Fragment, memo, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '../../../components';
-import type { DictEntry } from '../../../hooks/reading/words';
+import type { DictEntry } from '../../../hooks/reading/lookup';
 import { useT } from '../../../i18n/wording';
 
 const FIRST_SENSES = 4;
@@ -12,7 +12,8 @@ export const Senses = memo(function Senses({
   senses,
 }: Pick<DictEntry, 'senses'>): ReactNode {
   const t = useT();
-  const [expanded, setExpanded] = useState(senses.length <= FIRST_SENSES + 1);
+  const [opened, setOpened] = useState(false);
+  const expanded = opened || senses.length <= FIRST_SENSES + 1;
   const shown = expanded ? senses : senses.slice(0, FIRST_SENSES);
 
   /** A code without words of its own, such as `v5m`, takes its family's. */
@@ -35,13 +36,13 @@ export const Senses = memo(function Senses({
           partsOfSpeech[at] !== '' &&
           partsOfSpeech[at] !== partsOfSpeech[at - 1];
         return (
-          <View key={at}>
+          <Fragment key={at}>
             {newPart && (
               <Text
                 japanese
                 variant="caption"
                 tone="ink-faint"
-                className="pb-0.5 pt-1.5"
+                className="-mb-0.5 pt-1.5"
               >
                 {partsOfSpeech[at]}
               </Text>
@@ -57,13 +58,13 @@ export const Senses = memo(function Senses({
                 {usage !== '' && <Text tone="ink-faint">{` · ${usage}`}</Text>}
               </Text>
             </View>
-          </View>
+          </Fragment>
         );
       })}
       {!expanded && (
         <Pressable
           role="button"
-          onPress={() => setExpanded(true)}
+          onPress={() => setOpened(true)}
           className="-mb-3 min-h-11 justify-center pl-6 active:opacity-60"
         >
           <Text variant="label" tone="ink-soft">

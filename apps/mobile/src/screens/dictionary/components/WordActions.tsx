@@ -3,22 +3,20 @@ import type { Status } from '@surayomi/contract';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import useLatestCallback from 'use-latest-callback';
 
 import { Button, StatusPicker } from '../../../components';
-import { useSetWordStatus, type MetWord } from '../../../hooks/reading/words';
+import { useMarkWord } from '../../../hooks/reading/marking';
+import type { MetWord } from '../../../hooks/reading/words';
 import { useT } from '../../../i18n/wording';
 
 interface Props {
   word: MetWord;
-  status: Status;
+  /** Its status where it was tapped. */
+  shown: Status;
 }
 
-export function WordActions({ word, status }: Props): ReactNode {
-  const { mutate } = useSetWordStatus();
-  const mark = useLatestCallback((chosen: Status) =>
-    mutate({ words: [word], status: chosen }),
-  );
+export function WordActions({ word, shown }: Props): ReactNode {
+  const [status, mark] = useMarkWord(word, shown);
   return <Controls status={status} onMark={mark} />;
 }
 

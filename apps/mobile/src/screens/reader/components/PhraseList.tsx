@@ -1,16 +1,26 @@
 /** The text's phrases, virtualised. The list holds only their indexes; the phrases near the view are read as needed. */
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 
 import { Loading } from '../../../components';
 import {
   PHRASES_PER_PAGE,
   usePhraseWindow,
+  type ShownPhrase,
 } from '../../../hooks/reading/reading';
 import { useOpeningLayout } from '../useOpeningLayout';
 import type { ReadingPlace } from '../useReadingPlace';
-import { PhraseRow } from './PhraseRow';
+import { useWordTaps, type WordTaps } from '../useWordTaps';
+import { PhraseRow, type PhraseRowProps } from './PhraseRow';
 import { TextEnd } from './TextEnd';
 
 /** A sliver of the phrase above does not make it the one being read. */
@@ -26,20 +36,19 @@ interface Props {
   place: ReadingPlace;
 }
 
+/** Rows take their phrases from here, so that a page that arrives or changes does not draw the list again. */
+const NearPhrases = createContext<ReadonlyMap<number, ShownPhrase>>(new Map());
+
 export const PhraseList = memo(function PhraseList({
-  textId,
-  phraseCount,
-  finished,
-  place,
+  place: { index, destination, onRead, onScrolled },
+  ...text
 }: Props): ReactNode {
-  const { destination, onRead } = place;
   const { byIndex, complete } = usePhraseWindow(
-    textId,
-    Math.floor(place.index / PHRASES_PER_PAGE),
+    text.textId,
+    Math.floor(index / PHRASES_PER_PAGE),
   );
-  const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
-  const { sought } = destination;
-  const highlighted = destination.lookingUp ? destination.anchor : null;
+
+  const taps = useWordTaps(byIndex.get(index), onRead);
 
   // Opening on rows of their true height lands exactly on the phrase.
   const [ready, setReady] = useState(false);
@@ -47,28 +56,49 @@ export const PhraseList = memo(function PhraseList({
     setReady(true);
   }
 
-  const layout = useOpeningLayout(destination.anchor, phraseCount, ready);
+  return ready ? (
+    <NearPhrases value={byIndex}>
+      <Rows
+        {...text}
+        destination={destination}
+        {...taps}
+        onScrolled={onScrolled}
+      />
+    </NearPhrases>
+  ) : (
+    <Loading />
+  );
+});
+
+type RowsProps = Omit<Props, 'place'> &
+  Pick<ReadingPlace, 'destination' | 'onScrolled'> &
+  WordTaps;
+
+const Rows = memo(function Rows({
+  textId,
+  phraseCount,
+  finished,
+  destination: { anchor, lookingUp, sought },
+  onTouchWord,
+  onPressWord,
+  onScrolled,
+}: RowsProps): ReactNode {
+  const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
+  const layout = useOpeningLayout(anchor, phraseCount);
 
   const renderItem = useCallback<ListRenderItem<number>>(
-    ({ item: index }) => {
-      const phrase = byIndex.get(index);
-      return phrase ? (
-        <PhraseRow
-          phrase={phrase}
-          highlighted={index === highlighted}
-          sought={index === highlighted ? sought : undefined}
-          onRead={onRead}
-        />
-      ) : (
-        <View className="h-24" />
-      );
-    },
-    [byIndex, highlighted, sought, onRead],
+    ({ item: index }) => (
+      <Row
+        index={index}
+        highlighted={lookingUp && index === anchor}
+        sought={index === anchor ? sought : undefined}
+        onTouchWord={onTouchWord}
+        onPressWord={onPressWord}
+      />
+    ),
+    [anchor, lookingUp, sought, onTouchWord, onPressWord],
   );
 
-  if (!ready) {
-    return <Loading />;
-  }
   return (
     <FlashList
       testID="phrases"
@@ -76,16 +106,27 @@ export const PhraseList = memo(function PhraseList({
       keyExtractor={String}
       renderItem={renderItem}
       {...layout}
+      maxItemsInRecyclePool={2}
       viewabilityConfig={viewabilityConfig}
       onViewableItemsChanged={({ viewableItems }) => {
         const inView = viewableItems.map(({ item }) => item);
         if (inView.length > 0) {
-          place.onScrolled(Math.min(...inView), Math.max(...inView));
+          onScrolled(Math.min(...inView), Math.max(...inView));
         }
       }}
-      keyboardDismissMode="none"
-      keyboardShouldPersistTaps="handled"
       ListFooterComponent={<TextEnd textId={textId} finished={finished} />}
     />
   );
 });
+
+function Row({
+  index,
+  ...row
+}: Omit<PhraseRowProps, 'phrase'> & { index: number }): ReactNode {
+  const phrase = useContext(NearPhrases).get(index);
+  return phrase ? (
+    <PhraseRow phrase={phrase} {...row} />
+  ) : (
+    <View className="h-24" />
+  );
+}

@@ -9,33 +9,30 @@ import {
 
 import { PhraseText, useSheets } from '../../../components';
 import type { ShownPhrase } from '../../../hooks/reading/reading';
-import { usePrefetchLookup } from '../../../hooks/reading/words';
 import type { ShownToken } from '../../../lib/reading/shownToken';
 import { soughtIn } from '../../../lib/reading/soughtTokens';
 import { usePreferences } from '../../../store/preferences';
-import { useLookUp } from '../../dictionary/useLookUp';
+import type { WordTaps } from '../useWordTaps';
 import { SentenceMenu } from './SentenceMenu';
 
 const LONG_PRESS_MS = 400;
 
-interface Props {
+export interface PhraseRowProps extends WordTaps {
   phrase: ShownPhrase;
   highlighted: boolean;
   /** What Find is looking for in it. */
   sought?: string;
-  onRead: (index: number) => void;
 }
 
 export const PhraseRow = memo(function PhraseRow({
   phrase,
   highlighted,
   sought,
-  onRead,
-}: Props): ReactNode {
+  onTouchWord,
+  onPressWord,
+}: PhraseRowProps): ReactNode {
   const [{ textSize, furigana }] = usePreferences();
   const sheets = useSheets();
-  const lookUp = useLookUp();
-  const prefetchLookup = usePrefetchLookup();
 
   const openMenu = (): void => sheets.show(<SentenceMenu phrase={phrase} />);
   // Lifting the finger after a long press would also count as a tap on the word under it.
@@ -54,8 +51,7 @@ export const PhraseRow = memo(function PhraseRow({
 
   function openWord(token: ShownToken): void {
     if (!heldDown.current) {
-      lookUp(token, phrase);
-      onRead(phrase.index);
+      onPressWord(token, phrase);
     }
   }
 
@@ -79,7 +75,7 @@ export const PhraseRow = memo(function PhraseRow({
             size={textSize}
             furigana={furigana}
             emphasise={sought ? soughtIn(phrase.content, sought) : undefined}
-            onTouchToken={prefetchLookup}
+            onTouchToken={token => onTouchWord(token, phrase)}
             onPressToken={openWord}
             onSentenceAction={openMenu}
           />

@@ -1,7 +1,7 @@
 /** An open text: its header, its phrases and the bars below them. */
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -11,9 +11,10 @@ import {
   type TextSummary,
 } from '../../../hooks/reading/reading';
 import { useT } from '../../../i18n/wording';
+import type { Found } from '../../../navigation/routes';
 import { useReadingPlace } from '../useReadingPlace';
 import { ComprehensionFigure } from './ComprehensionFigure';
-import { FindBar } from './FindBar';
+import { MatchBar } from './MatchBar';
 import { PhraseList } from './PhraseList';
 import { PositionBar } from './PositionBar';
 import { TextMenu } from './TextMenu';
@@ -23,17 +24,19 @@ interface Props {
   text: TextSummary;
   /** The phrase to show highlighted, in place of the one where the learner stopped. */
   soughtIndex: number | null;
+  found?: Found;
 }
 
-export function Reader({ text, soughtIndex }: Props): ReactNode {
+export function Reader({ text, soughtIndex, found }: Props): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
-  const place = useReadingPlace(text, soughtIndex);
-  const [finding, setFinding] = useState(false);
+  const place = useReadingPlace(text, soughtIndex, found);
   useAnalyseFirst(text);
 
-  const find = useLatestCallback(() => setFinding(true));
+  const find = useLatestCallback(() =>
+    navigation.navigate('Find', { textId: text.id }),
+  );
   const edit = useLatestCallback(() =>
     navigation.navigate('TextEditor', {
       textId: text.id,
@@ -63,12 +66,8 @@ export function Reader({ text, soughtIndex }: Props): ReactNode {
           place={place}
         />
       </View>
-      {finding ? (
-        <FindBar
-          textId={text.id}
-          place={place}
-          onClose={() => setFinding(false)}
-        />
+      {found ? (
+        <MatchBar textId={text.id} found={found} />
       ) : (
         <>
           <PositionBar

@@ -1,0 +1,60 @@
+/** Finding a word in a text. */
+import { expect, seedText, test } from '../support/fixtures';
+import { button, readFromTop } from '../support/steps/common';
+import { openText } from '../support/steps/library';
+
+const filler = (count: number) =>
+  Array.from(
+    { length: count },
+    (_, at) => `${'猫は庭で静かに寝て、'.repeat((at * 3) % 7)}目を覚ました。`,
+  ).join('');
+
+test('Find lists each form of a word, opens the text there and steps through the rest', async ({
+  account,
+  openDevice,
+}) => {
+  const body = [
+    filler(40),
+    '犬が走った。',
+    filler(359),
+    '鳥は走らない。',
+    filler(299),
+    '馬も走る。',
+    filler(50),
+  ];
+  await account.push(seedText('長い話', body.join('')).rows);
+  const page = await openDevice(account);
+  await openText(page, '長い話');
+  const rows = page.getByTestId('match-row');
+
+  async function expectMatch(index: number) {
+    const phrase = page.getByTestId(`phrase-${index}`);
+    await expect(phrase.getByTestId('highlight')).toBeVisible();
+    await expect(page.getByTestId(`phrase-${index - 1}`)).toBeAttached();
+    const { y } = await page.getByTestId('phrases').boundingBox();
+    await expect
+      .poll(async () => Math.abs((await phrase.boundingBox()).y - y))
+      .toBeLessThan(2);
+  }
+
+  await button(page, 'Find in text').click();
+  await page.getByRole('searchbox').pressSequentially('hashiru');
+  await expect
+    .poll(() => readFromTop(rows))
+    .toEqual(['犬が走った。\n41', '鳥は走らない。\n401', '馬も走る。\n701']);
+  await rows.getByText('走らない').click();
+  await expect(page.getByText('2 of 3')).toBeVisible();
+  await expectMatch(400);
+  await button(page, 'Next match').click();
+  await expectMatch(700);
+  await button(page, 'Next match').click();
+  await expectMatch(40);
+
+  await button(page, 'All matches').click();
+  await expect(page.getByText('In 3 phrases')).toBeVisible();
+  await page.getByRole('searchbox').fill('魚');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Done').click();
+  await expect(page.getByText('41 / 751')).toBeVisible();
+});
