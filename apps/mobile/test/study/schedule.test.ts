@@ -78,16 +78,19 @@ describe('a sitting', () => {
     });
   });
 
-  test('is over exactly when every card is done', () => {
+  test('foresees its next card, and is over exactly when every card is done', () => {
     const presses = fc.array(fc.integer({ min: 0, max: 2 }), { maxLength: 30 });
     const property = fc.property(fc.nat(5), presses, (size, buttons) => {
       const replies = [];
       for (const button of buttons) {
-        const { current, done } = sittingAfter(size, replies);
+        const { current, next, done } = sittingAfter(size, replies);
         expect(current === undefined).toBe(done.every(Boolean));
         if (current !== undefined) {
           expect(done[current]).toBe(false);
           replies.push(answers[button]);
+        }
+        if (next !== undefined) {
+          expect(sittingAfter(size, replies).current).toBe(next);
         }
       }
     });

@@ -40,6 +40,8 @@ interface Turn {
 export interface Sitting extends SittingState {
   /** How many answers have been given. */
   turn: number;
+  /** How often answers have been taken back. */
+  rewinds: number;
   answer(card: ReviewCard, answer: Answer): void;
   undo(): void;
 }
@@ -47,6 +49,7 @@ export interface Sitting extends SittingState {
 /** Each answer is stored as it is given, but the next card does not wait for that. A card whose answer fails to save comes back. */
 export function useSitting(size: number): Sitting {
   const [turns, setTurns] = useState<Turn[]>([]);
+  const [rewinds, setRewinds] = useState(0);
   const turn = turns.length;
   const { mutateAsync: store } = useLocalMutation(
     (tx, [card, answer]: [ReviewCard, Answer]) => storeAnswer(tx, card, answer),
@@ -58,6 +61,7 @@ export function useSitting(size: number): Sitting {
 
   function rewindTo(length: number): void {
     setTurns(taken => taken.slice(0, length));
+    setRewinds(count => count + 1);
   }
 
   return {
@@ -66,6 +70,7 @@ export function useSitting(size: number): Sitting {
       turns.map(taken => taken.answer),
     ),
     turn,
+    rewinds,
     answer(card, answer) {
       const stored = store([card, answer]).catch(() => rewindTo(turn));
       setTurns([...turns, { answer, stored }]);

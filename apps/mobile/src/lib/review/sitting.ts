@@ -6,6 +6,8 @@ export const SITTING_SIZE = 20;
 export interface SittingState {
   /** The index of the card to show. Missing when the sitting is over. */
   current?: number;
+  /** The card after it, if there is one whatever the answer. */
+  next?: number;
   /** How each card went. Good on a second look still counts as Again. */
   outcomes: (Answer | undefined)[];
   /** Whether each card has left the sitting. */
@@ -27,5 +29,6 @@ export function sittingAfter(
     }
     outcomes[card] = answer === 'good' ? (outcomes[card] ?? answer) : answer;
   });
-  return { current: order[given.length], outcomes, done };
+  const [current, next] = order.slice(given.length);
+  return { current, next, outcomes, done };
 }

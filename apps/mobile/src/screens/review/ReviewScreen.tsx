@@ -7,7 +7,7 @@ import { useSitting, useSittingCards } from '../../hooks/study/review';
 import { useT } from '../../i18n/wording';
 import { scopeAfter } from '../../lib/review/scope';
 import type { ScreenProps } from '../../navigation/routes';
-import { Flashcard } from './components/Flashcard';
+import { Deck } from './components/Deck';
 import { SittingProgress } from './components/SittingProgress';
 import { Summary } from './components/Summary';
 
@@ -45,12 +45,7 @@ export function ReviewScreen({
           ) : (
             <>
               <SittingProgress {...sitting} />
-              <Flashcard
-                key={turn}
-                drawn={cards[current]}
-                secondLook={outcomes[current] !== undefined}
-                onAnswer={sitting.answer}
-              />
+              <Deck cards={cards} sitting={sitting} />
             </>
           )
         }

@@ -1,5 +1,5 @@
 /** One turn of a sitting: the card, its phrase's player if it has one, and the answers. */
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components';
@@ -20,7 +20,11 @@ interface Props {
   onAnswer: (drawn: ReviewCard, answer: Answer) => void;
 }
 
-export function Flashcard({ drawn, secondLook, onAnswer }: Props): ReactNode {
+export const Flashcard = memo(function Flashcard({
+  drawn,
+  secondLook,
+  onAnswer,
+}: Props): ReactNode {
   const t = useT();
   const [turned, setTurned] = useState(false);
   const isKanji = 'kanji' in drawn;
@@ -75,4 +79,4 @@ export function Flashcard({ drawn, secondLook, onAnswer }: Props): ReactNode {
       </View>
     </>
   );
-}
+});
