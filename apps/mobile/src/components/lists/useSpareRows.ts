@@ -1,6 +1,6 @@
 /** Lets a list draw the rows in view first, and those past its edges once it has stood for a moment or is scrolled. */
 import type { FlashListProps } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 /** FlashList's own choice on a phone. In a browser it would take twice this. */
@@ -19,7 +19,7 @@ export function useSpareRows(
   const settle = useLatestCallback(() => setSettled(subject));
   useEffect(() => {
     if (!searching) {
-      const timer = setTimeout(settle, SETTLE_MS);
+      const timer = setTimeout(() => startTransition(settle), SETTLE_MS);
       return () => clearTimeout(timer);
     }
   }, [settle, subject, searching]);

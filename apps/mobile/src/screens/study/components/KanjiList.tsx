@@ -1,15 +1,20 @@
 /** The Kanji List: each kanji seen, with its count, its texts and its status. */
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChipStrip, List, Loaded } from '../../../components';
-import { useKanjiList } from '../../../hooks/study/kanji';
+import { useKanjiList, type KanjiInList } from '../../../hooks/study/kanji';
 import { useTally } from '../../../hooks/study/tallies';
 import type { ListView } from '../useListView';
 import { KanjiRow } from './KanjiRow';
 import { SortChip, StatusChips } from './ListControls';
 import { NoCards } from './NoCards';
 import { ReviewPrompt } from './ReviewPrompt';
+
+const renderItem: ListRenderItem<KanjiInList> = ({ item }) => (
+  <KanjiRow listed={item} />
+);
 
 export function KanjiList({ view }: { view: ListView }): ReactNode {
   const { status, sort } = view;
@@ -33,7 +38,7 @@ export function KanjiList({ view }: { view: ListView }): ReactNode {
           data={listed}
           filter={[status, sort]}
           keyExtractor={item => item.lemma}
-          renderItem={({ item }) => <KanjiRow listed={item} />}
+          renderItem={renderItem}
           onEndReached={kanji.readMore}
           ListHeaderComponent={controls}
           ListEmptyComponent={

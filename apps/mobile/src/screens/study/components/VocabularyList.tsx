@@ -90,7 +90,8 @@ export function VocabularyList({
           query={search.query}
           filter={[filter, sort]}
           data={results ?? words.data}
-          keyExtractor={keyOf}
+          // Results are rewritten in place, which costs less than moving them.
+          keyExtractor={found ? undefined : keyOf}
           getItemType={item => typeof item}
           renderItem={renderItem}
           onEndReached={found ? undefined : words.readMore}

@@ -14,7 +14,7 @@ interface Props {
   word: ListedWord;
   /** Missing unless the learner is selecting. */
   ticked?: boolean;
-  /** A search result, which is not ordered by its count and leaves it out. */
+  /** A search result has no count, by which it is not ordered, and no tile, which would mostly repeat the query. */
   found: boolean;
   onToggle: (word: Word) => void;
   onAdd: (word: Word) => void;
@@ -36,7 +36,7 @@ export const VocabularyRow = memo(function VocabularyRow({
   return (
     <WordRow
       {...inBrief}
-      tile={canAdd ? 'none' : card.status}
+      tile={found ? undefined : card.status}
       ticked={ticked}
       trailing={
         found ? <CardBadge card={card} /> : <CardStanding listed={word} />
