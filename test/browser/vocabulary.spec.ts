@@ -67,6 +67,9 @@ test('vocabulary is filtered, searched, marked together and undone', async ({
       await search.fill(query);
       await expectTopRow(page, headword);
     }
+    await expect(wordRows(page)).toHaveCount(6);
+    await button(page, 'Show more from the dictionary').click();
+    await expect(wordRows(page).nth(6)).toBeVisible();
     await search.fill('qqqq');
     await expect(page.getByText('No word found')).toBeVisible();
     await search.fill('umbrella');

@@ -36,6 +36,11 @@ export const study = {
     select: 'Select words',
     own: 'In your vocabulary',
     others: 'In the dictionary',
+    showMore: 'Show more',
+    showMoreOf: {
+      own: 'Show more of your vocabulary',
+      others: 'Show more from the dictionary',
+    },
     add: 'Add {{word}} to vocabulary',
     selected_zero: 'Tick words to mark',
     selected_one: 'Mark {{count, number}} word as',

@@ -1,13 +1,12 @@
 /** The words of a filter, or what a search found among them and in the dictionary. */
 import type { Word } from '@surayomi/japanese';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState, List, Loaded } from '../../../components';
 import {
   useVocabulary,
-  type FoundWords,
   type ListedWord,
   type WordSearch,
 } from '../../../hooks/study/vocabulary';
@@ -16,23 +15,15 @@ import { wordName } from '../../../lib/ids';
 import type { ListView } from '../useListView';
 import { useMarkWithUndo } from '../useMarkWithUndo';
 import type { Selection } from '../useSelection';
-import { ListHeading } from './ListHeading';
+import { useShortlist, type Heading } from '../useShortlist';
 import { NoCards } from './NoCards';
+import { ResultsHeading } from './ResultsHeading';
 import { VocabularyRow } from './VocabularyRow';
 
-type Section = keyof FoundWords;
-type Item = ListedWord | Section;
-
-const sections: Section[] = ['own', 'others'];
-
-function inSections(found: FoundWords): Item[] {
-  return sections.flatMap(section =>
-    found[section].length > 0 ? [section, ...found[section]] : [],
-  );
-}
+type Item = ListedWord | Heading;
 
 function keyOf(item: Item): string {
-  return typeof item === 'string' ? item : wordName(item);
+  return 'section' in item ? item.section : wordName(item);
 }
 
 interface Props {
@@ -52,15 +43,15 @@ export function VocabularyList({
   const { sort, change, ...filter } = view;
   const words = useVocabulary(filter, sort);
   const found = search.found.data;
-  const results = useMemo(() => found && inSections(found), [found]);
+  const { items: results, unfold } = useShortlist(search, ticked);
   const searching = Boolean(found);
   const { mark } = useMarkWithUndo();
   const add = useLatestCallback((word: Word) => mark([word], 'learning'));
 
   const renderItem = useCallback(
     ({ item }: { item: Item }): ReactElement =>
-      typeof item === 'string' ? (
-        <ListHeading label={t(`study.words.${item}`)} />
+      'section' in item ? (
+        <ResultsHeading {...item} onUnfold={unfold} />
       ) : (
         <VocabularyRow
           word={item}
@@ -70,7 +61,7 @@ export function VocabularyList({
           onAdd={add}
         />
       ),
-    [t, ticked, searching, toggle, add],
+    [unfold, ticked, searching, toggle, add],
   );
 
   const empty = found ? (
@@ -92,7 +83,7 @@ export function VocabularyList({
           data={results ?? words.data}
           // Results are rewritten in place, which costs less than moving them.
           keyExtractor={found ? undefined : keyOf}
-          getItemType={item => typeof item}
+          getItemType={item => ('section' in item ? item.section : 'word')}
           renderItem={renderItem}
           onEndReached={found ? undefined : words.readMore}
           ListHeaderComponent={header}
