@@ -6,6 +6,9 @@ import type { Tour } from './tour';
 export async function study(tour: Tour): Promise<void> {
   const { page, press, open, openTab, visitSheet, visitScreen } = tour;
   await openTab('Study', wordRows(page));
+  await page.getByRole('searchbox').fill('train');
+  await tour.look('In the dictionary');
+  await press('Clear');
   await visitSheet('All texts', 'Words from');
   await visitScreen(wordRows(page).first(), 'Your sentences');
   await open('More', 'Export for Anki');

@@ -24,7 +24,7 @@ export function startTour(
   page: Page,
   inspect: (name: string) => Promise<void>,
 ): Tour {
-  const inFront = page.locator(':not([aria-hidden=true] *)');
+  const inFront = page.locator(':visible:not([aria-hidden=true] *)');
 
   function press(target: Target): Promise<void> {
     if (typeof target === 'string') {
