@@ -26,9 +26,10 @@ export interface MediaPicker {
 
 function useTrial(): [DeckProps | null, (file: MediaFile) => Promise<boolean>] {
   const [trial, setTrial] = useState<DeckProps | null>(null);
-  const canPlay = (file: MediaFile): Promise<boolean> =>
-    new Promise<boolean>(resolve => {
-      setTimeout(() => resolve(true), LONGEST_TRIAL_MS);
+  function canPlay(file: MediaFile): Promise<boolean> {
+    let timer: ReturnType<typeof setTimeout>;
+    return new Promise<boolean>(resolve => {
+      timer = setTimeout(() => resolve(true), LONGEST_TRIAL_MS);
       setTrial({
         file,
         ref(deck) {
@@ -38,7 +39,11 @@ function useTrial(): [DeckProps | null, (file: MediaFile) => Promise<boolean>] {
           );
         },
       });
-    }).finally(() => setTrial(null));
+    }).finally(() => {
+      clearTimeout(timer);
+      setTrial(null);
+    });
+  }
   return [trial, canPlay];
 }
 
