@@ -58,3 +58,35 @@ test('Find lists each form of a word, opens the text there and steps through the
   await button(page, 'Done').click();
   await expect(page.getByText('41 / 751')).toBeVisible();
 });
+
+test('the list of matches opens again at the one in view, and goes on from there', async ({
+  account,
+  openDevice,
+}) => {
+  await account.push(seedText('猫', '猫が寝た。'.repeat(120)).rows);
+  const page = await openDevice(account);
+  await openText(page, '猫');
+  const match = (number: number) => button(page, `猫が寝た。 ${number}`);
+  const scrollTo = (number: number) =>
+    expect(async () => {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, 300);
+      await expect(match(number)).toBeInViewport({ timeout: 150 });
+    }).toPass({ intervals: [0], timeout: 60_000 });
+
+  await button(page, 'Find in text').click();
+  await page.getByRole('searchbox').fill('猫');
+  await match(1).click();
+  await button(page, 'Previous match').click();
+  await expect(page.getByText('120 of 120')).toBeVisible();
+  await button(page, 'All matches').click();
+  await expect(match(120)).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('寝る');
+  await match(7).click();
+  await expect(page.getByText('7 of 120')).toBeVisible();
+  await button(page, 'All matches').click();
+  await expect(match(14)).toBeInViewport();
+  await expect(match(7)).toBeInViewport();
+  await scrollTo(120);
+});

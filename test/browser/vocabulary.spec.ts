@@ -43,7 +43,11 @@ test('vocabulary is filtered, searched, marked together and undone', async ({
     await page.mouse.down();
     await expect(page.getByText('Mark 1 word as')).toBeVisible();
     await page.mouse.up();
-    await wordRows(page, '犬').click();
+    expect(await button(page, 'Undo').count()).toBe(0);
+    await search.fill('いぬ');
+    await expectTopRow(page, '犬');
+    await button(page, 'Select all').click();
+    await button(page, 'Clear').click();
     await button(page, 'Learning').click();
     await expect(page.getByRole('status')).toContainText(
       '2 words marked Learning',

@@ -40,5 +40,10 @@ export { Loaded, Loading } from './states/Loaded';
 export { Notice } from './states/Notice';
 export { TextGone } from './states/TextGone';
 export { Text, type Tone } from './Text';
-export { ToastHost, useCurrentToast, useShowToast } from './toast/ToastHost';
+export {
+  ToastHost,
+  useCurrentToast,
+  useClearOfToast,
+  useShowToast,
+} from './toast/ToastHost';
 export { useIsShortScreen } from './useIsShortScreen';

@@ -31,7 +31,7 @@ export type Routes = {
   Authors: undefined;
   /** Opens at `phraseId`, highlighted, or else where the learner stopped. */
   TextView: { textId: string; phraseId?: string; found?: Found };
-  Find: { textId: string; query?: string };
+  Find: { textId: string; query?: string; fromMatch?: number };
   TextEditor: { textId: string; phraseIndex?: number };
   TextOverview: { textId: string };
   TextVocabulary: { textId: string };

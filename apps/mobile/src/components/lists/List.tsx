@@ -1,4 +1,4 @@
-/** A long list that starts at its top. Opening, filtering or searching it draws no more than the rows in view. */
+/** A long list. Opening, filtering or searching it draws no more than the rows in view. */
 import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
@@ -34,10 +34,15 @@ export function List<Item>({ query, filter, ...rest }: Props<Item>): ReactNode {
     Boolean(query),
   );
   useScrollToTop(list);
+  const lastQuery = useRef(query);
   useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) {
+    if (
+      query !== lastQuery.current &&
+      list.current?.getAbsoluteLastScrollOffset()
+    ) {
       list.current.scrollToTop({ animated: false });
     }
+    lastQuery.current = query;
   }, [query]);
 
   return <FlashList ref={list} {...settings} {...spareRows} {...rest} />;

@@ -28,6 +28,7 @@ const PLAIN_MS = 2500;
 const WITH_ACTION_MS = 6000;
 
 const ShowContext = createContext<ShowToast | null>(null);
+const HideContext = createContext<(() => void) | null>(null);
 const CurrentContext = createContext<Toast | null>(null);
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
@@ -43,6 +44,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     setToast({ message, action: action && { ...action, onPress: act } });
   }, []);
 
+  const hide = useCallback(() => setToast(null), []);
+
   useEffect(() => {
     if (toast) {
       const timer = setTimeout(
@@ -55,13 +58,21 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <ShowContext value={show}>
-      <CurrentContext value={toast}>{children}</CurrentContext>
+      <HideContext value={hide}>
+        <CurrentContext value={toast}>{children}</CurrentContext>
+      </HideContext>
     </ShowContext>
   );
 }
 
 export function useShowToast(): ShowToast {
   return useRequiredContext(ShowContext);
+}
+
+/** For a bar that comes up where an earlier toast may still be standing. */
+export function useClearOfToast(): void {
+  const hide = useRequiredContext(HideContext);
+  useEffect(hide, [hide]);
 }
 
 export function useCurrentToast(): Toast | null {

@@ -29,7 +29,7 @@ interface References {
   analyser(): Promise<Analyser>;
 }
 
-const MOST_SHOWN = 30;
+export const MOST_SHOWN = 30;
 const USUAL_HITS = 2 * MOST_SHOWN;
 /** Only the dictionary knows English, and a rare word of the learner's stands far down its hits. */
 const ENGLISH_HITS = 200;

@@ -13,27 +13,29 @@ import { useSearch, type Search } from '../search';
 
 export type { Match };
 
-function matchList(textId: string, query: string): [QueryKey, ReadPage<Match>] {
-  return [
-    ['texts', textId, 'matches', query],
-    async (db, page) =>
-      query === '' ? [] : findMatches(db, textId, query, page),
-  ];
-}
-
+/** The first page of `firstQuery` is longer by `fromMatch`, so that its list can open there. */
 export function useFind(
   textId: string,
   firstQuery?: string,
+  fromMatch = 0,
 ): Search & { matches: PagedQuery<Match> } {
+  function matchList(query: string): [QueryKey, ReadPage<Match>] {
+    const extra = query === firstQuery ? fromMatch : 0;
+    return [
+      ['texts', textId, 'matches', query, extra],
+      async (db, { offset, limit }) => {
+        const page =
+          offset === 0
+            ? { offset, limit: limit + extra }
+            : { offset: offset + extra, limit };
+        return query === '' ? [] : findMatches(db, textId, query, page);
+      },
+    ];
+  }
+
   const prefetch = usePrefetchPage();
-  const search = useSearch(
-    query => prefetch(...matchList(textId, query)),
-    firstQuery,
-  );
-  return {
-    ...search,
-    matches: usePagedQuery(...matchList(textId, search.query)),
-  };
+  const search = useSearch(query => prefetch(...matchList(query)), firstQuery);
+  return { ...search, matches: usePagedQuery(...matchList(search.query)) };
 }
 
 /** The index of every phrase that matches. */

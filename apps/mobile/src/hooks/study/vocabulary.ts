@@ -27,6 +27,7 @@ import {
 import { usePagedQuery, type PagedQuery } from '../paged';
 import { useSearch, type Search } from '../search';
 
+export { MOST_SHOWN } from '../../db/study/search';
 export type { FoundWords, ListedCard, ListedWord, Sentence };
 
 export function useVocabulary(

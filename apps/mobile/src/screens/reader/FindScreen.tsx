@@ -23,8 +23,8 @@ export function FindScreen({
   navigation,
 }: ScreenProps<'Find'>): ReactNode {
   const t = useT();
-  const { textId } = params;
-  const { query, onSearch, matches } = useFind(textId, params.query);
+  const { textId, fromMatch } = params;
+  const { query, onSearch, matches } = useFind(textId, params.query, fromMatch);
   const count = matches.data?.[0]?.total;
 
   const renderItem = useCallback<ListRenderItem<Match>>(
@@ -64,6 +64,7 @@ export function FindScreen({
           <List
             query={query}
             data={list}
+            initialScrollIndex={fromMatch || undefined}
             renderItem={renderItem}
             onEndReached={matches.readMore}
             keyboardDismissMode="on-drag"

@@ -10,6 +10,7 @@ export interface Selection {
   /** By `wordName`. Null unless the learner is selecting. */
   ticked: ReadonlyMap<string, Word> | null;
   toggle(word: Word): void;
+  /** Adds to those already ticked. */
   select(words: readonly Word[]): void;
   end(): void;
 }
@@ -43,7 +44,13 @@ export function useSelection(): Selection {
     ticked,
     toggle,
     select: words =>
-      setTicked(new Map(words.map(word => [wordName(word), word]))),
+      setTicked(
+        before =>
+          new Map([
+            ...(before ?? []),
+            ...words.map(word => [wordName(word), word] as const),
+          ]),
+      ),
     end: () => setTicked(null),
   };
 }

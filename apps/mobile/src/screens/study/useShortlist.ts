@@ -2,10 +2,11 @@
 import { useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import type {
-  FoundWords,
-  ListedWord,
-  WordSearch,
+import {
+  MOST_SHOWN,
+  type FoundWords,
+  type ListedWord,
+  type WordSearch,
 } from '../../hooks/study/vocabulary';
 import { wordName } from '../../lib/ids';
 import type { Selection } from './useSelection';
@@ -19,6 +20,8 @@ const sections: Section[] = ['own', 'others'];
 export interface Heading {
   section: Section;
   hasMore: boolean;
+  /** It shows as many as a search gives, and more may match. */
+  atLimit: boolean;
 }
 
 interface Shortlist {
@@ -53,7 +56,10 @@ export function useShortlist(
                 words.slice(places).some(word => ticked.has(wordName(word))));
             const shown = whole ? words : words.slice(0, places);
             const hasMore = shown.length < words.length;
-            return shown.length > 0 ? [{ section, hasMore }, ...shown] : [];
+            const atLimit = shown.length === MOST_SHOWN;
+            return shown.length > 0
+              ? [{ section, hasMore, atLimit }, ...shown]
+              : [];
           })
         : undefined,
     [found, query, ticked, unfoldedFor],

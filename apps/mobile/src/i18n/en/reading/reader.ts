@@ -19,6 +19,7 @@ export const reader = {
     next: 'Next match',
     all: 'All matches',
     count: '{{match, number}} of {{total, number}}',
+    total_zero: 'No matches',
     total_one: 'In {{count, number}} phrase',
     total_other: 'In {{count, number}} phrases',
     phrase: '{{phrase, number}}',

@@ -36,6 +36,7 @@ export const study = {
     select: 'Select words',
     own: 'In your vocabulary',
     others: 'In the dictionary',
+    bestOnly: 'Best matches only',
     showMore: 'Show more',
     showMoreOf: {
       own: 'Show more of your vocabulary',

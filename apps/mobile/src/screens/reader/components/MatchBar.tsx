@@ -22,7 +22,7 @@ export function MatchBar({
 }: Props): ReactNode {
   const t = useT();
   const navigation = useNavigation<ScreenProps<'TextView'>['navigation']>();
-  const { data: indexes = [] } = useMatchIndexes(textId, query);
+  const { data: indexes = [], isPending } = useMatchIndexes(textId, query);
   const total = indexes.length;
   const current = indexes.indexOf(index);
   // By position, since an edit may have taken the match in view away.
@@ -39,15 +39,22 @@ export function MatchBar({
       <IconButton
         icon={Search}
         label={t('reader.find.all')}
-        onPress={() => navigation.navigate('Find', { textId, query })}
+        onPress={() =>
+          navigation.navigate('Find', {
+            textId,
+            query,
+            fromMatch: Math.max(current, 0),
+          })
+        }
       />
       <View className="flex-1 pl-1">
         <Text variant="label" numberOfLines={1}>
           {query}
         </Text>
         <Text aria-live="polite" variant="caption" tone="ink-faint">
-          {current >= 0 &&
-            t('reader.find.count', { match: current + 1, total })}
+          {current >= 0
+            ? t('reader.find.count', { match: current + 1, total })
+            : !isPending && t('reader.find.total', { count: total })}
         </Text>
       </View>
       <IconButton

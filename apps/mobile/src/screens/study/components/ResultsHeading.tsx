@@ -13,6 +13,7 @@ interface Props extends Heading {
 export const ResultsHeading = memo(function ResultsHeading({
   section,
   hasMore,
+  atLimit,
   onUnfold,
 }: Props): ReactNode {
   const t = useT();
@@ -26,6 +27,11 @@ export const ResultsHeading = memo(function ResultsHeading({
       >
         {t(`study.words.${section}`)}
       </Text>
+      {atLimit && (
+        <Text variant="caption" tone="ink-faint" className="px-4 pb-1">
+          {t('study.words.bestOnly')}
+        </Text>
+      )}
       {hasMore && (
         <Pressable
           role="button"

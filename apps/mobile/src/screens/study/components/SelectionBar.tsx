@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton, Text } from '../../../components';
+import { Button, IconButton, Text, useClearOfToast } from '../../../components';
 import { useReadAllWords } from '../../../hooks/study/vocabulary';
 import { useT } from '../../../i18n/wording';
 import type { VocabularyFilter } from '../../../lib/review/scope';
@@ -15,7 +15,7 @@ import type { Selection } from '../useSelection';
 interface Props {
   selection: Selection;
   filter: VocabularyFilter;
-  /** During a search, "Select all" takes only these. */
+  /** During a search, "Select all" adds only these. */
   found?: readonly Word[];
 }
 
@@ -24,6 +24,7 @@ export function SelectionBar({ selection, filter, found }: Props): ReactNode {
   const { mark, pending } = useMarkWithUndo(filter.textId);
   const readAll = useReadAllWords();
   const count = selection.ticked?.size ?? 0;
+  useClearOfToast();
 
   function selectAll(): void {
     if (found) {
