@@ -1,5 +1,5 @@
 /** The card in hand, and the next one drawn ahead of its turn. */
-import { Activity, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { ReviewCard, Sitting } from '../../../hooks/study/review';
@@ -13,20 +13,21 @@ interface Props {
 export function Deck({ cards, sitting }: Props): ReactNode {
   const { current, next, outcomes, turn, rewinds } = sitting;
   const answer = useLatestCallback(sitting.answer);
-  return [current, next].map(
+  // A card that Undo puts back must come face down again.
+  const keyOf = (ahead: number): string => `${rewinds} ${turn + ahead}`;
+  const isDealt = useDeferredValue(keyOf(0), '') === keyOf(0);
+
+  // Not `Activity`: Reanimated warns of a view that is drawn again before it has mounted.
+  return [current, isDealt ? next : undefined].map(
     (card, ahead) =>
       card !== undefined && (
-        // A card that Undo puts back must come face down again.
-        <Activity
-          key={`${rewinds} ${turn + ahead}`}
-          mode={ahead ? 'hidden' : 'visible'}
-        >
-          <Flashcard
-            drawn={cards[card]}
-            secondLook={outcomes[card] !== undefined}
-            onAnswer={answer}
-          />
-        </Activity>
+        <Flashcard
+          key={keyOf(ahead)}
+          inHand={ahead === 0}
+          drawn={cards[card]}
+          secondLook={outcomes[card] !== undefined}
+          onAnswer={answer}
+        />
       ),
   );
 }

@@ -16,12 +16,15 @@ import { ReadAhead, WordAnswer } from './WordAnswer';
 
 interface Props {
   drawn: ReviewCard;
+  /** Until it is, it waits out of sight. */
+  inHand: boolean;
   secondLook: boolean;
   onAnswer: (drawn: ReviewCard, answer: Answer) => void;
 }
 
 export const Flashcard = memo(function Flashcard({
   drawn,
+  inHand,
   secondLook,
   onAnswer,
 }: Props): ReactNode {
@@ -51,13 +54,15 @@ export const Flashcard = memo(function Flashcard({
   );
 
   return (
-    <>
+    <View className={inHand ? 'flex-1' : 'hidden'}>
       {!isKanji && <ReadAhead drawn={drawn} />}
       <View className="flex-1 overflow-hidden">
         <Flip turned={turned} front={front} back={back} />
       </View>
       <View className="gap-3 px-4 pb-4 pt-2">
-        {!isKanji && drawn.source && <PhrasePlayer phrase={drawn.source} />}
+        {inHand && !isKanji && drawn.source && (
+          <PhrasePlayer phrase={drawn.source} />
+        )}
         {turned ? (
           <View className="flex-row gap-2">
             {answers.map(answer => (
@@ -77,6 +82,6 @@ export const Flashcard = memo(function Flashcard({
           />
         )}
       </View>
-    </>
+    </View>
   );
 });
