@@ -96,6 +96,9 @@ test('a text is read, looked up, explained and studied', async () => {
   await back(3);
 
   await press('Study', 'tab');
+  await fill('Search words', 'cat');
+  await press('Show more from the dictionary');
+  await see('Best matches only');
   await press('Kanji', 'tab');
   await see('All 3');
   await press('Notebook', 'tab');

@@ -1,5 +1,5 @@
 /** The best few of a search's own words and of the dictionary's, so that neither buries the other. */
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import {
@@ -15,7 +15,6 @@ import type { Selection } from './useSelection';
 const FEW = 3;
 
 export type Section = keyof FoundWords;
-const sections: Section[] = ['own', 'others'];
 
 export interface Heading {
   section: Section;
@@ -25,44 +24,39 @@ export interface Heading {
 }
 
 interface Shortlist {
-  /** Missing while there is no query. */
-  items?: (Heading | ListedWord)[];
+  items: (Heading | ListedWord)[];
   /** Shows a whole section, until the query changes. */
   unfold(section: Section): void;
 }
 
 export function useShortlist(
-  { query, found: { data: found } }: WordSearch,
+  search: WordSearch,
   ticked: Selection['ticked'],
 ): Shortlist {
+  const found = search.found.data ?? { own: [], others: [] };
   const [unfoldedFor, setUnfoldedFor] = useState({ own: '', others: '' });
   const unfold = useLatestCallback((section: Section) =>
-    setUnfoldedFor({ ...unfoldedFor, [section]: query }),
+    setUnfoldedFor({ ...unfoldedFor, [section]: search.query }),
   );
 
-  const items = useMemo(
-    () =>
-      found
-        ? sections.flatMap((section, at) => {
-            const words = found[section];
-            const places = Math.max(
-              FEW,
-              2 * FEW - found[sections[1 - at]].length,
-            );
-            // "Select all" must leave no ticked word out of sight.
-            const whole =
-              unfoldedFor[section] === query ||
-              (ticked &&
-                words.slice(places).some(word => ticked.has(wordName(word))));
-            const shown = whole ? words : words.slice(0, places);
-            const hasMore = shown.length < words.length;
-            const atLimit = shown.length === MOST_SHOWN;
-            return shown.length > 0
-              ? [{ section, hasMore, atLimit }, ...shown]
-              : [];
-          })
-        : undefined,
-    [found, query, ticked, unfoldedFor],
-  );
-  return { items, unfold };
+  function itemsOf(section: Section, other: Section): Shortlist['items'] {
+    const words = found[section];
+    const places = Math.max(FEW, 2 * FEW - found[other].length);
+    // "Select all" must leave no ticked word out of sight.
+    const whole =
+      unfoldedFor[section] === search.query ||
+      words.slice(places).some(word => ticked?.has(wordName(word)));
+    const shown = whole ? words : words.slice(0, places);
+    const heading = {
+      section,
+      hasMore: shown.length < words.length,
+      atLimit: shown.length === MOST_SHOWN,
+    };
+    return shown.length > 0 ? [heading, ...shown] : [];
+  }
+
+  return {
+    items: [...itemsOf('own', 'others'), ...itemsOf('others', 'own')],
+    unfold,
+  };
 }

@@ -1,6 +1,6 @@
 /** Vocabulary: the search and the menu, the filtered words, and the bar for those selected. */
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -28,17 +28,22 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
   const tally = useTally({ deck: 'words', textId }).data;
   const search = useWordSearch(filter);
 
-  const controls =
-    tally && (tally.all > 0 || textId) ? (
-      <VocabularyControls
-        view={view}
-        textId={textId}
-        text={text ?? undefined}
-        tally={tally}
-        selecting={Boolean(selection.ticked)}
-        searching={Boolean(search.found.data)}
-      />
-    ) : null;
+  const selecting = Boolean(selection.ticked);
+  const searching = Boolean(search.found.data);
+  const controls = useMemo(
+    () =>
+      tally && (tally.all > 0 || textId) ? (
+        <VocabularyControls
+          view={view}
+          textId={textId}
+          text={text ?? undefined}
+          tally={tally}
+          selecting={selecting}
+          searching={searching}
+        />
+      ) : null,
+    [view, textId, text, tally, selecting, searching],
+  );
 
   const openMenu = useLatestCallback(() => {
     sheets.show(

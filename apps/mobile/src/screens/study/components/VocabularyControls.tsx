@@ -1,5 +1,5 @@
 /** What stands above the words: the filters and, unless a search is showing, the order and the way into Review. */
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ChipStrip, useIsShortScreen } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
@@ -18,7 +18,7 @@ interface Props {
   selecting: boolean;
 }
 
-export const VocabularyControls = memo(function VocabularyControls({
+export function VocabularyControls({
   view,
   textId,
   text,
@@ -42,4 +42,4 @@ export const VocabularyControls = memo(function VocabularyControls({
       )}
     </>
   );
-});
+}

@@ -15,9 +15,9 @@ interface Props {
   /** Missing unless the learner is selecting. */
   ticked?: boolean;
   /** A search result has no count, by which it is not ordered, and no tile, which would mostly repeat the query. */
-  found: boolean;
+  found?: boolean;
   onToggle: (word: Word) => void;
-  onAdd: (word: Word) => void;
+  onAdd?: (word: Word) => void;
 }
 
 export const VocabularyRow = memo(function VocabularyRow({
@@ -32,7 +32,8 @@ export const VocabularyRow = memo(function VocabularyRow({
   const { lemma, reading, entry, card, count } = word;
   const inBrief = describeWord(word, entry);
   const selecting = ticked !== undefined;
-  const canAdd = !selecting && count === 0 && card.status === 'unknown';
+  const canAdd =
+    onAdd && !selecting && count === 0 && card.status === 'unknown';
   return (
     <WordRow
       {...inBrief}
