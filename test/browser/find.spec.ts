@@ -41,7 +41,11 @@ test('Find lists each form of a word, opens the text there and steps through the
   await page.getByRole('searchbox').pressSequentially('hashiru');
   await expect
     .poll(() => readFromTop(rows))
-    .toEqual(['犬が走った。\n41', '鳥は走らない。\n401', '馬も走る。\n701']);
+    .toEqual([
+      '犬が走った。\nPhrase 41',
+      '鳥は走らない。\nPhrase 401',
+      '馬も走る。\nPhrase 701',
+    ]);
   await rows.getByText('走らない').click();
   await expect(page.getByText('2 of 3')).toBeVisible();
   await expectMatch(400);
@@ -66,7 +70,7 @@ test('the list of matches opens again at the one in view, and goes on from there
   await account.push(seedText('猫', '猫が寝た。'.repeat(120)).rows);
   const page = await openDevice(account);
   await openText(page, '猫');
-  const match = (number: number) => button(page, `猫が寝た。 ${number}`);
+  const match = (number: number) => button(page, `猫が寝た。 Phrase ${number}`);
   const scrollTo = (number: number) =>
     expect(async () => {
       await page.mouse.move(200, 400);

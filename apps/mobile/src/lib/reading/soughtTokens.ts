@@ -32,7 +32,7 @@ export function soughtIn(
     (span !== null && token.offset < span.end && span.start < tokenEnd(token));
 }
 
-/** What two lines hold, on a small phone and on a large one. */
+/** About what two lines hold, on a small phone and on a large one. */
 const FEWEST_SHOWN = 27;
 const MOST_SHOWN = 45;
 const FEWEST_BEFORE = 10;

@@ -22,7 +22,7 @@ export const reader = {
     total_zero: 'No matches',
     total_one: 'In {{count, number}} phrase',
     total_other: 'In {{count, number}} phrases',
-    phrase: '{{phrase, number}}',
+    phrase: 'Phrase {{phrase, number}}',
     hint: {
       title: 'Find a word in any of its forms',
       message: 'Type it in kanji, kana or romaji.',

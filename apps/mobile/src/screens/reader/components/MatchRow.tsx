@@ -1,4 +1,4 @@
-/** What Find found in one phrase, among its neighbouring words, beside the phrase's number. */
+/** What Find found in one phrase, among its neighbouring words, above the phrase's number. */
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
@@ -20,9 +20,9 @@ export function MatchRow({ match, onPress }: Props): ReactNode {
       role="button"
       testID="match-row"
       onPress={onPress}
-      className="mx-4 min-h-[72px] flex-row items-center gap-3 border-b-hairline border-line py-2.5 active:opacity-60"
+      className="mx-4 min-h-24 justify-center gap-1 border-b-hairline border-line py-3 active:opacity-60"
     >
-      <Text japanese variant="prose" numberOfLines={2} className="flex-1">
+      <Text japanese variant="prose" numberOfLines={2}>
         {before}
         <Text japanese variant="prose" weight="bold" tone="accent">
           {found}
