@@ -1,6 +1,7 @@
 /** Lets a list draw the rows in view first, and those past its edges once it has stood for a moment or is scrolled. */
+import { useFocusEffect } from '@react-navigation/native';
 import type { FlashListProps } from '@shopify/flash-list';
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 /** FlashList's own choice on a phone. In a browser it would take twice this. */
@@ -16,16 +17,22 @@ export function useSpareRows(
   searching = false,
 ): Pick<FlashListProps<unknown>, 'drawDistance' | 'onScroll'> {
   const [settled, setSettled] = useState<string>();
-  const settle = useLatestCallback(() => setSettled(subject));
-  useEffect(() => {
-    if (!searching) {
-      const timer = setTimeout(() => startTransition(settle), SETTLE_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [settle, subject, searching]);
+  const onScroll = useLatestCallback(() => setSettled(subject));
+  // A covered list must not hold up the screen that is opening over it.
+  useFocusEffect(
+    useCallback(() => {
+      if (!searching) {
+        const timer = setTimeout(
+          () => startTransition(() => setSettled(subject)),
+          SETTLE_MS,
+        );
+        return () => clearTimeout(timer);
+      }
+    }, [subject, searching]),
+  );
 
   return {
     drawDistance: settled === subject ? DRAW_DISTANCE : ONLY_IN_VIEW,
-    onScroll: settle,
+    onScroll,
   };
 }
