@@ -1,7 +1,7 @@
 /** The labelled button. A screen has one solid button at most. */
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { usePalette } from '../../theme/palette';
@@ -38,7 +38,7 @@ interface Props {
   className?: string;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   look = 'solid',
@@ -88,4 +88,4 @@ export function Button({
       </View>
     </Springy>
   );
-}
+});

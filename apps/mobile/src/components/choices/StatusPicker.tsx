@@ -27,31 +27,40 @@ export function StatusPicker({ status: current, onChange }: Props): ReactNode {
       aria-label={t('common.statusLabel')}
       className="flex-row gap-2"
     >
-      {statuses.map(status => {
-        const chosen = status === current;
-        return (
-          <Pressable
-            key={status}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(status)}
-            className={clsx(
-              'min-h-12 flex-1 items-center justify-center rounded-control border-[1.5px] active:opacity-60',
-              chosen ? looks[status].face : 'border-line',
-            )}
-          >
-            <Text
-              variant="label"
-              tone={chosen ? looks[status].tone : 'ink-soft'}
-            >
-              {t(`common.status.${status}`)}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {statuses.map(status => (
+        <Option
+          key={status}
+          status={status}
+          chosen={status === current}
+          onChange={onChange}
+        />
+      ))}
     </View>
   );
 }
+
+const Option = memo(function Option({
+  status,
+  chosen,
+  onChange,
+}: Props & { chosen: boolean }): ReactNode {
+  const t = useT();
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onChange(status)}
+      className={clsx(
+        'min-h-12 flex-1 items-center justify-center rounded-control border-[1.5px] active:opacity-60',
+        chosen ? looks[status].face : 'border-line',
+      )}
+    >
+      <Text variant="label" tone={chosen ? looks[status].tone : 'ink-soft'}>
+        {t(`common.status.${status}`)}
+      </Text>
+    </Pressable>
+  );
+});
 
 export const StatusBadge = memo(function StatusBadge({
   status,

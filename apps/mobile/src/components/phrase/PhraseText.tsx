@@ -3,15 +3,11 @@ import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { FuriganaMode } from '../../lib/preferences';
-import {
-  lineUnits,
-  type LineUnit,
-  type Piece,
-} from '../../lib/reading/lineUnits';
+import { lineUnits } from '../../lib/reading/lineUnits';
 import type { ShownToken } from '../../lib/reading/shownToken';
 import { useScheme } from '../../theme/palette';
 import { tokenStyles } from './tokenStyles';
-import { TokenView } from './TokenView';
+import { UnitView } from './UnitView';
 import { useWordActions, type WordHandlers } from './useWordActions';
 
 const LARGEST_SIZE = 40;
@@ -40,40 +36,23 @@ export function PhraseText({
   const units = useMemo(() => lineUnits(tokens), [tokens]);
   const content = tokens.map(token => token.surface).join('');
   const actions = useWordActions(handlers);
-
-  function renderPiece(piece: Piece, key: number): ReactNode {
-    return (
-      <TokenView
-        key={key}
-        {...piece}
-        content={content}
-        look={look}
-        furigana={furigana}
-        emphasised={emphasise?.(piece.token) ?? false}
-        actions={actions}
-      />
-    );
-  }
-
-  function renderUnit(unit: LineUnit, key: number): ReactNode {
-    if (unit.length === 0) {
-      return <View key={`break ${key}`} className="w-full" />;
-    }
-    return unit.length === 1 && unit[0].token.kind !== 'punctuation' ? (
-      renderPiece(unit[0], key)
-    ) : (
-      <View key={key} cssInterop={false} style={look.unit}>
-        {unit.map(renderPiece)}
-      </View>
-    );
-  }
+  const setting = useMemo(
+    () => ({ content, look, furigana, emphasise, actions }),
+    [content, look, furigana, emphasise, actions],
+  );
 
   return (
     <View
       testID="running-text"
       className="select-none flex-row flex-wrap items-end"
     >
-      {units.map(renderUnit)}
+      {units.map((pieces, at) =>
+        pieces.length === 0 ? (
+          <View key={`break ${at}`} className="w-full" />
+        ) : (
+          <UnitView key={at} pieces={pieces} setting={setting} />
+        ),
+      )}
     </View>
   );
 }

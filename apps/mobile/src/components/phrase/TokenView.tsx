@@ -1,10 +1,11 @@
 /** A token or a piece of a long one, tinted and underlined by its status. A screen holds hundreds, so each has as few views as it can. */
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { FuriganaMode } from '../../lib/preferences';
 import type { Piece } from '../../lib/reading/lineUnits';
 import { keepOnlyRoom, rubySpans } from '../../lib/reading/rubySpans';
+import type { ShownToken } from '../../lib/reading/shownToken';
 import { RubyText } from './RubyText';
 import type { TokenStyles } from './tokenStyles';
 import type { WordActions } from './useWordActions';
@@ -12,23 +13,23 @@ import type { WordActions } from './useWordActions';
 /** As on a phone. A browser would wait 50 ms, in which the word could be looked up. */
 const pressesInAtOnce = { delayPressIn: 0 };
 
-interface Props extends Piece {
+/** What all the tokens of a phrase share. */
+export interface Setting {
   content: string;
   look: TokenStyles;
   furigana: FuriganaMode;
-  emphasised: boolean;
+  emphasise?: (token: ShownToken) => boolean;
   actions?: WordActions;
 }
 
-export const TokenView = memo(function TokenView({
-  token,
-  from,
-  to,
-  content,
-  look,
-  furigana,
-  emphasised,
-  actions,
+interface Props {
+  piece: Piece;
+  setting: Setting;
+}
+
+export function TokenView({
+  piece: { token, from, to },
+  setting: { content, look, furigana, emphasise, actions },
 }: Props): ReactNode {
   const { counted, status } = token;
   const isWord = token.kind !== 'punctuation';
@@ -42,7 +43,7 @@ export const TokenView = memo(function TokenView({
   const isStack = isWord && spans.length === 1;
   const style = [
     look[counted ? status : 'known'],
-    emphasised && look.emphasised,
+    emphasise?.(token) && look.emphasised,
   ];
 
   const text = (unseen ? spans.map(keepOnlyRoom) : spans).map((span, at) => {
@@ -95,4 +96,4 @@ export const TokenView = memo(function TokenView({
       {text}
     </View>
   );
-});
+}

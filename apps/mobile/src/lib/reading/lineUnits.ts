@@ -78,3 +78,12 @@ export function lineUnits(tokens: readonly ShownToken[]): LineUnit[] {
   }
   return units;
 }
+
+export function isSameUnit(a: LineUnit, b: LineUnit): boolean {
+  return (
+    a.length === b.length &&
+    a.every(
+      ({ token, from }, at) => token === b[at].token && from === b[at].from,
+    )
+  );
+}

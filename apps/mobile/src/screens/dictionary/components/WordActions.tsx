@@ -2,7 +2,7 @@
 import type { Status } from '@surayomi/contract';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 
 import { Button, StatusPicker } from '../../../components';
 import { useMarkWord } from '../../../hooks/reading/marking';
@@ -31,6 +31,7 @@ const Controls = memo(function Controls({
   onMark,
 }: ControlsProps): ReactNode {
   const t = useT();
+  const add = useCallback(() => onMark('learning'), [onMark]);
   const added = status !== 'unknown';
   return (
     <>
@@ -42,7 +43,7 @@ const Controls = memo(function Controls({
           added ? 'dictionary.inVocabulary' : 'dictionary.addToVocabulary',
         )}
         disabled={added}
-        onPress={() => onMark('learning')}
+        onPress={add}
       />
     </>
   );

@@ -1,6 +1,6 @@
 /** The header's comprehension figure. It opens the text's overview. */
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Ring, Text } from '../../../components';
@@ -9,7 +9,7 @@ import { useT } from '../../../i18n/wording';
 import { formatComprehension } from '../../../lib/reading/comprehension';
 import { ringTone } from '../../library/components/ComprehensionRing';
 
-export function ComprehensionFigure({
+export const ComprehensionFigure = memo(function ComprehensionFigure({
   text,
 }: {
   text: TextSummary;
@@ -48,4 +48,4 @@ export function ComprehensionFigure({
       </View>
     </Pressable>
   );
-}
+});

@@ -43,15 +43,14 @@ export function Reader({ text, soughtIndex, found }: Props): ReactNode {
       phraseIndex: place.index,
     }),
   );
+  const openMenu = useLatestCallback(() =>
+    sheets.show(<TextMenu text={text} />),
+  );
 
   const actions = (
     <>
       <ComprehensionFigure text={text} />
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.more')}
-        onPress={() => sheets.show(<TextMenu text={text} />)}
-      />
+      <IconButton icon={Ellipsis} label={t('common.more')} onPress={openMenu} />
     </>
   );
 
