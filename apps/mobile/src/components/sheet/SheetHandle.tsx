@@ -22,12 +22,17 @@ interface Props {
   onClose: () => void;
 }
 
-export const SheetHandle = memo(function SheetHandle(props: Props): ReactNode {
+export const SheetHandle = memo(function SheetHandle({
+  open,
+  ...props
+}: Props & { open: boolean }): ReactNode {
   const [draggable, setDraggable] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setDraggable(true), DRAGGABLE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    if (open) {
+      const timer = setTimeout(() => setDraggable(true), DRAGGABLE_AFTER_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [open]);
   return draggable ? <DraggableBar {...props} /> : bar;
 });
 

@@ -1,8 +1,8 @@
 /** The app's one bottom sheet, in which every sheet takes its turn. */
 import {
   createContext,
-  Fragment,
-  startTransition,
+  useCallback,
+  useContext,
   useDeferredValue,
   useMemo,
   useRef,
@@ -36,6 +36,13 @@ interface Shown {
 
 const SheetsContext = createContext<Sheets | null>(null);
 
+/** Not a prop, so that new wording leaves the sheet's frame alone. */
+const ContentContext = createContext<ReactNode>(null);
+
+function Content(): ReactNode {
+  return useContext(ContentContext);
+}
+
 function settle(waiting: (() => void)[]): void {
   waiting.splice(0).forEach(resolve => resolve());
 }
@@ -43,8 +50,8 @@ function settle(waiting: (() => void)[]): void {
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [shown, setShown] = useState<Shown | null>(null);
   const [expected, setExpected] = useState<ReactNode>(null);
-  // Drawn in the background, also when it comes back after another sheet has gone.
-  const standing = useDeferredValue(shown ? null : expected);
+  // After another sheet has gone, the one that stands by comes back in the background.
+  const standing = useDeferredValue(shown === null) ? expected : null;
   const stage = useRef<'open' | 'closing' | 'gone'>('gone');
   const untilGone = useRef<(() => void)[]>([]);
   const untilDismissed = useRef<(() => void)[]>([]);
@@ -62,7 +69,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           turn: last ? last.turn + 1 : 0,
         }));
       },
-      standBy: content => startTransition(() => setExpected(content)),
+      standBy: setExpected,
       async close() {
         settle(untilDismissed.current);
         if (stage.current !== 'gone') {
@@ -78,15 +85,16 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     [],
   );
 
-  function onGone(): void {
+  const onGone = useCallback(() => {
     if (stage.current === 'closing') {
       stage.current = 'gone';
       setShown(null);
     }
     settle(untilGone.current);
-  }
+  }, []);
 
   const { open = false, turn = 0 } = shown ?? {};
+  const slot = useMemo(() => <Content key={turn} />, [turn]);
   return (
     <SheetsContext value={sheets}>
       <DoubleTapGuard>
@@ -99,14 +107,16 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           {children}
         </View>
         {(shown || standing) && (
-          <SheetModal
-            stage={shown ? (open ? 'open' : 'closing') : 'standingBy'}
-            turn={turn}
-            onClose={sheets.close}
-            onGone={onGone}
-          >
-            <Fragment key={turn}>{shown?.content ?? standing}</Fragment>
-          </SheetModal>
+          <ContentContext value={shown?.content ?? standing}>
+            <SheetModal
+              stage={shown ? (open ? 'open' : 'closing') : 'standingBy'}
+              turn={turn}
+              onClose={sheets.close}
+              onGone={onGone}
+            >
+              {slot}
+            </SheetModal>
+          </ContentContext>
         )}
         <ToastOutlet edge={open ? 'top' : 'bottom'} />
       </DoubleTapGuard>

@@ -1,5 +1,5 @@
 /** The layer that holds the sheet over the screens. */
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
@@ -12,7 +12,10 @@ interface Props extends SheetPanelProps {
   onGone: () => void;
 }
 
-export function SheetModal({ onGone, ...panel }: Props): ReactNode {
+export const SheetModal = memo(function SheetModal({
+  onGone,
+  ...panel
+}: Props): ReactNode {
   const { stage, onClose } = panel;
 
   // The library never reports the going of a sheet that was closed before it was drawn.
@@ -42,6 +45,6 @@ export function SheetModal({ onGone, ...panel }: Props): ReactNode {
       <SheetPanel {...panel} />
     </Modal>
   );
-}
+});
 
 const styles = StyleSheet.create({ modal: { margin: 0 } });

@@ -88,7 +88,11 @@ export function SheetPanel({
             className="shrink rounded-t-sheet bg-surface"
             style={{ paddingBottom: Math.max(insets.bottom, 16) }}
           >
-            <SheetHandle drop={drop} onClose={onClose} />
+            <SheetHandle
+              open={stage === 'open'}
+              drop={drop}
+              onClose={onClose}
+            />
             {children}
           </View>
         </Animated.View>

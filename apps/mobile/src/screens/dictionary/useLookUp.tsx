@@ -1,6 +1,6 @@
 /** Opens the Dictionary sheet on a tapped token. */
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { startTransition, useCallback } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useSheets } from '../../components';
@@ -25,19 +25,30 @@ export function useLookUp(): (token: ShownToken, phrase?: ShownPhrase) => void {
   });
 }
 
-/** Draws the sheet out of sight for a token that may be about to be tapped. It stands by until the screen is left. */
-export function useReadyLookUp(): (
+type ReadyLookUp = (
   token: ShownToken,
   phrase: ShownPhrase,
-) => void {
+  /** A tap throws half-done background work away, so a touched word is drawn at once. */
+  pace: 'atOnce' | 'inBackground',
+) => void;
+
+/** Draws the sheet out of sight for a token that may be about to be tapped. It stands by until the screen is left. */
+export function useReadyLookUp(): ReadyLookUp {
   const sheets = useSheets();
   const prefetch = usePrefetchLookup();
   const navigation = useNavigation();
   useFocusEffect(useCallback(() => () => sheets.standBy(null), [sheets]));
-  return useLatestCallback(async (token: ShownToken, phrase: ShownPhrase) => {
+  return useLatestCallback<ReadyLookUp>(async (token, phrase, pace) => {
+    function draw(): void {
+      if (navigation.isFocused()) {
+        sheets.standBy(<DictionarySheet tapped={token} phrase={phrase} />);
+      }
+    }
     await prefetch(token, phrase.textId);
-    if (navigation.isFocused()) {
-      sheets.standBy(<DictionarySheet tapped={token} phrase={phrase} />);
+    if (pace === 'atOnce') {
+      draw();
+    } else {
+      startTransition(draw);
     }
   });
 }

@@ -1,26 +1,16 @@
 /** The text's phrases, virtualised. The list holds only their indexes; the phrases near the view are read as needed. */
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import {
-  createContext,
-  memo,
-  useCallback,
-  useContext,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { Loading } from '../../../components';
 import {
   PHRASES_PER_PAGE,
   usePhraseWindow,
-  type ShownPhrase,
 } from '../../../hooks/reading/reading';
 import { useOpeningLayout } from '../useOpeningLayout';
 import type { ReadingPlace } from '../useReadingPlace';
-import { useWordTaps, type WordTaps } from '../useWordTaps';
-import { PhraseRow, type PhraseRowProps } from './PhraseRow';
+import { useTouches, type Touches } from '../useTouches';
+import { NearPhrases, PhraseRow } from './PhraseRow';
 import { TextEnd } from './TextEnd';
 
 /** A sliver of the phrase above does not make it the one being read. */
@@ -36,9 +26,6 @@ interface Props {
   place: ReadingPlace;
 }
 
-/** Rows take their phrases from here, so that a page that arrives or changes does not draw the list again. */
-const NearPhrases = createContext<ReadonlyMap<number, ShownPhrase>>(new Map());
-
 export const PhraseList = memo(function PhraseList({
   place: { index, destination, onRead, onScrolled },
   ...text
@@ -48,7 +35,7 @@ export const PhraseList = memo(function PhraseList({
     Math.floor(index / PHRASES_PER_PAGE),
   );
 
-  const taps = useWordTaps(byIndex.get(index), onRead);
+  const touches = useTouches(byIndex, index, onRead);
 
   // Opening on rows of their true height lands exactly on the phrase.
   const [ready, setReady] = useState(false);
@@ -61,7 +48,7 @@ export const PhraseList = memo(function PhraseList({
       <Rows
         {...text}
         destination={destination}
-        {...taps}
+        touches={touches}
         onScrolled={onScrolled}
       />
     </NearPhrases>
@@ -71,16 +58,14 @@ export const PhraseList = memo(function PhraseList({
 });
 
 type RowsProps = Omit<Props, 'place'> &
-  Pick<ReadingPlace, 'destination' | 'onScrolled'> &
-  WordTaps;
+  Pick<ReadingPlace, 'destination' | 'onScrolled'> & { touches: Touches };
 
 const Rows = memo(function Rows({
   textId,
   phraseCount,
   finished,
   destination: { anchor, lookingUp, sought },
-  onTouchWord,
-  onPressWord,
+  touches,
   onScrolled,
 }: RowsProps): ReactNode {
   const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
@@ -88,15 +73,14 @@ const Rows = memo(function Rows({
 
   const renderItem = useCallback<ListRenderItem<number>>(
     ({ item: index }) => (
-      <Row
+      <PhraseRow
         index={index}
         highlighted={lookingUp && index === anchor}
         sought={index === anchor ? sought : undefined}
-        onTouchWord={onTouchWord}
-        onPressWord={onPressWord}
+        touches={touches}
       />
     ),
-    [anchor, lookingUp, sought, onTouchWord, onPressWord],
+    [anchor, lookingUp, sought, touches],
   );
 
   return (
@@ -118,15 +102,3 @@ const Rows = memo(function Rows({
     />
   );
 });
-
-function Row({
-  index,
-  ...row
-}: Omit<PhraseRowProps, 'phrase'> & { index: number }): ReactNode {
-  const phrase = useContext(NearPhrases).get(index);
-  return phrase ? (
-    <PhraseRow phrase={phrase} {...row} />
-  ) : (
-    <View className="h-24" />
-  );
-}
