@@ -43,6 +43,15 @@ describe('a match in a long phrase', () => {
     return inContext(content, writtenSpan(content, '猫'));
   };
 
+  test.each([
+    ['　黒い', '黒い'],
+    ['「黒い', '「黒い'],
+    ['「待って！」と私は叫んだが、', '…と私は叫んだが、'],
+    ['散歩をして、川のそばで寝ている', '…川のそばで寝ている'],
+  ])('after %j is led in by %j', (before, shown) => {
+    expect(around(before, 'あ'.repeat(30))[0]).toBe(shown);
+  });
+
   test('stays near the start, and no character is halved', () => {
     expect(around('𠮟'.repeat(99), '𠮟'.repeat(99))).toEqual([
       `…${'𠮟'.repeat(10)}`,

@@ -36,6 +36,8 @@ export function soughtIn(
 const FEWEST_SHOWN = 27;
 const MOST_SHOWN = 45;
 const FEWEST_BEFORE = 10;
+/** Marks that belong to the words which were cut off. */
+const strayMarks = /^[\s、。，．,.！？!?…」』）)】]+/;
 
 /** A span with the words on either side of it, on one line. */
 export function inContext(
@@ -49,7 +51,9 @@ export function inContext(
   );
   const after = firstCharacters(line.slice(end), MOST_SHOWN - before.length);
   return [
-    before.length < start ? `…${before}` : before,
+    before.length < start
+      ? `…${before.replace(strayMarks, '')}`
+      : before.trimStart(),
     line.slice(start, end),
     end + after.length < line.length ? `${after}…` : after,
   ];
