@@ -119,6 +119,19 @@ test('touching a word opens nothing, and a tap then opens its own word', async (
   await expect(sheet(page)).toBeHidden();
 });
 
+test('a sheet that stood by can be dragged shut', async ({ page }) => {
+  await addText(page, '猫', threeSentences);
+  await expect(standingSheet(page)).toBeAttached();
+  await word(page, '魚').click();
+  const handle = sheet(page).locator('[style*="touch-action: none"]').last();
+  await handle.hover();
+  await page.mouse.down();
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height - 10, { steps: 8 });
+  await page.mouse.up();
+  await expect(sheet(page)).toBeHidden();
+});
+
 test('furigana stands over the kanji of new words, all words or none', async ({
   page,
 }) => {
