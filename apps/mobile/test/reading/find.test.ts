@@ -1,4 +1,5 @@
 /** Finding a word in a text. */
+import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
 import { openTestLearner } from '../../../../test/support/testLearner';
@@ -34,6 +35,20 @@ test.each([
 test('each page knows how many matches there are in all', async () => {
   expect(await matches('食べる', { offset: 1, limit: 1 })).toMatchObject([
     { index: 2, total: 3 },
+  ]);
+});
+
+test('a text stored between this one and its later phrase is left out', async () => {
+  const first = await addText('前', '犬が走った。');
+  await addText('間', '鳥が走った。');
+  const later = await addText('後', '馬は走らない。');
+  await database.write(({ db }) =>
+    db.run(
+      sql`update phrases set text_id = ${first.id}, phrase_index = 1 where text_id = ${later.id}`,
+    ),
+  );
+  expect(await database.read(db => findIndexes(db, first.id, '走る'))).toEqual([
+    0, 1,
   ]);
 });
 

@@ -1,6 +1,7 @@
 /** Searches the learner's words and the whole dictionary together. */
 import {
   isKana,
+  kanjiIn,
   toHiragana,
   type Analyser,
   type Word,
@@ -74,7 +75,9 @@ function isSpelledWith(query: string, kana: string): SQL {
       select key from words where lemma < ${FIRST_JAPANESE} and instr(lemma, ${query})
       union all select key from words where reading between ${kana} and ${kana + LAST_CHARACTER})`;
   }
-  return sql`key in (select key from words where instr(lemma, ${query}) or instr(reading, ${kana}))`;
+  const orRead =
+    kanjiIn(query).length > 0 ? undefined : sql`or instr(reading, ${kana})`;
+  return sql`key in (select key from words where instr(lemma, ${query}) ${orRead})`;
 }
 
 /** Finds what the dictionary cannot: part of a word, and words that it lacks. */
@@ -109,12 +112,14 @@ export async function searchWords(
 ): Promise<FoundWords> {
   const scope: ReviewScope = { deck: 'words', ...filter };
   const query = typed.normalize('NFKC');
-  const [hits, spelled] = await Promise.all([
-    lookUp(references, query),
+  const looking = lookUp(references, query);
+  const [hits, cards, spelled] = await Promise.all([
+    looking,
+    looking.then(found => readCards(db, scope, { where: isAnyWordOf(found) })),
     readSpelledWith(db, scope, query),
   ]);
 
-  const held = byName(await readCards(db, scope, { where: isAnyWordOf(hits) }));
+  const held = byName(cards);
   const isHeld = (word: Word): boolean => held.has(wordName(word));
   const own = hits.filter(isHeld).slice(0, MOST_SHOWN);
   const ownBySpelling = spelled

@@ -18,16 +18,22 @@ function wordsMeantBy(query: string): SQL {
   return sql`(select key from words where lemma = ${query} or reading = ${toHiragana(query)})`;
 }
 
-function phrasesWith(textId: string, query: string): SQL {
+function phrasesWith(
+  textId: string,
+  query: string,
+  meant = wordsMeantBy(query),
+): SQL {
   const holdsQuery = /[a-z]/i.test(query)
     ? sql`instr(lower(content), lower(${query}))`
     : sql`instr(content, ${query})`;
-  // The span of keys keeps a common word's tokens in other texts out of it.
-  return sql`phrases where text_id = ${textId} and (${holdsQuery} or key in (
-    select phrase_key
-    from (select min(key) as low, max(key) as high from phrases where text_id = ${textId})
-    cross join ${wordsMeantBy(query)} as meant
-    cross join tokens on word_key = meant.key and phrase_key between low and high))`;
+  // One pass over the text also gives its span of keys, which keeps a common word's tokens in other texts out of it.
+  return sql`phrases where +text_id = ${textId} and key in (
+    with pass as materialized (
+      select min(key) as low, max(key) as high, json_group_array(key) filter (where ${holdsQuery}) as written
+      from phrases where text_id = ${textId})
+    select value from pass, json_each(written)
+    union all select phrase_key from pass cross join ${meant} as meant
+    cross join tokens on word_key = meant.key and phrase_key between low and high)`;
 }
 
 export async function findIndexes(
@@ -55,12 +61,13 @@ export async function findMatches(
   query: string,
   { offset, limit }: Page,
 ): Promise<Match[]> {
+  const meant = wordsMeantBy(query);
   // Beside min(), SQLite takes the end from the same token.
   const rows = await db.values<MatchRow>(sql`
-    with found as materialized (select key, phrase_index as place from ${phrasesWith(textId, query)})
+    with found as materialized (select key, phrase_index as place from ${phrasesWith(textId, query, meant)})
     select place, content, min(char_offset), char_offset + length, (select count(*) from found)
     from (select * from found order by place limit ${limit} offset ${offset}) cross join phrases using (key)
-    left join tokens on phrase_key = key and +word_key in ${wordsMeantBy(query)}
+    left join tokens on phrase_key = key and +word_key in ${meant}
     group by place order by place`);
   return rows.map(([index, content, start, end, total]) => ({
     index,
