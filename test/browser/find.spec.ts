@@ -94,3 +94,29 @@ test('the list of matches opens again at the one in view, and goes on from there
   await expect(match(7)).toBeInViewport();
   await scrollTo(120);
 });
+
+test('a second search starts from the top, and its rows open its own matches', async ({
+  account,
+  openDevice,
+}) => {
+  await account.push(
+    seedText('猫と犬', '猫が寝る。犬が走る。'.repeat(30)).rows,
+  );
+  const page = await openDevice(account);
+  await openText(page, '猫と犬');
+  const rows = page.getByTestId('match-row');
+  await button(page, 'Find in text').click();
+  await page.getByRole('searchbox').fill('猫');
+  await rows.first().hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(rows.getByText('Phrase 59')).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('犬');
+  const first = rows.getByText('Phrase 2', { exact: true });
+  await expect(first).toBeInViewport();
+  await first.click();
+  await expect(page.getByText('1 of 30')).toBeVisible();
+  await expect(
+    page.getByTestId('phrase-1').getByTestId('highlight'),
+  ).toBeVisible();
+});

@@ -8,6 +8,7 @@ import {
   type QueryKey,
   type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Db } from '../db/orm';
 import type { Page } from '../db/page';
@@ -81,7 +82,7 @@ export function usePagedQuery<Item>(
       enabled: useIsFocused(),
     });
 
-  async function readMore(): Promise<void> {
+  const readMore = useLatestCallback(async () => {
     if (hasNextPage) {
       // A refresh under way is awaited in place of the page: cancelling it would leave earlier pages out of date.
       const after = await fetchNextPage({ cancelRefetch: false });
@@ -89,6 +90,6 @@ export function usePagedQuery<Item>(
         await fetchNextPage({ cancelRefetch: false });
       }
     }
-  }
+  });
   return { data, isError, refetch, readMore };
 }

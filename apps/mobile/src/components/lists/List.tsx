@@ -6,6 +6,8 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useSpareRows } from './useSpareRows';
 
@@ -20,30 +22,46 @@ const settings = {
   keyboardShouldPersistTaps: 'handled',
 } satisfies Partial<FlashListProps<unknown>>;
 
-interface Props<Item> extends FlashListProps<Item> {
+export interface ListProps<Item> extends FlashListProps<Item> {
   /** A new search starts from the top. */
   query?: string;
   /** Whatever else chooses and orders the rows. */
   filter?: readonly unknown[];
 }
 
-export function List<Item>({ query, filter, ...rest }: Props<Item>): ReactNode {
+export function List<Item>({
+  query,
+  filter,
+  ...rest
+}: ListProps<Item>): ReactNode {
   const list = useRef<FlashListRef<Item>>(null);
-  const spareRows = useSpareRows(
+  const { drawDistance, onScroll } = useSpareRows(
     JSON.stringify([query, filter]),
     Boolean(query),
   );
   useScrollToTop(list);
+  const isScrolled = useRef(Boolean(rest.initialScrollIndex));
+  const noteScroll = useLatestCallback(
+    (event: NativeSyntheticEvent<NativeScrollEvent>) => {
+      isScrolled.current = event.nativeEvent.contentOffset.y > 0;
+      onScroll?.(event);
+    },
+  );
   const lastQuery = useRef(query);
   useEffect(() => {
-    if (
-      query !== lastQuery.current &&
-      list.current?.getAbsoluteLastScrollOffset()
-    ) {
-      list.current.scrollToTop({ animated: false });
+    if (query !== lastQuery.current && isScrolled.current) {
+      list.current?.scrollToTop({ animated: false });
     }
     lastQuery.current = query;
   }, [query]);
 
-  return <FlashList ref={list} {...settings} {...spareRows} {...rest} />;
+  return (
+    <FlashList
+      ref={list}
+      {...settings}
+      drawDistance={drawDistance}
+      onScroll={noteScroll}
+      {...rest}
+    />
+  );
 }

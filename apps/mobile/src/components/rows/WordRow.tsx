@@ -10,35 +10,57 @@ import type { WordInBrief } from '../../lib/words/describeWord';
 import { Glyph } from '../Glyph';
 import { Text } from '../Text';
 
-interface Props extends WordInBrief {
-  /** Leads with the first character, tinted by this status. */
-  tile?: TileProps['status'];
-  /** Makes the row a checkbox, with a tick in place of its tile. */
-  ticked?: boolean;
+interface LinesProps extends WordInBrief {
   /** A faint line under the meaning. */
   caption?: string;
+}
+
+interface FrameProps {
+  leading?: ReactNode;
+  /** Makes the row a checkbox, with a tick in place of what leads it. */
+  ticked?: boolean;
   /** A label at the right end. It is part of what can be pressed. */
   trailing?: ReactNode;
   /** A control of its own, beside the row. */
   action?: ReactNode;
   onPress?: () => void;
   onLongPress?: () => void;
+  children: ReactNode;
+}
+
+interface Props extends LinesProps, Omit<FrameProps, 'leading' | 'children'> {
+  /** Leads with the first character, tinted by this status. */
+  tile?: TileProps['status'];
 }
 
 export function WordRow({
   headword,
   reading,
   meaning,
-  tile,
-  ticked,
   caption,
+  tile,
+  ...frame
+}: Props): ReactNode {
+  const [initial] = headword;
+  return (
+    <WordFrame
+      leading={tile && <Tile char={initial} status={tile} />}
+      {...frame}
+    >
+      <WordLines {...{ headword, reading, meaning, caption }} />
+    </WordFrame>
+  );
+}
+
+export function WordFrame({
+  leading,
+  ticked,
   trailing,
   action,
   onPress,
   onLongPress,
-}: Props): ReactNode {
-  const t = useT();
-  const [initial] = headword;
+  children,
+}: FrameProps): ReactNode {
   return (
     <View className="mx-4 flex-row items-center border-b-hairline border-line">
       <Pressable
@@ -50,31 +72,37 @@ export function WordRow({
         onLongPress={onLongPress}
         className="min-h-16 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
       >
-        {ticked === undefined ? (
-          tile && <Tile char={initial} status={tile} />
-        ) : (
-          <Tick ticked={ticked} />
-        )}
-        <View className="flex-1">
-          <Text japanese variant="subheading" numberOfLines={1}>
-            {headword}
-            {reading !== '' && (
-              <Text tone="ink-faint">{`\u2002${reading}`}</Text>
-            )}
-          </Text>
-          <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
-            {meaning || t('common.noEntry')}
-          </Text>
-          {caption !== undefined && (
-            <Text variant="caption" tone="ink-faint" numberOfLines={1}>
-              {caption}
-            </Text>
-          )}
-        </View>
+        {ticked === undefined ? leading : <Tick ticked={ticked} />}
+        <View className="flex-1">{children}</View>
         {trailing}
       </Pressable>
       {action}
     </View>
+  );
+}
+
+export function WordLines({
+  headword,
+  reading,
+  meaning,
+  caption,
+}: LinesProps): ReactNode {
+  const t = useT();
+  return (
+    <>
+      <Text japanese variant="subheading" numberOfLines={1}>
+        {headword}
+        {reading !== '' && <Text tone="ink-faint">{`\u2002${reading}`}</Text>}
+      </Text>
+      <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
+        {meaning || t('common.noEntry')}
+      </Text>
+      {caption !== undefined && (
+        <Text variant="caption" tone="ink-faint" numberOfLines={1}>
+          {caption}
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -46,12 +46,13 @@ export function splitByFit(
 /** More than two lines of a large phone hold. Setting what is cut off would cost as much as the rest. */
 const EXCERPT_COLUMNS = 120;
 
-/** A note's two lines in a list. One without a title goes by its first line. */
-export function headline(
-  title: string,
-  opening: string,
-): { name: string; excerpt: string } {
-  const lines = opening.split('\n');
-  const name = title || (lines.shift() ?? '');
-  return { name, excerpt: firstColumns(lines.join(' '), EXCERPT_COLUMNS) };
+/** A note without a title goes by its first line. */
+export function noteName(title: string, opening: string): string {
+  return title || opening.split('\n')[0];
+}
+
+/** What a list shows under its name. */
+export function noteExcerpt(title: string, opening: string): string {
+  const lines = opening.split('\n').slice(title ? 0 : 1);
+  return firstColumns(lines.join(' '), EXCERPT_COLUMNS);
 }

@@ -1,24 +1,36 @@
 /** Find: the phrases of a text that hold a word. Each opens Text View at its place. */
-import type { ListRenderItem } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   EmptyState,
-  List,
   Loaded,
+  ResultList,
   Screen,
   SearchHeader,
   Text,
+  type Slot,
 } from '../../components';
 import { useFind, type Match } from '../../hooks/reading/find';
 import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { MatchRow } from './components/MatchRow';
 
-export function FindScreen({
+const hint = <Nothing why="hint" />;
+const noMatches = <Nothing why="none" />;
+
+export function FindScreen(props: ScreenProps<'Find'>): ReactNode {
+  return (
+    <Screen>
+      <Finder {...props} />
+    </Screen>
+  );
+}
+
+function Finder({
   route: { params },
   navigation,
 }: ScreenProps<'Find'>): ReactNode {
@@ -27,24 +39,20 @@ export function FindScreen({
   const { query, onSearch, matches } = useFind(textId, params.query, fromMatch);
   const count = matches.data?.[0]?.total;
 
-  const renderItem = useCallback<ListRenderItem<Match>>(
-    ({ item }) => (
-      <MatchRow
-        match={item}
-        onPress={() =>
-          navigation.popTo(
-            'TextView',
-            { textId, found: { query, index: item.index } },
-            { merge: true },
-          )
-        }
-      />
+  const open = useLatestCallback(({ index }: Match) =>
+    navigation.popTo(
+      'TextView',
+      { textId, found: { query, index } },
+      { merge: true },
     ),
-    [navigation, textId, query],
+  );
+  const renderSlot = useCallback(
+    (slot: Slot<Match>) => <MatchRow slot={slot} onOpen={open} />,
+    [open],
   );
 
   return (
-    <Screen>
+    <>
       <SearchHeader
         label={t('reader.find.label')}
         defaultValue={params.query}
@@ -61,26 +69,30 @@ export function FindScreen({
       </Text>
       <Loaded query={matches}>
         {list => (
-          <List
+          <ResultList
+            evenRows
             query={query}
-            data={list}
+            items={list}
             initialScrollIndex={fromMatch || undefined}
-            renderItem={renderItem}
+            renderSlot={renderSlot}
             onEndReached={matches.readMore}
             keyboardDismissMode="on-drag"
-            ListEmptyComponent={
-              <View className="pt-10">
-                <EmptyState
-                  icon={query ? SearchX : Search}
-                  {...t(query ? 'reader.find.none' : 'reader.find.hint', {
-                    returnObjects: true,
-                  })}
-                />
-              </View>
-            }
+            ListEmptyComponent={query ? noMatches : hint}
           />
         )}
       </Loaded>
-    </Screen>
+    </>
+  );
+}
+
+function Nothing({ why }: { why: 'hint' | 'none' }): ReactNode {
+  const t = useT();
+  return (
+    <View className="pt-10">
+      <EmptyState
+        icon={why === 'none' ? SearchX : Search}
+        {...t(`reader.find.${why}`, { returnObjects: true })}
+      />
+    </View>
   );
 }

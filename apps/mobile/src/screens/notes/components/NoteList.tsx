@@ -2,16 +2,27 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { EmptyState, List, Loaded } from '../../../components';
-import { useNotes, type NoteFilter } from '../../../hooks/notebook/notes';
+import { EmptyState, Loaded, ResultList, type Slot } from '../../../components';
+import {
+  useNotes,
+  type NoteFilter,
+  type NoteSummary,
+} from '../../../hooks/notebook/notes';
 import { useT } from '../../../i18n/wording';
 import { NoteRow } from './NoteRow';
 
 export function NoteList(filter: NoteFilter): ReactNode {
   const query = useNotes(filter);
+  const { folder, textId } = filter;
+  const renderSlot = useCallback(
+    (slot: Slot<NoteSummary>) => (
+      <NoteRow slot={slot} folder={folder} textId={textId} />
+    ),
+    [folder, textId],
+  );
   return (
     <Loaded query={query}>
       {notes =>
@@ -23,18 +34,11 @@ export function NoteList(filter: NoteFilter): ReactNode {
             <NoNotes {...filter} />
           </ScrollView>
         ) : (
-          <List
-            key={filter.folder}
-            data={notes}
+          <ResultList
+            key={folder}
+            items={notes}
             query={filter.query}
-            keyExtractor={note => note.id}
-            renderItem={({ item }) => (
-              <NoteRow
-                note={item}
-                folder={filter.folder}
-                textId={filter.textId}
-              />
-            )}
+            renderSlot={renderSlot}
             onEndReached={query.readMore}
           />
         )

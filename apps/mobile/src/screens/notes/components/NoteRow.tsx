@@ -7,31 +7,38 @@ import Folder from 'lucide-react-native/icons/folder';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Glyph, IconButton, Text, useSheets } from '../../../components';
+import {
+  Glyph,
+  IconButton,
+  Text,
+  useSheets,
+  type Slot,
+} from '../../../components';
 import type { NoteFilter, NoteSummary } from '../../../hooks/notebook/notes';
 import { useT } from '../../../i18n/wording';
 import { shortTime } from '../../../lib/dates';
-import { headline } from '../../../lib/notebook/note';
+import { noteExcerpt, noteName } from '../../../lib/notebook/note';
 import { useServices } from '../../../store/services';
 import { NoteMenu } from './NoteMenu';
 
 /** A folder or text that the whole list shares is not repeated in each row. */
-interface Props extends Omit<NoteFilter, 'query'> {
-  note: NoteSummary;
+type Shared = Omit<NoteFilter, 'query'>;
+
+interface Props extends Shared {
+  slot: Slot<NoteSummary>;
 }
 
-export const NoteRow = memo(function NoteRow({
-  note,
-  ...filter
-}: Props): ReactNode {
+export function NoteRow({ slot, ...shared }: Props): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
-  const { device } = useServices();
-  const lines = headline(note.title, note.opening);
-  const name = lines.name || t('notes.untitled');
-  const openMenu = (): void =>
-    sheets.show(<NoteMenu note={note} name={name} />);
+  const nameOf = ({ title, opening }: NoteSummary): string =>
+    noteName(title, opening) || t('notes.untitled');
+
+  function openMenu(): void {
+    const note = slot.item();
+    sheets.show(<NoteMenu note={note} name={nameOf(note)} />);
+  }
 
   return (
     <View
@@ -40,36 +47,77 @@ export const NoteRow = memo(function NoteRow({
     >
       <Pressable
         role="button"
-        onPress={() => navigation.navigate('Note', { noteId: note.id })}
+        onPress={() => navigation.navigate('Note', { noteId: slot.item().id })}
         onLongPress={openMenu}
         className="flex-1 gap-0.5 py-3 pl-4 pr-1 active:opacity-60"
       >
-        <Text variant="subheading" numberOfLines={1}>
-          {name}
-        </Text>
-        {lines.excerpt !== '' && (
-          <Text tone="ink-soft" numberOfLines={2}>
-            {lines.excerpt}
-          </Text>
-        )}
-        <View className="mt-1 flex-row items-center gap-3">
-          <Text variant="caption" tone="ink-faint" className="shrink-0">
-            {shortTime(note.updatedAt, device.now())}
-          </Text>
-          {!filter.folder && <Place icon={Folder} name={note.folder} />}
-          {!filter.textId && <Place icon={BookOpen} name={note.textTitle} />}
-        </View>
+        {slot.show(note => (
+          <Wording note={note} name={nameOf(note)} {...shared} />
+        ))}
       </Pressable>
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.actionsFor', { name })}
-        onPress={openMenu}
+      {slot.show(note => (
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.actionsFor', { name: nameOf(note) })}
+          onPress={openMenu}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface WordingProps extends Shared {
+  note: NoteSummary;
+  name: string;
+}
+
+const Wording = memo(function Wording({
+  note,
+  name,
+  ...shared
+}: WordingProps): ReactNode {
+  const { device } = useServices();
+  const excerpt = noteExcerpt(note.title, note.opening);
+  return (
+    <>
+      <Text variant="subheading" numberOfLines={1}>
+        {name}
+      </Text>
+      {excerpt !== '' && (
+        <Text tone="ink-soft" numberOfLines={2}>
+          {excerpt}
+        </Text>
+      )}
+      <Details
+        time={shortTime(note.updatedAt, device.now())}
+        folder={shared.folder ? null : note.folder}
+        textTitle={shared.textId ? null : note.textTitle}
       />
+    </>
+  );
+});
+
+interface DetailsProps extends Pick<NoteSummary, 'folder' | 'textTitle'> {
+  time: string;
+}
+
+const Details = memo(function Details({
+  time,
+  folder,
+  textTitle,
+}: DetailsProps): ReactNode {
+  return (
+    <View className="mt-1 flex-row items-center gap-3">
+      <Text variant="caption" tone="ink-faint" className="shrink-0">
+        {time}
+      </Text>
+      <Place icon={Folder} name={folder} />
+      <Place icon={BookOpen} name={textTitle} />
     </View>
   );
 });
 
-function Place({
+const Place = memo(function Place({
   icon,
   name,
 }: {
@@ -91,4 +139,4 @@ function Place({
       </View>
     )
   );
-}
+});

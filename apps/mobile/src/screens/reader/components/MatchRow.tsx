@@ -1,27 +1,42 @@
 /** What Find found in one phrase, among its neighbouring words, above the phrase's number. */
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
-import { Text } from '../../../components';
+import { Text, type Slot } from '../../../components';
 import type { Match } from '../../../hooks/reading/find';
 import { useT } from '../../../i18n/wording';
 import { inContext } from '../../../lib/reading/soughtTokens';
 
+/** Room for two lines and the phrase's number, whether or not it needs both lines. */
+const ROW_HEIGHT = 96;
+
 interface Props {
-  match: Match;
-  onPress: () => void;
+  slot: Slot<Match>;
+  onOpen: (match: Match) => void;
 }
 
-export function MatchRow({ match, onPress }: Props): ReactNode {
-  const t = useT();
-  const [before, found, after] = inContext(match.content, match);
+export function MatchRow({ slot, onOpen }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Pressable
       role="button"
       testID="match-row"
-      onPress={onPress}
-      className="mx-4 min-h-24 justify-center gap-1 border-b-hairline border-line py-3 active:opacity-60"
+      onPress={() => onOpen(slot.item())}
+      className="mx-4 justify-center gap-1 border-b-hairline border-line py-3 active:opacity-60"
+      style={{ minHeight: ROW_HEIGHT * Math.max(1, fontScale) }}
     >
+      {slot.show(match => (
+        <Wording match={match} />
+      ))}
+    </Pressable>
+  );
+}
+
+function Wording({ match }: { match: Match }): ReactNode {
+  const t = useT();
+  const [before, found, after] = inContext(match.content, match);
+  return (
+    <>
       <Text japanese variant="prose" numberOfLines={2}>
         {before}
         <Text japanese variant="prose" weight="bold" tone="accent">
@@ -32,6 +47,6 @@ export function MatchRow({ match, onPress }: Props): ReactNode {
       <Text variant="caption" tone="ink-faint">
         {t('reader.find.phrase', { phrase: match.index + 1 })}
       </Text>
-    </Pressable>
+    </>
   );
 }

@@ -1,31 +1,51 @@
 /** Vocabulary: the search and the menu, the filtered words, and the bar for those selected. */
+import type { Word } from '@surayomi/japanese';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { IconButton, SearchField, useSheets } from '../../../components';
-import { useText } from '../../../hooks/reading/reading';
-import { useTally } from '../../../hooks/study/tallies';
-import { useWordSearch } from '../../../hooks/study/vocabulary';
+import { useText, type TextSummary } from '../../../hooks/reading/reading';
+import { useTally, type Tally } from '../../../hooks/study/tallies';
+import { useVocabulary, useWordSearch } from '../../../hooks/study/vocabulary';
 import { useT } from '../../../i18n/wording';
 import type { ListView } from '../useListView';
+import { useMarkWithUndo } from '../useMarkWithUndo';
 import { useSelection } from '../useSelection';
 import { SelectionBar } from './SelectionBar';
 import { VocabularyControls } from './VocabularyControls';
-import { VocabularyList } from './VocabularyList';
+import { VocabularyList, type VocabularyListProps } from './VocabularyList';
 import { VocabularyMenu } from './VocabularyMenu';
 
 export function Vocabulary({ view }: { view: ListView }): ReactNode {
-  const t = useT();
-  const sheets = useSheets();
-  const selection = useSelection();
-
   const text = useText(view.textId ?? '').data;
   // The filter goes when its text is deleted.
   const textId = text === null ? undefined : view.textId;
-  const filter = { status: view.status, textId };
-  const tally = useTally({ deck: 'words', textId }).data;
+  const { mark } = useMarkWithUndo();
+  return (
+    <Searchable
+      view={useMemo(() => ({ ...view, textId }), [view, textId])}
+      text={text ?? undefined}
+      tally={useTally({ deck: 'words', textId }).data}
+      words={useVocabulary({ status: view.status, textId }, view.sort)}
+      onAdd={useLatestCallback((word: Word) => mark([word], 'learning'))}
+    />
+  );
+}
+
+interface Props extends Pick<VocabularyListProps, 'view' | 'words' | 'onAdd'> {
+  text: TextSummary | undefined;
+  tally: Tally | undefined;
+}
+
+/** Apart, so that a keystroke runs none of the other queries' hooks. */
+function Searchable({ view, text, tally, ...list }: Props): ReactNode {
+  const t = useT();
+  const sheets = useSheets();
+  const selection = useSelection();
+  const { status, textId } = view;
+  const filter = { status, textId };
   const search = useWordSearch(filter);
 
   const selecting = Boolean(selection.ticked);
@@ -36,7 +56,7 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
         <VocabularyControls
           view={view}
           textId={textId}
-          text={text ?? undefined}
+          text={text}
           tally={tally}
           selecting={selecting}
           searching={searching}
@@ -72,7 +92,8 @@ export function Vocabulary({ view }: { view: ListView }): ReactNode {
         />
       </View>
       <VocabularyList
-        view={{ ...view, textId }}
+        {...list}
+        view={view}
         search={search}
         selection={selection}
         header={controls}

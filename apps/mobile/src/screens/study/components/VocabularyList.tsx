@@ -1,13 +1,11 @@
 /** The words of a filter, which make way for the results of a search. */
+import type { Word } from '@surayomi/japanese';
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { List, Loaded } from '../../../components';
-import {
-  useVocabulary,
-  type ListedWord,
-  type WordSearch,
-} from '../../../hooks/study/vocabulary';
+import type { PagedQuery } from '../../../hooks/paged';
+import type { ListedWord, WordSearch } from '../../../hooks/study/vocabulary';
 import { wordName } from '../../../lib/ids';
 import type { ListView } from '../useListView';
 import type { Selection } from '../useSelection';
@@ -15,21 +13,24 @@ import { NoCards } from './NoCards';
 import { CurrentSearch, SearchResults } from './SearchResults';
 import { VocabularyRow } from './VocabularyRow';
 
-interface Props {
+export interface VocabularyListProps {
   view: ListView;
+  words: PagedQuery<ListedWord>;
   search: WordSearch;
   selection: Selection;
   header: ReactElement | null;
+  onAdd: (word: Word) => void;
 }
 
 export function VocabularyList({
   view,
+  words,
   search,
   selection: { ticked, toggle },
   header,
-}: Props): ReactNode {
+  onAdd,
+}: VocabularyListProps): ReactNode {
   const { sort, change, ...filter } = view;
-  const words = useVocabulary(filter, sort);
 
   const renderItem = useCallback<ListRenderItem<ListedWord>>(
     ({ item }) => (
@@ -42,8 +43,8 @@ export function VocabularyList({
     [ticked, toggle],
   );
   const results = useMemo(
-    () => <SearchResults ticked={ticked} toggle={toggle} />,
-    [ticked, toggle],
+    () => <SearchResults ticked={ticked} toggle={toggle} onAdd={onAdd} />,
+    [ticked, toggle, onAdd],
   );
 
   const content = search.found.data
