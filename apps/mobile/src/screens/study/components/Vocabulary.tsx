@@ -55,7 +55,6 @@ function Searchable({ view, text, tally, ...list }: Props): ReactNode {
       tally && (tally.all > 0 || textId) ? (
         <VocabularyControls
           view={view}
-          textId={textId}
           text={text}
           tally={tally}
           selecting={selecting}

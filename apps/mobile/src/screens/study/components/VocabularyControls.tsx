@@ -11,7 +11,6 @@ import { TextChip } from './TextChip';
 
 interface Props {
   view: ListView;
-  textId: string | undefined;
   text: TextSummary | undefined;
   tally: Tally;
   searching: boolean;
@@ -20,7 +19,6 @@ interface Props {
 
 export function VocabularyControls({
   view,
-  textId,
   text,
   tally,
   searching,
@@ -36,7 +34,7 @@ export function VocabularyControls({
       </ChipStrip>
       {!searching && !crowded && (
         <ReviewPrompt
-          scope={{ deck: 'words', status: view.status, textId }}
+          scope={{ deck: 'words', status: view.status, textId: view.textId }}
           tally={tally}
         />
       )}
