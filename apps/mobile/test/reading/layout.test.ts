@@ -6,6 +6,7 @@ import { lineUnits, pieceText } from '../../src/lib/reading/lineUnits';
 import { afterScroll } from '../../src/lib/reading/readingPlace';
 import { rubySpans } from '../../src/lib/reading/rubySpans';
 import { fillGaps } from '../../src/lib/reading/shownToken';
+import { sliderStops } from '../../src/lib/reading/sliderStops';
 
 function units(content) {
   const words = [...content.matchAll(/\p{L}+/gu)].map(match => ({
@@ -64,6 +65,23 @@ test.each([
 ])('%i of %i words known is a comprehension of %s', (known, all, expected) => {
   expect(comprehension(known, all)).toBe(expected);
 });
+
+test.each([
+  [2, 2],
+  [301, 301],
+  [302, 301],
+  [7313, 301],
+])(
+  'the slider over %i phrases rests at %i of them, from the first to the last',
+  (phraseCount, stopCount) => {
+    const { last, phraseAt, nearestTo } = sliderStops(phraseCount);
+    const stops = [...Array(last + 1).keys()];
+    const phrases = stops.map(phraseAt);
+    expect(new Set(phrases).size).toBe(stopCount);
+    expect([phrases[0], phrases[last]]).toEqual([0, phraseCount - 1]);
+    expect(phrases.map(nearestTo)).toEqual(stops);
+  },
+);
 
 describe('the reading position', () => {
   const stageAfter = (lookingUp, ...firsts) =>

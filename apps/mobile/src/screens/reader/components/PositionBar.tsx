@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { IconButton, Text, useSheets } from '../../../components';
 import { useT } from '../../../i18n/wording';
+import { sliderStops } from '../../../lib/reading/sliderStops';
 import { usePalette } from '../../../theme/palette';
 import type { ReadingPlace } from '../useReadingPlace';
 import { DisplaySheet } from './DisplaySheet';
@@ -28,10 +29,15 @@ export const PositionBar = memo(function PositionBar({
   const palette = usePalette();
   const sheets = useSheets();
   const [dragged, setDragged] = useState<number | null>(null);
+  const stops = sliderStops(phraseCount);
+  const here = stops.nearestTo(place.index);
+  // A thumb put back where it was keeps the exact phrase.
+  const phraseAt = (stop: number): number =>
+    stop === here ? place.index : stops.phraseAt(stop);
 
-  function jump(index: number): void {
+  function jump(stop: number): void {
     setDragged(null);
-    place.moveTo(index);
+    place.moveTo(phraseAt(stop));
   }
 
   return (
@@ -44,26 +50,26 @@ export const PositionBar = memo(function PositionBar({
       <View className="flex-1">
         <Slider
           aria-label={t('reader.position')}
-          aria-valuenow={place.index}
+          aria-valuenow={here}
           style={thumbHigh}
           disabled={phraseCount < 2}
-          maximumValue={Math.max(1, phraseCount - 1)}
+          maximumValue={stops.last}
           step={1}
           tapToSeek
-          value={place.index}
+          value={here}
           minimumTrackTintColor={palette.accent}
           maximumTrackTintColor={palette.line}
           thumbTintColor={palette.accent}
           onSlidingStart={setDragged}
-          onValueChange={index =>
-            setDragged(current => (current === null ? null : index))
+          onValueChange={stop =>
+            setDragged(current => (current === null ? null : stop))
           }
           onSlidingComplete={jump}
         />
       </View>
       <Text variant="caption" tone="ink-faint" className="pl-1">
         {t('reader.positionValue', {
-          phrase: (dragged ?? place.index) + 1,
+          phrase: phraseAt(dragged ?? here) + 1,
           total: phraseCount,
         })}
       </Text>
