@@ -11,6 +11,11 @@ export function word(page: Page, surface: string): Locator {
   return button(page.getByTestId('phrases'), surface).first();
 }
 
+/** The Dictionary sheet, also while it stands by out of sight. */
+export function standingSheet(page: Page): Locator {
+  return page.getByRole('dialog', { includeHidden: true });
+}
+
 export async function markWord(
   page: Page,
   token: Locator,

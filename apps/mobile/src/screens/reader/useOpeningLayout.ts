@@ -1,26 +1,31 @@
-/** Opens the list at a phrase, with as few rows as will keep it there. */
+/** Opens the list at a phrase, with no more rows than are in view. */
 import type { FlashListProps } from '@shopify/flash-list';
 import { useCallback } from 'react';
 
 import { DRAW_DISTANCE, useSpareRows } from '../../components';
+import { useSteadyRows, type SteadyRows } from './useSteadyRows';
 
 const LAST_FEW = 4;
 
-type Layout = Pick<
-  FlashListProps<number>,
-  'initialScrollIndex' | 'drawDistance' | 'getItemType'
->;
+type Layout = SteadyRows &
+  Pick<
+    FlashListProps<number>,
+    'initialScrollIndex' | 'drawDistance' | 'getItemType'
+  >;
 
 export function useOpeningLayout(anchor: number, phraseCount: number): Layout {
-  const spareRows = useSpareRows('phrases');
+  const { drawDistance } = useSpareRows('phrases');
   // Near the end the screen is filled upwards. Heights are guessed by type, and one short last phrase says little of the rest.
   const nearEnd = anchor > 0 && anchor >= phraseCount - LAST_FEW;
+  const firstOfLast = nearEnd ? anchor : phraseCount;
   const getItemType = useCallback(
-    (index: number) => (nearEnd && index >= anchor ? 'last' : 'phrase'),
-    [nearEnd, anchor],
+    (index: number) => (index < firstOfLast ? 'phrase' : 'last'),
+    [firstOfLast],
   );
-  // Midway the rows above must be measured at once, or they would push the phrase out of view.
-  const drawDistance =
-    anchor === 0 || nearEnd ? spareRows.drawDistance : DRAW_DISTANCE;
-  return { initialScrollIndex: anchor || undefined, drawDistance, getItemType };
+  return {
+    initialScrollIndex: anchor || undefined,
+    drawDistance,
+    getItemType,
+    ...useSteadyRows(anchor, drawDistance === DRAW_DISTANCE),
+  };
 }

@@ -68,19 +68,26 @@ const Rows = memo(function Rows({
   touches,
   onScrolled,
 }: RowsProps): ReactNode {
-  const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
+  // The text's end is a row. The list takes no account of a footer's height, and would draw that much more above the view.
+  const indexes = useMemo(
+    () => [...Array(phraseCount + 1).keys()],
+    [phraseCount],
+  );
   const layout = useOpeningLayout(anchor, phraseCount);
 
   const renderItem = useCallback<ListRenderItem<number>>(
-    ({ item: index }) => (
-      <PhraseRow
-        index={index}
-        highlighted={lookingUp && index === anchor}
-        sought={index === anchor ? sought : undefined}
-        touches={touches}
-      />
-    ),
-    [anchor, lookingUp, sought, touches],
+    ({ item: index }) =>
+      index === phraseCount ? (
+        <TextEnd textId={textId} finished={finished} />
+      ) : (
+        <PhraseRow
+          index={index}
+          highlighted={lookingUp && index === anchor}
+          sought={index === anchor ? sought : undefined}
+          touches={touches}
+        />
+      ),
+    [textId, phraseCount, finished, anchor, lookingUp, sought, touches],
   );
 
   return (
@@ -93,12 +100,13 @@ const Rows = memo(function Rows({
       maxItemsInRecyclePool={2}
       viewabilityConfig={viewabilityConfig}
       onViewableItemsChanged={({ viewableItems }) => {
-        const inView = viewableItems.map(({ item }) => item);
+        const inView = viewableItems.map(({ item }) =>
+          Math.min(item, phraseCount - 1),
+        );
         if (inView.length > 0) {
           onScrolled(Math.min(...inView), Math.max(...inView));
         }
       }}
-      ListFooterComponent={<TextEnd textId={textId} finished={finished} />}
     />
   );
 });
