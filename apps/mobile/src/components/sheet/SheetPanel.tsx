@@ -69,7 +69,7 @@ export function SheetPanel({
       aria-label={t('common.sheet')}
       aria-hidden={hidden}
       onAccessibilityEscape={onClose}
-      style={[styles.whole, hidden && styles.untouchable, faded]}
+      style={[styles.whole, stage !== 'open' && styles.untouchable, faded]}
     >
       <KeyboardAvoidingView
         behavior="padding"
