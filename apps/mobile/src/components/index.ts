@@ -22,6 +22,7 @@ export { Screen } from './layout/Screen';
 export { List } from './lists/List';
 export { ResultList } from './lists/ResultList';
 export { SlotItems, useSlots, type Slot } from './lists/slots';
+export { scrollWithLayout, useSteadyRows } from './lists/steadyRows';
 export { DRAW_DISTANCE, useSpareRows } from './lists/useSpareRows';
 export { PhraseText } from './phrase/PhraseText';
 export { LabelledMeter, Meter } from './progress/Meter';

@@ -3,11 +3,11 @@ import type { FlashListProps } from '@shopify/flash-list';
 import { useCallback } from 'react';
 
 import { DRAW_DISTANCE, useSpareRows } from '../../components';
-import { useSteadyRows, type SteadyRows } from './useSteadyRows';
+import { useHeldRow, type Holding } from './useHeldRow';
 
 const LAST_FEW = 4;
 
-type Layout = SteadyRows &
+type Layout = Holding &
   Pick<
     FlashListProps<number>,
     'initialScrollIndex' | 'drawDistance' | 'getItemType'
@@ -26,6 +26,6 @@ export function useOpeningLayout(anchor: number, phraseCount: number): Layout {
     initialScrollIndex: anchor || undefined,
     drawDistance,
     getItemType,
-    ...useSteadyRows(anchor, drawDistance === DRAW_DISTANCE),
+    ...useHeldRow(anchor, drawDistance === DRAW_DISTANCE),
   };
 }

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DRAW_DISTANCE } from '../../../components';
+import { DRAW_DISTANCE, useSteadyRows } from '../../../components';
 import type { DraftPhrase } from '../../../lib/editing/draft';
 import type { EditorState } from '../editorState';
 import { DraftRow, type RowTools } from './DraftRow';
@@ -25,6 +25,7 @@ export function DraftList({
   ...tools
 }: Props): ReactNode {
   const list = useRef<FlashListRef<DraftPhrase>>(null);
+  const keepSteady = useSteadyRows(list);
   const [opening] = useState({ selected, revision });
 
   const revealSelected = useEffectEvent(() => {
@@ -70,6 +71,7 @@ export function DraftList({
         />
       )}
       initialScrollIndex={opening.selected || undefined}
+      onCommitLayoutEffect={keepSteady}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -3,7 +3,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Loading } from '../../../components';
+import { Loading, useSteadyRows } from '../../../components';
 import { inRange } from '../../../lib/training/settings';
 import { useFollowing } from '../useFollowing';
 import { usePhraseMenu } from '../usePhraseMenu';
@@ -28,6 +28,7 @@ export function TrainingList({ source, training }: Props): ReactNode {
     current,
     `${start} ${end} ${hideText}`,
   );
+  const keepSteady = useSteadyRows(list);
 
   const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
   const renderItem = useCallback<ListRenderItem<number>>(
@@ -58,6 +59,7 @@ export function TrainingList({ source, training }: Props): ReactNode {
       keyExtractor={String}
       renderItem={renderItem}
       initialScrollIndex={current || undefined}
+      onCommitLayoutEffect={keepSteady}
       viewabilityConfig={atOnce}
       onViewableItemsChanged={({ viewableItems: [first] }) =>
         first && onScrolled(first.item)
