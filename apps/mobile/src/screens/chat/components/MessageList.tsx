@@ -1,8 +1,13 @@
 /** The messages of a conversation, with those that still wait for a reply at the end. */
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useSteadyRows } from '../../../components';
 import type { ChatMessage } from '../../../hooks/ai/chat';
 import { useT } from '../../../i18n/wording';
 import { Waiting } from '../../assistant/components/Waiting';
@@ -40,16 +45,22 @@ export function MessageList({ messages, waiting }: Props): ReactNode {
     ],
     [messages, waiting],
   );
-  const following = useLatestExchange<Item>(
+  const list = useRef<FlashListRef<Item>>(null);
+  const keepSteady = useSteadyRows(list);
+  const following = useLatestExchange(
+    list,
     items.map(item => item.role).lastIndexOf('user'),
     waiting.length,
   );
 
   return (
     <FlashList
+      ref={list}
       {...following}
+      onCommitLayoutEffect={keepSteady}
       testID="messages"
       data={items}
+      keyExtractor={(_item, index) => `${index}`}
       getItemType={item => item.role}
       renderItem={renderItem}
       maintainVisibleContentPosition={fromTheEnd}

@@ -1,48 +1,49 @@
-/** Scrolls a conversation as its reply comes in, but never past the message that it answers and corrects. */
-import type { FlashListRef } from '@shopify/flash-list';
+/** Keeps a conversation at its latest reply until it is scrolled back, but never past the message that the reply answers and corrects. */
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 
-interface ListProps<Item> {
-  ref: RefObject<FlashListRef<Item> | null>;
-  onContentSizeChange(): void;
-  onScrollBeginDrag(): void;
-}
-
 /** `lastSent` is the index of the learner's latest message. */
 export function useLatestExchange<Item>(
+  ref: RefObject<FlashListRef<Item> | null>,
   lastSent: number,
   waitingCount: number,
-): ListProps<Item> {
-  const ref = useRef<FlashListRef<Item>>(null);
-  const following = useRef(false);
+): Pick<FlashListProps<Item>, 'onContentSizeChange' | 'onScroll'> {
+  const following = useRef(true);
+  const lastScroll = useRef({ offset: 0, range: 0 });
 
   useEffect(() => {
     if (waitingCount > 0) {
       following.current = true;
       ref.current?.scrollToEnd();
     }
-  }, [waitingCount]);
+  }, [ref, waitingCount]);
 
   useEffect(() => {
     const listening = Keyboard.addListener('keyboardDidShow', () =>
       ref.current?.scrollToEnd(),
     );
     return () => listening.remove();
-  }, []);
+  }, [ref]);
 
   return {
-    ref,
     // A reply grows again once its words have been found.
     onContentSizeChange() {
-      const list = ref.current;
-      const sent = following.current && list?.getLayout(lastSent);
-      if (list && sent && list.computeVisibleIndices().endIndex >= lastSent) {
-        list.scrollToOffset({ offset: sent.y });
+      const sent = following.current && ref.current?.getLayout(lastSent);
+      if (sent) {
+        ref.current?.scrollToOffset({ offset: sent.y });
       }
     },
-    onScrollBeginDrag() {
-      following.current = false;
+    // Not a drag's start, since a screen reader scrolls without one.
+    onScroll({
+      nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+    }) {
+      const last = lastScroll.current;
+      const range = contentSize.height - layoutMeasurement.height;
+      if (range === last.range && contentOffset.y < last.offset) {
+        following.current = false;
+      }
+      lastScroll.current = { offset: Math.min(contentOffset.y, range), range };
     },
   };
 }
