@@ -1,6 +1,6 @@
 /** Keeps a list of tall rows still while it is scrolled back. FlashList loses its place if a row above proves a screen taller than it guessed. */
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type RefObject } from 'react';
+import { useCallback, useState, type RefObject } from 'react';
 
 type ListRef<Item> = RefObject<FlashListRef<Item> | null>;
 
@@ -17,16 +17,22 @@ export function scrollWithLayout<Item>(
   setTimeout(scroll, AGAIN_AFTER_MS);
 }
 
+interface Place {
+  index: number;
+  top: number;
+}
+
 /** Gives the list's `onCommitLayoutEffect`. FlashList makes up for smaller errors itself, if it has a `keyExtractor`. */
 export function useSteadyRows<Item>(ref: ListRef<Item>): () => void {
-  const firstInView = useRef({ index: 0, top: 0 });
+  // By list, since one with a new `key` lays its rows out afresh.
+  const [firstInView] = useState(() => new WeakMap<object, Place>());
 
   return useCallback(() => {
     const list = ref.current;
     if (!list) {
       return;
     }
-    const { index, top } = firstInView.current;
+    const { index, top } = firstInView.get(list) ?? { index: 0, top: 0 };
     const shift = (list.getLayout(index)?.y ?? top) - top;
     const offset = list.getAbsoluteLastScrollOffset();
     const { height } = list.getWindowSize();
@@ -36,6 +42,6 @@ export function useSteadyRows<Item>(ref: ListRef<Item>): () => void {
     }
 
     const first = list.getFirstVisibleIndex();
-    firstInView.current = { index: first, top: list.getLayout(first)?.y ?? 0 };
-  }, [ref]);
+    firstInView.set(list, { index: first, top: list.getLayout(first)?.y ?? 0 });
+  }, [firstInView, ref]);
 }
