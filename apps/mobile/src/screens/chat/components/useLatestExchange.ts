@@ -1,6 +1,6 @@
 /** Keeps a conversation at its latest reply until it is scrolled back, but never past the message that the reply answers and corrects. */
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 
 /** `lastSent` is the index of the learner's latest message. */
@@ -8,16 +8,27 @@ export function useLatestExchange<Item>(
   ref: RefObject<FlashListRef<Item> | null>,
   lastSent: number,
   waitingCount: number,
-): Pick<FlashListProps<Item>, 'onContentSizeChange' | 'onScroll'> {
+): Pick<
+  FlashListProps<Item>,
+  'initialScrollIndex' | 'onContentSizeChange' | 'onScroll'
+> {
   const following = useRef(true);
   const lastScroll = useRef({ offset: 0, range: 0 });
 
+  function follow(): void {
+    const sent = following.current && ref.current?.getLayout(lastSent);
+    if (sent) {
+      ref.current?.scrollToOffset({ offset: sent.y });
+    }
+  }
+
+  const onSent = useEffectEvent(follow);
   useEffect(() => {
     if (waitingCount > 0) {
       following.current = true;
-      ref.current?.scrollToEnd();
+      onSent();
     }
-  }, [ref, waitingCount]);
+  }, [waitingCount]);
 
   useEffect(() => {
     const listening = Keyboard.addListener('keyboardDidShow', () =>
@@ -27,13 +38,10 @@ export function useLatestExchange<Item>(
   }, [ref]);
 
   return {
+    // FlashList repeats its first scroll for a moment, so it must aim at the same row.
+    initialScrollIndex: Math.max(0, lastSent),
     // A reply grows again once its words have been found.
-    onContentSizeChange() {
-      const sent = following.current && ref.current?.getLayout(lastSent);
-      if (sent) {
-        ref.current?.scrollToOffset({ offset: sent.y });
-      }
-    },
+    onContentSizeChange: follow,
     // Not a drag's start, since a screen reader scrolls without one.
     onScroll({
       nativeEvent: { contentOffset, contentSize, layoutMeasurement },
