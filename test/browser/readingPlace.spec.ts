@@ -21,7 +21,9 @@ function placeIn(text, index) {
 }
 
 test.describe('under phrases taller than the screen', () => {
-  test.use({ viewport: { width: 320, height: 568 } });
+  const small = { width: 320, height: 568 };
+  const usual = { width: 390, height: 844 };
+  test.use({ viewport: small });
   const speech = `${'猫は庭で静かに寝て、'.repeat(28)}目を覚ました。`;
   const lines = count => 'はい。'.repeat(count);
 
@@ -35,19 +37,24 @@ test.describe('under phrases taller than the screen', () => {
     return page;
   }
 
-  for (const [where, index, rest] of [
+  for (const [where, index, rest, viewport = small] of [
+    ['midway', 62, lines(60), usual],
+    ['at a short last phrase', 75, lines(14), usual],
     ['midway', 62, lines(60)],
     ['at a short last phrase', 65, lines(4)],
     ['at a tall last phrase', 62, speech],
     ['near the end', 65, lines(3) + speech + lines(3)],
   ]) {
-    test(`a text opens ${where} and stays there`, async ({
-      account,
-      openDevice,
-    }) => {
-      const page = await openAt({ account, openDevice }, index, rest);
-      await expect(page.getByTestId('phrase-61')).toBeAttached();
-      await expect(page.getByTestId(`phrase-${index}`)).toBeInViewport();
+    test.describe(`${viewport.width} wide`, () => {
+      test.use({ viewport });
+      test(`a text opens ${where} and stays there`, async ({
+        account,
+        openDevice,
+      }) => {
+        const page = await openAt({ account, openDevice }, index, rest);
+        await expect(page.getByTestId('phrase-61')).toBeAttached();
+        await expect(page.getByTestId(`phrase-${index}`)).toBeInViewport();
+      });
     });
   }
 
