@@ -95,6 +95,35 @@ test('the list of matches opens again at the one in view, and goes on from there
   await scrollTo(120);
 });
 
+test('a search typed while the list is opening at a match starts from the top', async ({
+  account,
+  openDevice,
+}) => {
+  await account.push(seedText('猫', '猫が寝た。'.repeat(30)).rows);
+  const page = await openDevice(account);
+  await openText(page, '猫');
+  const first = button(page, '猫が寝た。 Phrase 1');
+  await button(page, 'Find in text').click();
+  await page.getByRole('searchbox').fill('猫');
+  await first.click();
+  await button(page, 'Previous match').click();
+  await expect(page.getByText('30 of 30')).toBeVisible();
+
+  await Promise.all([
+    page.waitForFunction(
+      () =>
+        document.querySelector('[data-testid=match-row]') &&
+        document.execCommand('selectAll') &&
+        document.execCommand('insertText', false, '寝る'),
+    ),
+    button(page, 'All matches').click(),
+  ]);
+  await expect(first.getByText('寝た', { exact: true })).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('猫');
+  await expect(first.getByText('猫', { exact: true })).toBeInViewport();
+});
+
 test('a second search starts from the top, and its rows open its own matches', async ({
   account,
   openDevice,

@@ -40,7 +40,7 @@ export function List<Item>({
     Boolean(query),
   );
   useScrollToTop(list);
-  const isScrolled = useRef(Boolean(rest.initialScrollIndex));
+  const isScrolled = useRef(false);
   const noteScroll = useLatestCallback(
     (event: NativeSyntheticEvent<NativeScrollEvent>) => {
       isScrolled.current = event.nativeEvent.contentOffset.y > 0;

@@ -1,5 +1,6 @@
 /** Finding a word in a text, in any of its forms. */
 import type { QueryKey } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { findIndexes, findMatches, type Match } from '../../db/texts/find';
 import { useLocalQuery, type Query } from '../local';
@@ -13,14 +14,22 @@ import { useSearch, type Search } from '../search';
 
 export type { Match };
 
+interface Finding extends Search {
+  matches: PagedQuery<Match>;
+  /** The match that the list starts at: `fromMatch` until the query changes, and then the first. */
+  opensAt: number;
+}
+
 /** The first page of `firstQuery` is longer by `fromMatch`, so that its list can open there. */
 export function useFind(
   textId: string,
   firstQuery?: string,
   fromMatch = 0,
-): Search & { matches: PagedQuery<Match> } {
+): Finding {
+  const [opensAt, setOpensAt] = useState(fromMatch);
+
   function matchList(query: string): [QueryKey, ReadPage<Match>] {
-    const extra = query === firstQuery ? fromMatch : 0;
+    const extra = query === firstQuery ? opensAt : 0;
     return [
       ['texts', textId, 'matches', query, extra],
       async (db, { offset, limit }) => {
@@ -35,7 +44,11 @@ export function useFind(
 
   const prefetch = usePrefetchPage();
   const search = useSearch(query => prefetch(...matchList(query)), firstQuery);
-  return { ...search, matches: usePagedQuery(...matchList(search.query)) };
+  if (opensAt > 0 && search.query !== firstQuery) {
+    setOpensAt(0);
+  }
+  const matches = usePagedQuery(...matchList(search.query));
+  return { ...search, matches, opensAt };
 }
 
 /** The index of every phrase that matches. */

@@ -35,8 +35,12 @@ function Finder({
   navigation,
 }: ScreenProps<'Find'>): ReactNode {
   const t = useT();
-  const { textId, fromMatch } = params;
-  const { query, onSearch, matches } = useFind(textId, params.query, fromMatch);
+  const { textId } = params;
+  const { query, onSearch, matches, opensAt } = useFind(
+    textId,
+    params.query,
+    params.fromMatch,
+  );
   const count = matches.data?.[0]?.total;
 
   const open = useLatestCallback(({ index }: Match) =>
@@ -70,10 +74,12 @@ function Finder({
       <Loaded query={matches}>
         {list => (
           <ResultList
+            // For a moment a list keeps going back to the row that it opened at, whatever it holds by then.
+            key={opensAt}
             evenRows
             query={query}
             items={list}
-            initialScrollIndex={fromMatch || undefined}
+            initialScrollIndex={opensAt || undefined}
             renderSlot={renderSlot}
             onEndReached={matches.readMore}
             keyboardDismissMode="on-drag"
