@@ -98,6 +98,37 @@ test('on SIGTERM it finishes the call under way, then exits cleanly', async () =
   expect(await exited).toMatchObject({ code: 0 });
 });
 
+test('a shutdown drops a call whose caller has hung up, and logs no error', async () => {
+  const log = [];
+  const hangUp = new AbortController();
+  let identify;
+  const verify = () =>
+    new Promise(resolve => {
+      identify = resolve;
+      hangUp.abort();
+    });
+  const server = await startTestServer({
+    env: { LOG_LEVEL: 'info' },
+    logStream: { write: line => log.push(JSON.parse(line)) },
+    apple: { verify },
+  });
+  onTestFinished(server.close);
+  await expect(
+    fetch(`${server.url}/auth/apple`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ identityToken: 'any' }),
+      signal: hangUp.signal,
+    }),
+  ).rejects.toThrow('aborted');
+
+  await server.stop();
+  identify({ nonce: 'late' });
+  expect(
+    await vi.waitUntil(() => log.find(line => line.err), 20_000),
+  ).toMatchObject({ level: 30, msg: 'request dropped' });
+});
+
 test('answers 503 while the database is away, and carries on when it is back', async () => {
   const server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
   onTestFinished(server.close);

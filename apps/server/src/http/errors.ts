@@ -1,22 +1,23 @@
 /** Answers every failure with the contract's `{code, message}`. */
 import { errorStatuses } from '@surayomi/contract';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply } from 'fastify';
 
 import { isConnectionFailure } from '../db/database';
 import type { Api } from './api';
+import { isDroppedByShutdown } from './lifecycle';
 import { rootCause } from './logging';
 import { Refusal } from './refusal';
 
 const LONGEST_MESSAGE = 300;
 
-function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+function asRefusal(error: FastifyError, reply: FastifyReply): Refusal {
   if (error instanceof Refusal) {
     return error;
   }
   if (error.statusCode === 413) {
     return new Refusal(
       'too_large',
-      `The body may hold at most ${request.routeOptions.bodyLimit} bytes.`,
+      `The body may hold at most ${reply.request.routeOptions.bodyLimit} bytes.`,
     );
   }
   if (error.statusCode && error.statusCode < 500) {
@@ -25,7 +26,11 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
       error.message.slice(0, LONGEST_MESSAGE),
     );
   }
-  request.log.error({ err: error }, 'request failed');
+  if (isDroppedByShutdown(reply)) {
+    reply.log.info({ err: error }, 'request dropped');
+  } else {
+    reply.log.error({ err: error }, 'request failed');
+  }
   return isConnectionFailure(rootCause(error))
     ? new Refusal(
         'unavailable',
@@ -35,8 +40,8 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 }
 
 export function answerErrors(api: Api): void {
-  api.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { code, message, retryAfterSeconds } = asRefusal(error, request);
+  api.setErrorHandler<FastifyError>((error, _request, reply) => {
+    const { code, message, retryAfterSeconds } = asRefusal(error, reply);
     if (retryAfterSeconds) {
       reply.header('retry-after', retryAfterSeconds);
     }

@@ -1,4 +1,6 @@
 /** Lets a shutdown wait for the work under way, and for nothing else. */
+import type { FastifyReply } from 'fastify';
+
 import type { Api } from './api';
 
 /** Lets `work` go on after the reply. A failure is logged under `name`. */
@@ -24,4 +26,9 @@ export function closeConnectionsOnShutdown(api: Api): void {
       api.server.closeIdleConnections();
     }
   });
+}
+
+/** A shutdown does not wait for a call whose caller has hung up, so the database may be gone before the call ends. */
+export function isDroppedByShutdown(reply: FastifyReply): boolean {
+  return !reply.raw.socket?.writable && !reply.server.server.listening;
 }
