@@ -60,6 +60,19 @@ test('announces only the highest of several tiers reached at once', async () => 
   expect(announced).toEqual(['words-10']);
 });
 
+test('announces a goal whose act was still being stored when a look began', async () => {
+  await learner.sync.now();
+  learner.database.read(
+    () => new Promise(resolve => setTimeout(resolve, 2 * UNLOCK_AFTER_MS)),
+  );
+  await Promise.all([
+    mark('猫'),
+    vi.advanceTimersByTimeAsync(2 * UNLOCK_AFTER_MS),
+  ]);
+  expect(await earned()).toEqual({ 'words-1': [] });
+  expect(announced).toEqual(['words-1']);
+});
+
 test('unlocks a streak on its third day', async () => {
   await learner.sync.now();
   for (const expected of [{}, {}, { 'streak-3': [] }]) {

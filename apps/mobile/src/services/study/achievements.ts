@@ -22,21 +22,21 @@ export function watchAchievements(
   onEarned: (tier: Tier) => void,
 ): () => void {
   const alarm = createAlarm(unlock);
-  let actedOn = new Set<Kind>();
+  const actedOn = new Set<Kind>();
   let isDue = true;
 
   async function unlock(): Promise<void> {
-    const own = actedOn;
-    actedOn = new Set();
     isDue = false;
     // After a failure they are still reached, and the next look finds them.
     const unlocked = await database.write(unlockAchievements).catch(() => []);
-    for (const kind of own) {
+    // Read only now, since an act may have been stored while the look waited for its turn.
+    for (const kind of actedOn) {
       const highest = unlocked.filter(one => one.kind === kind).at(-1);
       if (highest && device.now() - Date.parse(highest.unlockedAt) < NEWS_MS) {
         onEarned(highest);
       }
     }
+    actedOn.clear();
   }
 
   /** Until the first sync ends, the account's own achievements may still be on their way. */
