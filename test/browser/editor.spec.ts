@@ -4,11 +4,11 @@ import {
   expect,
   expectAccessible,
   pickFile,
-  row,
   seedText,
   test,
 } from '../support/fixtures';
 import { sampleMedia } from '../support/media/samples';
+import { placeIn } from '../support/sampleRows';
 import {
   button,
   buttonWith,
@@ -89,11 +89,7 @@ test('5,000 subtitles open where the learner is, shift, and flag a bad timing wh
     endMs: at * 3000 + 1800,
   }));
   const text = seedText('映画', cues, { sourceType: 'srt' });
-  const position = {
-    phraseId: text.phrases[1200].id,
-    readAt: new Date().toISOString(),
-  };
-  await account.push([...text.rows, row('positions', position, text.id)]);
+  await account.push([...text.rows, placeIn(text, 1200)]);
   const page = await openDevice(account);
   await openText(page, '映画');
   await button(page, 'Edit').click();

@@ -4,21 +4,13 @@ import {
   goOffline,
   goOnline,
   launch,
-  row,
   seedText,
   test,
 } from '../support/fixtures';
+import { placeIn } from '../support/sampleRows';
 import { button } from '../support/steps/common';
 import { openText } from '../support/steps/library';
 import { expectComprehension, standingSheet } from '../support/steps/reader';
-
-function placeIn(text, index) {
-  const position = {
-    phraseId: text.phrases[index].id,
-    readAt: new Date().toISOString(),
-  };
-  return row('positions', position, text.id);
-}
 
 test.describe('under phrases taller than the screen', () => {
   const small = { width: 320, height: 568 };

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { CrashReport, Session, SyncRow } from '@surayomi/contract';
 
+import { row, type SeedText } from '../../dev/seed/rows';
+
 const createdAt = '2020-01-01T00:00:00.000Z';
 
 /** An author as edited `second` seconds into 2020. A null name is its deletion. */
@@ -43,3 +45,12 @@ export const crash: CrashReport = {
   platform: 'ios',
   osVersion: '18.1',
 };
+
+/** The learner has just stopped at the text's phrase at `index`. */
+export function placeIn(text: SeedText, index: number): SyncRow<'positions'> {
+  const position = {
+    phraseId: text.phrases[index].id,
+    readAt: new Date().toISOString(),
+  };
+  return row('positions', position, text.id);
+}

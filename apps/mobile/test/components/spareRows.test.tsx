@@ -3,7 +3,10 @@ import { expect, jest, test } from '@jest/globals';
 import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
 
-import { DRAW_DISTANCE, useSpareRows } from '../../src/components';
+import {
+  DRAW_DISTANCE,
+  useSpareRows,
+} from '../../src/components/lists/useSpareRows';
 
 jest.useFakeTimers();
 

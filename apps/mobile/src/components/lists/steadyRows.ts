@@ -1,6 +1,6 @@
-/** Keeps a list of tall rows still while it is scrolled back. FlashList loses its place if a row above proves a screen taller than it guessed. */
+/** Keeps a list of tall rows still while it is scrolled back. FlashList loses its place if a row above pushes the first in view off the screen. */
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useState, type RefObject } from 'react';
+import { useCallback, useRef, type RefObject } from 'react';
 
 type ListRef<Item> = RefObject<FlashListRef<Item> | null>;
 
@@ -17,31 +17,24 @@ export function scrollWithLayout<Item>(
   setTimeout(scroll, AGAIN_AFTER_MS);
 }
 
-interface Place {
-  index: number;
-  top: number;
-}
-
-/** Gives the list's `onCommitLayoutEffect`. FlashList makes up for smaller errors itself, if it has a `keyExtractor`. */
+/** Call the result after each layout and each scroll. FlashList makes up for smaller errors itself, if it has a `keyExtractor`. */
 export function useSteadyRows<Item>(ref: ListRef<Item>): () => void {
-  // By list, since one with a new `key` lays its rows out afresh.
-  const [firstInView] = useState(() => new WeakMap<object, Place>());
+  const firstInView = useRef({ index: 0, top: 0 });
 
   return useCallback(() => {
     const list = ref.current;
     if (!list) {
       return;
     }
-    const { index, top } = firstInView.get(list) ?? { index: 0, top: 0 };
-    const shift = (list.getLayout(index)?.y ?? top) - top;
+    const { index, top } = firstInView.current;
+    const newTop = list.getLayout(index)?.y ?? top;
     const offset = list.getAbsoluteLastScrollOffset();
-    const { height } = list.getWindowSize();
-    const scrolledPast = top > offset + height;
-    if (shift > height && !scrolledPast) {
-      scrollWithLayout(ref, offset + shift);
+    const bottom = offset + list.getWindowSize().height;
+    if (top <= bottom && newTop > bottom) {
+      scrollWithLayout(ref, offset + newTop - top);
     }
 
     const first = list.getFirstVisibleIndex();
-    firstInView.set(list, { index: first, top: list.getLayout(first)?.y ?? 0 });
-  }, [firstInView, ref]);
+    firstInView.current = { index: first, top: list.getLayout(first)?.y ?? 0 };
+  }, [ref]);
 }

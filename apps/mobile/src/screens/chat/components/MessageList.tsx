@@ -7,7 +7,6 @@ import {
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useSteadyRows } from '../../../components';
 import type { ChatMessage } from '../../../hooks/ai/chat';
 import { useT } from '../../../i18n/wording';
 import { Waiting } from '../../assistant/components/Waiting';
@@ -46,7 +45,6 @@ export function MessageList({ messages, waiting }: Props): ReactNode {
     [messages, waiting],
   );
   const list = useRef<FlashListRef<Item>>(null);
-  const keepSteady = useSteadyRows(list);
   const following = useLatestExchange(
     list,
     items.map(item => item.role).lastIndexOf('user'),
@@ -57,7 +55,6 @@ export function MessageList({ messages, waiting }: Props): ReactNode {
     <FlashList
       ref={list}
       {...following}
-      onCommitLayoutEffect={keepSteady}
       testID="messages"
       data={items}
       keyExtractor={(_item, index) => `${index}`}

@@ -3,6 +3,8 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useSteadyRows } from '../../../components';
+
 /** `lastSent` is the index of the learner's latest message. */
 export function useLatestExchange<Item>(
   ref: RefObject<FlashListRef<Item> | null>,
@@ -10,8 +12,12 @@ export function useLatestExchange<Item>(
   waitingCount: number,
 ): Pick<
   FlashListProps<Item>,
-  'initialScrollIndex' | 'onContentSizeChange' | 'onScroll'
+  | 'initialScrollIndex'
+  | 'onCommitLayoutEffect'
+  | 'onContentSizeChange'
+  | 'onScroll'
 > {
+  const keepSteady = useSteadyRows(ref);
   const following = useRef(true);
   const lastScroll = useRef({ offset: 0, range: 0 });
 
@@ -40,12 +46,14 @@ export function useLatestExchange<Item>(
   return {
     // FlashList repeats its first scroll for a moment, so it must aim at the same row.
     initialScrollIndex: Math.max(0, lastSent),
+    onCommitLayoutEffect: keepSteady,
     // A reply grows again once its words have been found.
     onContentSizeChange: follow,
     // Not a drag's start, since a screen reader scrolls without one.
     onScroll({
       nativeEvent: { contentOffset, contentSize, layoutMeasurement },
     }) {
+      keepSteady();
       const last = lastScroll.current;
       const range = contentSize.height - layoutMeasurement.height;
       if (range === last.range && contentOffset.y < last.offset) {

@@ -1,5 +1,5 @@
 /** The draft's phrases, virtualised. */
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useEffect,
   useEffectEvent,
@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DRAW_DISTANCE, useSteadyRows } from '../../../components';
+import { HeldList } from '../../../components';
 import type { DraftPhrase } from '../../../lib/editing/draft';
 import type { EditorState } from '../editorState';
 import { DraftRow, type RowTools } from './DraftRow';
@@ -25,7 +25,6 @@ export function DraftList({
   ...tools
 }: Props): ReactNode {
   const list = useRef<FlashListRef<DraftPhrase>>(null);
-  const keepSteady = useSteadyRows(list);
   const [opening] = useState({ selected, revision });
 
   const revealSelected = useEffectEvent(() => {
@@ -55,11 +54,10 @@ export function DraftList({
   }, []);
 
   return (
-    <FlashList
+    <HeldList
       ref={list}
       testID="draft"
       data={history.present.phrases}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={idOf}
       renderItem={({ item, index }) => (
         <DraftRow
@@ -70,8 +68,7 @@ export function DraftList({
           {...tools}
         />
       )}
-      initialScrollIndex={opening.selected || undefined}
-      onCommitLayoutEffect={keepSteady}
+      opensAt={opening.selected}
       keyboardShouldPersistTaps="handled"
     />
   );

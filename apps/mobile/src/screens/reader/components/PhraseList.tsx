@@ -1,13 +1,12 @@
 /** The text's phrases, virtualised. The list holds only their indexes; the phrases near the view are read as needed. */
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 
-import { Loading } from '../../../components';
+import { HeldList, Loading, useSpareRows } from '../../../components';
 import {
   PHRASES_PER_PAGE,
   usePhraseWindow,
 } from '../../../hooks/reading/reading';
-import { useOpeningLayout } from '../useOpeningLayout';
 import type { ReadingPlace } from '../useReadingPlace';
 import { useTouches, type Touches } from '../useTouches';
 import { NearPhrases, PhraseRow } from './PhraseRow';
@@ -73,7 +72,7 @@ const Rows = memo(function Rows({
     () => [...Array(phraseCount + 1).keys()],
     [phraseCount],
   );
-  const layout = useOpeningLayout(anchor, phraseCount);
+  const { drawDistance } = useSpareRows('phrases');
 
   const renderItem = useCallback<ListRenderItem<number>>(
     ({ item: index }) =>
@@ -91,12 +90,13 @@ const Rows = memo(function Rows({
   );
 
   return (
-    <FlashList
+    <HeldList
       testID="phrases"
       data={indexes}
       keyExtractor={String}
       renderItem={renderItem}
-      {...layout}
+      opensAt={anchor}
+      drawDistance={drawDistance}
       maxItemsInRecyclePool={2}
       viewabilityConfig={viewabilityConfig}
       onViewableItemsChanged={({ viewableItems }) => {

@@ -1,9 +1,9 @@
 /** The text's phrases, with the current one kept in view. */
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Loading, useSteadyRows } from '../../../components';
+import { HeldList, Loading } from '../../../components';
 import { inRange } from '../../../lib/training/settings';
 import { useFollowing } from '../useFollowing';
 import { usePhraseMenu } from '../usePhraseMenu';
@@ -28,7 +28,6 @@ export function TrainingList({ source, training }: Props): ReactNode {
     current,
     `${start} ${end} ${hideText}`,
   );
-  const keepSteady = useSteadyRows(list);
 
   const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
   const renderItem = useCallback<ListRenderItem<number>>(
@@ -52,14 +51,13 @@ export function TrainingList({ source, training }: Props): ReactNode {
   );
 
   return ready ? (
-    <FlashList
+    <HeldList
       key={opening}
       ref={list}
       data={indexes}
       keyExtractor={String}
       renderItem={renderItem}
-      initialScrollIndex={current || undefined}
-      onCommitLayoutEffect={keepSteady}
+      opensAt={current}
       viewabilityConfig={atOnce}
       onViewableItemsChanged={({ viewableItems: [first] }) =>
         first && onScrolled(first.item)

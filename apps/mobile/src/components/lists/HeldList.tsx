@@ -1,0 +1,68 @@
+/**
+ * A list of uneven rows that opens at one of them, and holds it in place while those above it are measured.
+ * FlashList would follow the first row in view, whose height may still be a guess.
+ */
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+
+import { scrollWithLayout, useSteadyRows } from './steadyRows';
+import { DRAW_DISTANCE } from './useSpareRows';
+
+/** Each scroll may bring further rows to be measured. */
+const AT_REST_AFTER_MS = 200;
+
+interface Props<Item> extends FlashListProps<Item> {
+  ref?: RefObject<FlashListRef<Item> | null>;
+  opensAt: number;
+  keyExtractor: (item: Item) => string;
+}
+
+/** It lets go when it is dragged, or has its spare rows and has come to rest. */
+export function HeldList<Item>({
+  ref,
+  opensAt,
+  drawDistance = DRAW_DISTANCE,
+  ...rest
+}: Props<Item>): ReactNode {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = ref ?? ownRef;
+  const keepSteady = useSteadyRows(list);
+  const lastTop = useRef(0);
+  const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [held, setHeld] = useState(opensAt > 0);
+  const letGo = (): void => setHeld(false);
+  // Heights are guessed by type. While it opens, FlashList would take a new guess for the rows above and leave those below behind.
+  const getItemType = (_item: Item, index: number): string | undefined =>
+    held && index < opensAt ? 'above' : undefined;
+
+  function hold(): void {
+    const top = list.current?.getLayout(opensAt)?.y ?? lastTop.current;
+    const moved = top !== lastTop.current;
+    lastTop.current = top;
+    if (moved) {
+      scrollWithLayout(list, top);
+    }
+    if (drawDistance > 0 && (moved || !resting.current)) {
+      clearTimeout(resting.current);
+      resting.current = setTimeout(letGo, AT_REST_AFTER_MS);
+    }
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      initialScrollIndex={opensAt || undefined}
+      drawDistance={drawDistance}
+      getItemType={getItemType}
+      maintainVisibleContentPosition={{ disabled: held }}
+      onCommitLayoutEffect={held ? hold : keepSteady}
+      onScroll={held ? undefined : keepSteady}
+      onScrollBeginDrag={letGo}
+      {...rest}
+    />
+  );
+}
