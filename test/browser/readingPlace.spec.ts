@@ -66,6 +66,37 @@ test.describe('under phrases taller than the screen', () => {
   });
 });
 
+test('a text opens midway on a full screen, which does not flicker as the phrases above are measured', async ({
+  account,
+  openDevice,
+}) => {
+  const text = seedText('話', 'はい。'.repeat(200));
+  await account.push([...text.rows, placeIn(text, 100)]);
+  const page = await openDevice(account);
+  const shown = await page.evaluateHandle(() => {
+    const states = new Set();
+    const isDrawn = index =>
+      document.querySelector(`[data-testid=phrase-${index}]`);
+    new MutationObserver(() => {
+      const drawn = [100, 110].filter(isDrawn);
+      if (drawn.length > 0 || states.size > 0) {
+        states.add(`${document.body.innerText.match(/\d+ \/ 200/)}: ${drawn}`);
+      }
+    }).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    });
+    return states;
+  });
+  await openText(page, '話');
+  await expect(page.getByTestId('phrase-99')).toBeAttached();
+  await expect(standingSheet(page)).toBeAttached();
+  expect(await shown.evaluate(states => [...states])).toEqual([
+    '101 / 200: 100,110',
+  ]);
+});
+
 test('a long text keeps its place through a search and a restart, and can be finished', async ({
   account,
   openDevice,

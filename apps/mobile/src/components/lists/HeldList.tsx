@@ -7,7 +7,13 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 
 import { scrollWithLayout, useSteadyRows } from './steadyRows';
 import { DRAW_DISTANCE } from './useSpareRows';
@@ -26,6 +32,7 @@ export function HeldList<Item>({
   ref,
   opensAt,
   drawDistance = DRAW_DISTANCE,
+  onViewableItemsChanged,
   ...rest
 }: Props<Item>): ReactNode {
   const ownRef = useRef<FlashListRef<Item>>(null);
@@ -35,9 +42,9 @@ export function HeldList<Item>({
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [held, setHeld] = useState(opensAt > 0);
   const letGo = (): void => setHeld(false);
-  // Heights are guessed by type. While it opens, FlashList would take a new guess for the rows above and leave those below behind.
-  const getItemType = (_item: Item, index: number): string | undefined =>
-    held && index < opensAt ? 'above' : undefined;
+  // Heights are guessed by type, so a type of its own fixes a row's guess. A new guess would move the held row, at first without those below it.
+  const getItemType = (_item: Item, index: number): number | undefined =>
+    held && index < opensAt ? index : undefined;
 
   function hold(): void {
     const top = list.current?.getLayout(opensAt)?.y ?? lastTop.current;
@@ -52,6 +59,18 @@ export function HeldList<Item>({
     }
   }
 
+  // Between a new layout and the scroll that follows it, FlashList takes other rows to be in view.
+  const reportInView: Props<Item>['onViewableItemsChanged'] = change => {
+    if (!held || change.viewableItems[0]?.index === opensAt) {
+      onViewableItemsChanged?.(change);
+    }
+  };
+  useEffect(() => {
+    if (!held && lastTop.current > 0) {
+      list.current?.recomputeViewableItems();
+    }
+  }, [held, list]);
+
   return (
     <FlashList
       ref={list}
@@ -62,6 +81,7 @@ export function HeldList<Item>({
       onCommitLayoutEffect={held ? hold : keepSteady}
       onScroll={held ? undefined : keepSteady}
       onScrollBeginDrag={letGo}
+      onViewableItemsChanged={reportInView}
       {...rest}
     />
   );

@@ -5,6 +5,7 @@ import { useCallback, useRef, type RefObject } from 'react';
 type ListRef<Item> = RefObject<FlashListRef<Item> | null>;
 
 const AGAIN_AFTER_MS = 50;
+const repeats = new WeakMap<object, ReturnType<typeof setTimeout>>();
 
 /** Twice, since Android scrolls before it takes in the new heights. */
 export function scrollWithLayout<Item>(
@@ -14,7 +15,8 @@ export function scrollWithLayout<Item>(
   const scroll = (): void =>
     ref.current?.scrollToOffset({ offset, animated: false });
   scroll();
-  setTimeout(scroll, AGAIN_AFTER_MS);
+  clearTimeout(repeats.get(ref));
+  repeats.set(ref, setTimeout(scroll, AGAIN_AFTER_MS));
 }
 
 /** Call the result after each layout and each scroll. FlashList makes up for smaller errors itself, if it has a `keyExtractor`. */
