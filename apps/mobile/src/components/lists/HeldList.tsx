@@ -81,7 +81,7 @@ export function HeldList<Item>({
       onCommitLayoutEffect={held ? hold : keepSteady}
       onScroll={held ? undefined : keepSteady}
       onScrollBeginDrag={letGo}
-      onViewableItemsChanged={reportInView}
+      onViewableItemsChanged={onViewableItemsChanged && reportInView}
       {...rest}
     />
   );
