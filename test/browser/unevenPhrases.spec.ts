@@ -1,4 +1,4 @@
-/** The reader and Training Mode open exactly at a phrase that is far taller than those around it. */
+/** The reader and Training Mode keep their place among phrases that are far taller than those around them. */
 import { expect, pickFile, seedText, test } from '../support/fixtures';
 import { sampleMedia } from '../support/media/samples';
 import { placeIn } from '../support/sampleRows';
@@ -7,17 +7,29 @@ import { openText } from '../support/steps/library';
 import { setRange } from '../support/steps/media';
 
 const TALL = 58;
-const clauses = [0, 1, 22, 0, 3, 0, 14];
-const phrases = Array.from({ length: 80 }, (_, at) => ({
-  content: `${'猫は庭で静かに寝て、'.repeat(clauses[at % 7])}はい。`,
-  startMs: at * 100,
-  endMs: at * 100 + 90,
-}));
+
+/** The phrases take their numbers of clauses in turn. */
+const phrasesOf = clauses =>
+  Array.from({ length: 80 }, (_, at) => ({
+    content: `${'猫は庭で静かに寝て、'.repeat(clauses[at % clauses.length])}はい。`,
+    startMs: at * 100,
+    endMs: at * 100 + 90,
+  }));
 
 const topOf = async element => (await element.boundingBox()).y;
 
-async function openAt({ account, openDevice }, index) {
-  const text = seedText('一日', phrases, { sourceType: 'srt' });
+function firstPhraseInView(list) {
+  const { left, top } = list.getBoundingClientRect();
+  const touched = document.elementFromPoint(left + 5, top + 5);
+  return touched.closest('[data-testid^=phrase-]').dataset.testid;
+}
+
+async function openAt(
+  { account, openDevice },
+  index,
+  clauses = [0, 1, 22, 0, 3, 0, 14],
+) {
+  const text = seedText('一日', phrasesOf(clauses), { sourceType: 'srt' });
   await account.push([...text.rows, placeIn(text, index)]);
   const page = await openDevice(account);
   // Phrases have their full height once the text is analysed.
@@ -34,6 +46,28 @@ test('a text opens at a tall phrase', async ({ account, openDevice }) => {
   await expect
     .poll(() => topOf(page.getByTestId(`phrase-${TALL}`)))
     .toBeCloseTo(await topOf(page.getByTestId('phrases')), -1);
+});
+
+test('each scroll back moves the text just that far', async ({
+  account,
+  openDevice,
+}) => {
+  const clauses = [22, 5, 14, 1, 0, 1, 5];
+  const page = await openAt({ account, openDevice }, 46, clauses);
+  await expect(page.getByTestId('phrase-45')).toBeAttached();
+  const list = page.getByTestId('phrases');
+  await list.hover();
+  // Unlike a finger, a wheel does not end the list's hold on the phrase.
+  await page.waitForTimeout(1500);
+
+  for (let step = 0; step < 16; step++) {
+    const first = page.getByTestId(await list.evaluate(firstPhraseInView));
+    const before = await topOf(first);
+    await page.mouse.wheel(0, -200);
+    // A jump would come once the phrases above are measured.
+    await page.waitForTimeout(250);
+    await expect.poll(() => topOf(first)).toBeCloseTo(before + 200, -1);
+  }
 });
 
 test('a range opens at its tall first phrase', async ({

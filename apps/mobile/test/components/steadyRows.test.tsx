@@ -1,37 +1,54 @@
 /** When a list is scrolled to make up for the rows above its view. */
 import { expect, jest, test } from '@jest/globals';
 import { renderHook } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { useSteadyRows } from '../../src/components';
 
 jest.useFakeTimers();
 
-/** Row 50 starts at the top of a view 500 high, and the next layout finds `change`. */
-function scrollAfter(change) {
-  const view = { top: 5000, offset: 5000, scrolledTo: null };
+/** Rows are 100 high in a view of 500. It is scrolled back from row 50, and then finds the rows above `pushed` taller. */
+function scrollsAfter({ back = 0, pauseMs = 0, pushed }) {
+  const view = { offset: 5000, pushed: 0, scrolls: [] };
   const list = {
-    getLayout: index => ({ y: index === 50 ? view.top : 0 }),
-    getFirstVisibleIndex: () => 50,
+    getLayout: index => ({ y: index * 100 + view.pushed }),
+    getFirstVisibleIndex: () => (view.offset - view.pushed) / 100,
     getAbsoluteLastScrollOffset: () => view.offset,
     getWindowSize: () => ({ height: 500 }),
-    scrollToOffset: ({ offset }) => (view.scrolledTo = offset),
+    scrollToOffset: ({ offset }) => view.scrolls.push(offset),
   };
   const ref = { current: list };
-  const onLayout = renderHook(() => useSteadyRows(ref)).result.current;
-  onLayout();
-  Object.assign(view, change);
-  onLayout();
-  return view.scrolledTo;
+  const steady = renderHook(() => useSteadyRows(ref)).result.current;
+  steady.onCommitLayoutEffect();
+  view.offset -= back;
+  steady.onScroll();
+  jest.advanceTimersByTime(pauseMs);
+  view.pushed = pushed;
+  steady.onCommitLayoutEffect();
+  jest.runAllTimers();
+  return view.scrolls;
 }
 
 test('it follows a row that is pushed off the screen', () => {
-  expect(scrollAfter({ top: 5800, offset: 4900 })).toBe(5700);
-  expect(scrollAfter({ top: 5400, offset: 4700 })).toBe(5100);
+  expect(scrollsAfter({ back: 100, pushed: 800 })).toEqual([5700]);
+  expect(scrollsAfter({ back: 300, pushed: 400 })).toEqual([5100]);
+  expect(scrollsAfter({ back: 600, pushed: 100 })).toEqual([4500]);
+  expect(scrollsAfter({ back: 900, pauseMs: 500, pushed: 600 })).toEqual([
+    4700,
+  ]);
 });
 
 test.each([
-  ['a smaller push', { top: 5400 }],
-  ['a leap up the list', { top: 5800, offset: 1000 }],
+  ['a smaller push', { pushed: 400 }],
+  ['a smaller push after a rest', { back: 300, pauseMs: 500, pushed: 400 }],
+  ['a leap up the list', { back: 4000, pushed: 800 }],
+  ['a layout that moves nothing', { back: 600, pushed: 0 }],
 ])('it leaves %s to FlashList', (_what, change) => {
-  expect(scrollAfter(change)).toBeNull();
+  expect(scrollsAfter(change)).toEqual([]);
+});
+
+test('on Android it scrolls again once the new heights have arrived', () => {
+  const onAndroid = jest.replaceProperty(Platform, 'OS', 'android');
+  expect(scrollsAfter({ pushed: 800 })).toEqual([5800, 5800]);
+  onAndroid.restore();
 });

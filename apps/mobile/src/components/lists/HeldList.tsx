@@ -37,10 +37,11 @@ export function HeldList<Item>({
 }: Props<Item>): ReactNode {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const list = ref ?? ownRef;
-  const keepSteady = useSteadyRows(list);
+  const steady = useSteadyRows(list);
   const lastTop = useRef(0);
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [held, setHeld] = useState(opensAt > 0);
+  const wasHeld = useRef(held);
   const letGo = (): void => setHeld(false);
   // Heights are guessed by type, so a type of its own fixes a row's guess. A new guess would move the held row, at first without those below it.
   const getItemType = (_item: Item, index: number): number | undefined =>
@@ -51,12 +52,24 @@ export function HeldList<Item>({
     const moved = top !== lastTop.current;
     lastTop.current = top;
     if (moved) {
-      scrollWithLayout(list, top);
+      // FlashList repeats its opening scroll a moment late, to where the row was.
+      scrollWithLayout(list, top, { twice: true });
     }
     if (drawDistance > 0 && (moved || !resting.current)) {
       clearTimeout(resting.current);
       resting.current = setTimeout(letGo, AT_REST_AFTER_MS);
     }
+  }
+
+  // FlashList corrects nothing in the layout in which it takes over.
+  function afterLayout(): void {
+    if (wasHeld.current) {
+      hold();
+    }
+    if (!held) {
+      steady.onCommitLayoutEffect();
+    }
+    wasHeld.current = held;
   }
 
   // Between a new layout and the scroll that follows it, FlashList takes other rows to be in view.
@@ -78,8 +91,8 @@ export function HeldList<Item>({
       drawDistance={drawDistance}
       getItemType={getItemType}
       maintainVisibleContentPosition={{ disabled: held }}
-      onCommitLayoutEffect={held ? hold : keepSteady}
-      onScroll={held ? undefined : keepSteady}
+      onCommitLayoutEffect={afterLayout}
+      onScroll={held ? undefined : steady.onScroll}
       onScrollBeginDrag={letGo}
       onViewableItemsChanged={onViewableItemsChanged && reportInView}
       {...rest}

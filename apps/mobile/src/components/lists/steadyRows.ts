@@ -1,42 +1,72 @@
-/** Keeps a list of tall rows still while it is scrolled back. FlashList loses its place if a row above pushes the first in view off the screen. */
+/** Keeps a list of tall rows still while it is scrolled back. FlashList loses its place if a row above pushes the one that it follows off the screen. */
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
+import { Platform } from 'react-native';
+
+import { DRAW_DISTANCE } from './useSpareRows';
 
 type ListRef<Item> = RefObject<FlashListRef<Item> | null>;
+type Timer = ReturnType<typeof setTimeout>;
 
+interface Steadying {
+  onCommitLayoutEffect(): void;
+  onScroll(): void;
+}
+
+const FLASH_LIST_RESTS_AFTER_MS = 100;
 const AGAIN_AFTER_MS = 50;
-const repeats = new WeakMap<object, ReturnType<typeof setTimeout>>();
+const repeats = new WeakMap<object, Timer>();
 
-/** Twice, since Android scrolls before it takes in the new heights. */
+/** Android needs it `twice`, since it scrolls before it takes in the new heights. The second undoes any move in between. */
 export function scrollWithLayout<Item>(
   ref: ListRef<Item>,
   offset: number,
+  { twice = Platform.OS === 'android' }: { twice?: boolean } = {},
 ): void {
   const scroll = (): void =>
     ref.current?.scrollToOffset({ offset, animated: false });
   scroll();
   clearTimeout(repeats.get(ref));
-  repeats.set(ref, setTimeout(scroll, AGAIN_AFTER_MS));
+  if (twice) {
+    repeats.set(ref, setTimeout(scroll, AGAIN_AFTER_MS));
+  }
 }
 
-/** Call the result after each layout and each scroll. FlashList makes up for smaller errors itself, if it has a `keyExtractor`. */
-export function useSteadyRows<Item>(ref: ListRef<Item>): () => void {
-  const firstInView = useRef({ index: 0, top: 0 });
+function steady<Item>(ref: ListRef<Item>): Steadying {
+  // The row that FlashList follows: the first in view at its last layout or rest.
+  let anchor = { index: 0, top: 0 };
+  let resting: Timer | undefined;
 
-  return useCallback(() => {
-    const list = ref.current;
-    if (!list) {
-      return;
-    }
-    const { index, top } = firstInView.current;
-    const newTop = list.getLayout(index)?.y ?? top;
+  function chooseAnchor(): void {
+    const index = ref.current?.getFirstVisibleIndex() ?? 0;
+    anchor = { index, top: ref.current?.getLayout(index)?.y ?? 0 };
+  }
+
+  function followLostAnchor(list: FlashListRef<Item>): void {
+    const top = list.getLayout(anchor.index)?.y ?? anchor.top;
     const offset = list.getAbsoluteLastScrollOffset();
     const bottom = offset + list.getWindowSize().height;
-    if (top <= bottom && newTop > bottom) {
-      scrollWithLayout(ref, offset + newTop - top);
+    const wasNear = anchor.top <= bottom + DRAW_DISTANCE;
+    if (wasNear && top > Math.max(bottom, anchor.top)) {
+      scrollWithLayout(ref, offset + top - anchor.top);
     }
+  }
 
-    const first = list.getFirstVisibleIndex();
-    firstInView.current = { index: first, top: list.getLayout(first)?.y ?? 0 };
-  }, [ref]);
+  return {
+    onCommitLayoutEffect() {
+      if (ref.current) {
+        followLostAnchor(ref.current);
+        chooseAnchor();
+      }
+    },
+    onScroll() {
+      clearTimeout(resting);
+      resting = setTimeout(chooseAnchor, FLASH_LIST_RESTS_AFTER_MS);
+    },
+  };
+}
+
+/** Pass the result to the list, which needs a `keyExtractor` to make up for smaller errors itself. */
+export function useSteadyRows<Item>(ref: ListRef<Item>): Steadying {
+  return useState(() => steady(ref))[0];
 }

@@ -17,7 +17,7 @@ export function useLatestExchange<Item>(
   | 'onContentSizeChange'
   | 'onScroll'
 > {
-  const keepSteady = useSteadyRows(ref);
+  const steady = useSteadyRows(ref);
   const following = useRef(true);
   const lastScroll = useRef({ offset: 0, range: 0 });
 
@@ -46,14 +46,14 @@ export function useLatestExchange<Item>(
   return {
     // FlashList repeats its first scroll for a moment, so it must aim at the same row.
     initialScrollIndex: Math.max(0, lastSent),
-    onCommitLayoutEffect: keepSteady,
+    onCommitLayoutEffect: steady.onCommitLayoutEffect,
     // A reply grows again once its words have been found.
     onContentSizeChange: follow,
     // Not a drag's start, since a screen reader scrolls without one.
     onScroll({
       nativeEvent: { contentOffset, contentSize, layoutMeasurement },
     }) {
-      keepSteady();
+      steady.onScroll();
       const last = lastScroll.current;
       const range = contentSize.height - layoutMeasurement.height;
       if (range === last.range && contentOffset.y < last.offset) {
