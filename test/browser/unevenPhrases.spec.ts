@@ -1,4 +1,4 @@
-/** The reader and Training Mode keep their place among phrases that are far taller than those around them. */
+/** The reader, the editor and Training Mode keep their place among phrases that are far taller than those around them. */
 import { expect, pickFile, seedText, test } from '../support/fixtures';
 import { sampleMedia } from '../support/media/samples';
 import { placeIn } from '../support/sampleRows';
@@ -22,6 +22,19 @@ function firstPhraseInView(list) {
   const { left, top } = list.getBoundingClientRect();
   const touched = document.elementFromPoint(left + 5, top + 5);
   return touched.closest('[data-testid^=phrase-]').dataset.testid;
+}
+
+/** Runs in the page: each height at which a frame has shown the element. */
+function watchTops(selector) {
+  const tops = new Set();
+  requestAnimationFrame(function look() {
+    const element = document.querySelector(selector);
+    if (element?.checkVisibility({ opacityProperty: true })) {
+      tops.add(Math.round(element.getBoundingClientRect().top));
+    }
+    requestAnimationFrame(look);
+  });
+  return tops;
 }
 
 async function openAt(
@@ -70,7 +83,21 @@ test('each scroll back moves the text just that far', async ({
   }
 });
 
-test('a range opens at its tall first phrase', async ({
+test('the editor opens at a phrase without a flicker', async ({
+  account,
+  openDevice,
+}) => {
+  const page = await openAt({ account, openDevice }, 50, [3]);
+  const tops = await page.evaluateHandle(watchTops, '[data-testid=draft-50]');
+  await button(page, 'Edit').click();
+  await expect(page.getByTestId('draft-49')).toBeAttached();
+  const topOfList = await topOf(page.getByTestId('draft'));
+  expect(await tops.evaluate(seen => [...seen])).toEqual([
+    Math.round(topOfList),
+  ]);
+});
+
+test('a range opens at its tall first phrase without a flicker', async ({
   account,
   openDevice,
 }) => {
@@ -83,7 +110,12 @@ test('a range opens at its tall first phrase', async ({
   const current = page.getByTestId('current-phrase');
   const topOfList = await topOf(current);
 
+  const tops = await page.evaluateHandle(
+    watchTops,
+    `[aria-label="Phrase ${TALL + 1}"]`,
+  );
   await setRange(page, TALL + 1, 80);
   await expect(button(page, `Phrase ${TALL}`)).toBeAttached();
   await expect.poll(() => topOf(current)).toBeCloseTo(topOfList, -1);
+  expect(await tops.evaluate(seen => seen.size)).toBe(1);
 });

@@ -1,5 +1,6 @@
 /** For how long a list follows the row that it opened at. */
 import { expect, jest, test } from '@jest/globals';
+import { NavigationContext } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { act, render, screen } from '@testing-library/react-native';
 
@@ -18,8 +19,11 @@ function openAtRow() {
     scrollToOffset: ({ offset }) => (view.offset = offset),
     recomputeViewableItems() {},
   };
+  const navigation = { isFocused: () => true, addListener: () => () => {} };
   render(
-    <HeldList ref={{ current: list }} opensAt={50} keyExtractor={String} />,
+    <NavigationContext value={navigation}>
+      <HeldList ref={{ current: list }} opensAt={50} keyExtractor={String} />
+    </NavigationContext>,
   );
   const settings = () => screen.UNSAFE_getByType(FlashList).props;
   function offsetWithRowAt(top) {
@@ -41,6 +45,10 @@ test("it undoes FlashList's late scroll to where the row was", () => {
 
 test('it holds the row up to the layout in which FlashList takes over', () => {
   const { settings, offsetWithRowAt } = openAtRow();
+  expect(offsetWithRowAt(4990)).toBe(4990);
+  act(() => jest.runAllTimers());
+  // It still has its spare rows to measure.
+  expect(settings().maintainVisibleContentPosition.disabled).toBe(true);
   expect(offsetWithRowAt(5000)).toBe(5000);
   act(() => jest.runAllTimers());
   expect(settings().maintainVisibleContentPosition.disabled).toBe(false);

@@ -16,12 +16,12 @@ import {
 } from 'react';
 
 import { scrollWithLayout, useSteadyRows } from './steadyRows';
-import { DRAW_DISTANCE } from './useSpareRows';
+import { useSpareRows } from './useSpareRows';
 
 /** Each scroll may bring further rows to be measured. */
 const AT_REST_AFTER_MS = 200;
 
-interface Props<Item> extends FlashListProps<Item> {
+interface Props<Item> extends Omit<FlashListProps<Item>, 'drawDistance'> {
   ref?: RefObject<FlashListRef<Item> | null>;
   opensAt: number;
   keyExtractor: (item: Item) => string;
@@ -31,13 +31,14 @@ interface Props<Item> extends FlashListProps<Item> {
 export function HeldList<Item>({
   ref,
   opensAt,
-  drawDistance = DRAW_DISTANCE,
   onViewableItemsChanged,
   ...rest
 }: Props<Item>): ReactNode {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const list = ref ?? ownRef;
   const steady = useSteadyRows(list);
+  // Rows measured above it while the list opens would make the row flicker.
+  const { drawDistance } = useSpareRows('opening');
   const lastTop = useRef(0);
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [held, setHeld] = useState(opensAt > 0);

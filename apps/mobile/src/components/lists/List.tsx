@@ -44,7 +44,7 @@ export function List<Item>({
   const noteScroll = useLatestCallback(
     (event: NativeSyntheticEvent<NativeScrollEvent>) => {
       isScrolled.current = event.nativeEvent.contentOffset.y > 0;
-      onScroll?.(event);
+      onScroll();
     },
   );
   const lastQuery = useRef(query);

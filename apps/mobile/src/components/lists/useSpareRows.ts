@@ -1,6 +1,5 @@
 /** Lets a list draw the rows in view first, and those past its edges once it has stood for a moment or is scrolled. */
 import { useFocusEffect } from '@react-navigation/native';
-import type { FlashListProps } from '@shopify/flash-list';
 import { startTransition, useCallback, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
@@ -15,7 +14,7 @@ const SETTLE_MS = 400;
 export function useSpareRows(
   subject: string,
   searching = false,
-): Pick<FlashListProps<unknown>, 'drawDistance' | 'onScroll'> {
+): { drawDistance: number; onScroll(): void } {
   const [settled, setSettled] = useState<string>();
   const onScroll = useLatestCallback(() => setSettled(subject));
   // A covered list must not hold up the screen that is opening over it.

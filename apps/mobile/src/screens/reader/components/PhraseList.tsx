@@ -2,7 +2,7 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 
-import { HeldList, Loading, useSpareRows } from '../../../components';
+import { HeldList, Loading } from '../../../components';
 import {
   PHRASES_PER_PAGE,
   usePhraseWindow,
@@ -72,7 +72,6 @@ const Rows = memo(function Rows({
     () => [...Array(phraseCount + 1).keys()],
     [phraseCount],
   );
-  const { drawDistance } = useSpareRows('phrases');
 
   const renderItem = useCallback<ListRenderItem<number>>(
     ({ item: index }) =>
@@ -96,7 +95,6 @@ const Rows = memo(function Rows({
       keyExtractor={String}
       renderItem={renderItem}
       opensAt={anchor}
-      drawDistance={drawDistance}
       maxItemsInRecyclePool={2}
       viewabilityConfig={viewabilityConfig}
       onViewableItemsChanged={({ viewableItems }) => {

@@ -3,7 +3,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { HeldList, Loading, useSpareRows } from '../../../components';
+import { HeldList, Loading } from '../../../components';
 import { inRange } from '../../../lib/training/settings';
 import { useFollowing } from '../useFollowing';
 import { usePhraseMenu } from '../usePhraseMenu';
@@ -28,8 +28,6 @@ export function TrainingList({ source, training }: Props): ReactNode {
     current,
     `${start} ${end} ${hideText}`,
   );
-  // Rows measured above it while the list opens would make the phrase flicker.
-  const { drawDistance } = useSpareRows(String(opening));
 
   const indexes = useMemo(() => [...Array(phraseCount).keys()], [phraseCount]);
   const renderItem = useCallback<ListRenderItem<number>>(
@@ -60,7 +58,6 @@ export function TrainingList({ source, training }: Props): ReactNode {
       keyExtractor={String}
       renderItem={renderItem}
       opensAt={current}
-      drawDistance={drawDistance}
       viewabilityConfig={atOnce}
       onViewableItemsChanged={({ viewableItems: [first] }) =>
         first && onScrolled(first.item)
