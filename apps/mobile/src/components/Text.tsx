@@ -6,6 +6,10 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import { framed } from '../react/framed';
+
+const Lettering = framed(NativeText);
+
 const weights = {
   regular: { ui: 'font-ui-regular', ja: 'font-ja-regular' },
   medium: { ui: 'font-ui-medium', ja: 'font-ja-regular' },
@@ -68,11 +72,11 @@ export const Text = memo(function Text({
 }: TextProps): ReactNode {
   const font = weights[weight][japanese ? 'ja' : 'ui'];
   return (
-    <NativeText
+    <Lettering
       className={clsx(variants[variant][0], font, tones[tone], className)}
       {...rest}
     >
       {children}
-    </NativeText>
+    </Lettering>
   );
 });

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { framed } from '../../react/framed';
 import { usePalette } from '../../theme/palette';
 import type { Role } from '../../theme/tokens';
 
@@ -17,6 +18,7 @@ interface Props {
   children?: ReactNode;
 }
 
+const Canvas = framed(Svg);
 const Track = memo(Circle);
 
 export function Ring({
@@ -44,7 +46,7 @@ export function Ring({
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >
-      <Svg aria-hidden width={size} height={size} style={styles.behind}>
+      <Canvas aria-hidden width={size} height={size} style={styles.behind}>
         <Track {...circle} stroke={palette.line} />
         {share > 0 && (
           <Circle
@@ -55,7 +57,7 @@ export function Ring({
             transform={`rotate(-90 ${centre} ${centre})`}
           />
         )}
-      </Svg>
+      </Canvas>
       {children}
     </View>
   );

@@ -92,7 +92,9 @@ export function WordLines({
     <>
       <Text japanese variant="subheading" numberOfLines={1}>
         {headword}
-        {reading !== '' && <Text tone="ink-faint">{`\u2002${reading}`}</Text>}
+        <Text japanese tone="ink-faint">
+          {reading && `\u2002${reading}`}
+        </Text>
       </Text>
       <Text tone={meaning ? 'ink-soft' : 'ink-faint'} numberOfLines={1}>
         {meaning || t('common.noEntry')}

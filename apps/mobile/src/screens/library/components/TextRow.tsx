@@ -5,16 +5,22 @@ import Film from 'lucide-react-native/icons/film';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Glyph, IconButton, Text, useSheets } from '../../../components';
 import type { TextSummary } from '../../../hooks/reading/reading';
 import { useT } from '../../../i18n/wording';
 import { percentRead } from '../../../lib/library/listing';
+import { framed } from '../../../react/framed';
 import { ComprehensionRing } from './ComprehensionRing';
 import { FitReason } from './FitReason';
 import { TextActions } from './TextActions';
 
 const mediaIcons = { audio: Headphones, video: Film };
+
+// A search or a scroll hands the row another text.
+const FramedView = framed(View);
+const FramedPressable = framed(Pressable);
 
 interface Props {
   text: TextSummary;
@@ -29,18 +35,23 @@ export const TextRow = memo(function TextRow({
   const t = useT();
   const navigation = useNavigation();
   const sheets = useSheets();
-  const showActions = (): void => sheets.show(<TextActions text={text} />);
+  const open = useLatestCallback(() =>
+    navigation.navigate('TextView', { textId: text.id }),
+  );
+  const showActions = useLatestCallback(() =>
+    sheets.show(<TextActions text={text} />),
+  );
 
   return (
-    <View className="flex-row items-center border-b-hairline border-line pr-1.5">
-      <Pressable
+    <FramedView className="flex-row items-center border-b-hairline border-line pr-1.5">
+      <FramedPressable
         role="button"
         testID="text-row"
-        onPress={() => navigation.navigate('TextView', { textId: text.id })}
+        onPress={open}
         onLongPress={showActions}
         className="flex-1 flex-row-reverse items-center gap-3.5 py-3.5 pl-4 active:opacity-60"
       >
-        <View className="flex-1 gap-0.5">
+        <FramedView className="flex-1 gap-0.5">
           <Text variant="subheading" numberOfLines={2}>
             {text.title}
           </Text>
@@ -51,17 +62,17 @@ export const TextRow = memo(function TextRow({
           )}
           <Counts text={text} />
           {recommended && <FitReason text={text} />}
-        </View>
+        </FramedView>
         {/* Drawn first, but read out after the title. */}
         <ComprehensionRing text={text} />
-      </Pressable>
+      </FramedPressable>
       <IconButton
         icon={Ellipsis}
         tone="ink-faint"
         label={t('common.actionsFor', { name: text.title })}
         onPress={showActions}
       />
-    </View>
+    </FramedView>
   );
 });
 
