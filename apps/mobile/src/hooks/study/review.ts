@@ -1,6 +1,7 @@
 /** A sitting of review: its cards, the answers to them, and the sentences on their backs. */
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   drawSitting,
@@ -71,14 +72,14 @@ export function useSitting(size: number): Sitting {
     ),
     turn,
     rewinds,
-    answer(card, answer) {
+    answer: useLatestCallback((card: ReviewCard, answer: Answer) => {
       const stored = store([card, answer]).catch(() => rewindTo(turn));
       setTurns([...turns, { answer, stored }]);
-    },
-    undo() {
+    }),
+    undo: useLatestCallback(() => {
       takeBack(turns[turn - 1]);
       rewindTo(turn - 1);
-    },
+    }),
   };
 }
 

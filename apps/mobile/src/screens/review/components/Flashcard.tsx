@@ -1,5 +1,5 @@
 /** One turn of a sitting: the card, its phrase's player if it has one, and the answers. */
-import { memo, useState, type ReactNode } from 'react';
+import { createContext, memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components';
@@ -14,17 +14,17 @@ import { Flip } from './Flip';
 import { KanjiAnswer } from './KanjiAnswer';
 import { ReadAhead, WordAnswer } from './WordAnswer';
 
+/** A card out of sight has no player. Not a prop, so that taking a card up does not draw it again. */
+export const InHand = createContext(true);
+
 interface Props {
   drawn: ReviewCard;
-  /** Until it is, it waits out of sight. */
-  inHand: boolean;
   secondLook: boolean;
   onAnswer: (drawn: ReviewCard, answer: Answer) => void;
 }
 
 export const Flashcard = memo(function Flashcard({
   drawn,
-  inHand,
   secondLook,
   onAnswer,
 }: Props): ReactNode {
@@ -34,6 +34,7 @@ export const Flashcard = memo(function Flashcard({
   const { headword, reading } = isKanji
     ? describeKanji(drawn.lemma, drawn.kanji)
     : describeWord(drawn, drawn.entry);
+  const source = isKanji ? undefined : drawn.source;
   const spoken = reading || headword;
   const card = secondLook ? lapsed(drawn.card) : drawn.card;
   const isNew = drawn.card.intervalDays === 0;
@@ -54,15 +55,15 @@ export const Flashcard = memo(function Flashcard({
   );
 
   return (
-    <View className={inHand ? 'flex-1' : 'hidden'}>
+    <>
       {!isKanji && <ReadAhead drawn={drawn} />}
       <View className="flex-1 overflow-hidden">
         <Flip turned={turned} front={front} back={back} />
       </View>
       <View className="gap-3 px-4 pb-4 pt-2">
-        {inHand && !isKanji && drawn.source && (
-          <PhrasePlayer phrase={drawn.source} />
-        )}
+        <InHand.Consumer>
+          {inHand => inHand && source && <PhrasePlayer phrase={source} />}
+        </InHand.Consumer>
         {turned ? (
           <View className="flex-row gap-2">
             {answers.map(answer => (
@@ -82,6 +83,6 @@ export const Flashcard = memo(function Flashcard({
           />
         )}
       </View>
-    </View>
+    </>
   );
 });
