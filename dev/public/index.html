@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* On a phone, only text that is marked as selectable can be selected. */
+      body {
+        user-select: none;
+      }
       /* A phone sets text without hinting, and squeezes no drawing. */
       body,
       button,
