@@ -1,5 +1,6 @@
 /** A text's media, and picking a file for it. */
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   readMedia,
@@ -44,7 +45,9 @@ export function useMediaDraft(textId: string | undefined): MediaDraft {
     ...useMediaPicker(setChange),
     shown: change === undefined ? stored : (change ?? 'none'),
     change,
-    remove: () => setChange(stored === 'none' ? undefined : null),
+    remove: useLatestCallback(() =>
+      setChange(stored === 'none' ? undefined : null),
+    ),
   };
 }
 

@@ -1,5 +1,6 @@
 /** Picks a media file, copies it in, and tries it on the deck that will play it. */
 import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Attachment } from '../../db/media/attachments';
 import type { DeckProps, MediaFile } from '../../device/media';
@@ -101,7 +102,7 @@ export function useMediaPicker(
   }
 
   return {
-    pick,
+    pick: useLatestCallback(pick),
     busy: progress !== null,
     progress: progress ?? 0,
     trial,

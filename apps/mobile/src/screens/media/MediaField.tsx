@@ -5,7 +5,7 @@ import Film from 'lucide-react-native/icons/film';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Replace from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Field, Glyph, IconButton, Text } from '../../components';
@@ -15,7 +15,9 @@ import { CopyProgress } from './components/CopyProgress';
 
 const MEGABYTE = 1024 * 1024;
 
-export function MediaField({ draft }: { draft: MediaDraft }): ReactNode {
+export const MediaField = memo(function MediaField(
+  draft: MediaDraft,
+): ReactNode {
   const t = useT();
   return (
     <Field
@@ -28,7 +30,7 @@ export function MediaField({ draft }: { draft: MediaDraft }): ReactNode {
       <Control {...draft} />
     </Field>
   );
-}
+});
 
 function Control(draft: MediaDraft): ReactNode {
   const t = useT();

@@ -1,5 +1,6 @@
 /** Where a new text comes from. Both the paste and the file are kept, whichever is showing. */
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePickTextFile, type ImportedFile } from '../../hooks/library/adding';
 import { refusalMessage } from '../../i18n/refusalMessage';
@@ -52,11 +53,11 @@ export function useSource(onHeading: (heading: Heading) => void): Source {
     file,
     error,
     picking: picker.isPending,
-    show(next) {
+    show: useLatestCallback((next: Kind) => {
       setError(undefined);
       setKind(next);
-    },
-    paste(text) {
+    }),
+    paste: useLatestCallback((text: string) => {
       setError(undefined);
       setPasted(text);
       if (Math.abs(text.length - pasted.length) >= LEAST_PASTE) {
@@ -65,17 +66,17 @@ export function useSource(onHeading: (heading: Heading) => void): Source {
           onHeading(work);
         }
       }
-    },
-    pickFile() {
+    }),
+    pickFile: useLatestCallback(() => {
       setError(undefined);
       picker.mutate(undefined, { onSuccess: accept, onError: refuse });
-    },
-    async read() {
+    }),
+    read: useLatestCallback(async () => {
       if (kind === 'paste') {
         return importPaste(pasted).catch(refuse);
       }
       setError(file ? undefined : t('textForm.fileMissing'));
       return file;
-    },
+    }),
   };
 }

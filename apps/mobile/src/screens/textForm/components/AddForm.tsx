@@ -87,9 +87,9 @@ export function AddForm(): ReactNode {
         )
       }
     >
-      <SourceField source={source} />
+      <SourceField {...source} />
       <DetailsFields key={suggestion} control={form.control} />
-      <MediaField draft={media} />
+      <MediaField {...media} />
     </FormFrame>
   );
 }

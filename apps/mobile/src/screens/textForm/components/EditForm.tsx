@@ -54,7 +54,7 @@ export function EditForm({ text }: { text: TextSummary }): ReactNode {
       }
     >
       <DetailsFields control={form.control} />
-      <MediaField draft={media} />
+      <MediaField {...media} />
       <Button
         look="outlined"
         icon={Pencil}

@@ -1,5 +1,5 @@
 /** Takes a new text as a paste or as a file. */
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Notice, Segments, TextField } from '../../../components';
@@ -10,11 +10,9 @@ import { FilePreview } from './FilePreview';
 
 const kinds = ['paste', 'file'] as const;
 
-interface Props {
-  source: Source;
-}
-
-export function SourceField({ source }: Props): ReactNode {
+export const SourceField = memo(function SourceField(
+  source: Source,
+): ReactNode {
   const t = useT();
   return (
     <View className="gap-4">
@@ -28,15 +26,15 @@ export function SourceField({ source }: Props): ReactNode {
         onChange={source.show}
       />
       {source.kind === 'paste' ? (
-        <PasteBox source={source} />
+        <PasteBox {...source} />
       ) : (
-        <FileBox source={source} />
+        <FileBox {...source} />
       )}
     </View>
   );
-}
+});
 
-function PasteBox({ source }: Props): ReactNode {
+function PasteBox(source: Source): ReactNode {
   const t = useT();
   return (
     <TextField
@@ -52,7 +50,7 @@ function PasteBox({ source }: Props): ReactNode {
   );
 }
 
-function FileBox({ source }: Props): ReactNode {
+function FileBox(source: Source): ReactNode {
   const { file, picking, error, pickFile } = source;
   return (
     <View className="gap-2">
