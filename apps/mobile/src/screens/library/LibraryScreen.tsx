@@ -4,10 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton, Loaded, Screen, SearchHeader } from '../../components';
 import { useTexts } from '../../hooks/library/texts';
+import type { Query } from '../../hooks/local';
+import type { TextSummary } from '../../hooks/reading/reading';
 import { useWordsKnownAndDue } from '../../hooks/study/tallies';
 import { useT } from '../../i18n/wording';
 import { FirstSyncProgress } from '../account/FirstSyncProgress';
@@ -19,24 +22,56 @@ export function LibraryScreen(): ReactNode {
   // Asked for first, so that the list never draws without it and then jumps.
   const words = useWordsKnownAndDue().data;
   const library = useTexts();
-  const [query, setQuery] = useState<string | null>(null);
-  const closeSearch = useCallback(() => setQuery(null), []);
+  const [searching, setSearching] = useState(false);
 
   return (
     <Screen
-      title={query === null ? t('common.tabs.library') : undefined}
+      title={searching ? undefined : t('common.tabs.library')}
       actions={
         <Actions
           hasTexts={Boolean(library.data?.length)}
-          onSearch={() => setQuery('')}
+          onSearch={() => setSearching(true)}
         />
       }
     >
-      {query !== null && (
+      <Searchable
+        {...{ library, words, searching }}
+        onClose={() => setSearching(false)}
+      />
+    </Screen>
+  );
+}
+
+interface SearchableProps extends Pick<
+  ComponentProps<typeof LibraryOverview>,
+  'words'
+> {
+  library: Query<TextSummary[]>;
+  searching: boolean;
+  onClose: () => void;
+}
+
+/** Apart, so that a keystroke draws only the list again. */
+function Searchable({
+  library,
+  words,
+  searching,
+  onClose,
+}: SearchableProps): ReactNode {
+  const t = useT();
+  const [query, setQuery] = useState('');
+  const close = useLatestCallback(() => {
+    setQuery('');
+    onClose();
+  });
+
+  return (
+    <>
+      {searching && (
         <SearchHeader
           label={t('library.search.label')}
           onSearch={setQuery}
-          onCancel={closeSearch}
+          onCancel={close}
         />
       )}
       <FirstSyncProgress />
@@ -44,12 +79,12 @@ export function LibraryScreen(): ReactNode {
         {texts => (
           <TextList
             texts={texts}
-            query={query}
+            query={searching ? query : null}
             overview={<LibraryOverview texts={texts} words={words} />}
           />
         )}
       </Loaded>
-    </Screen>
+    </>
   );
 }
 
