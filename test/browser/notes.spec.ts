@@ -121,9 +121,12 @@ test('notes are searched, filed in folders and deleted', async ({
   await expect(toggle(page, '文法')).toBeHidden();
   await expect(rows(page)).toHaveCount(2);
 
+  await search.fill('verbs');
   await rows(page).filter({ hasText: 'Verbs' }).click();
   await button(page, 'Delete note').click();
   await button(sheet(page), 'Delete').click();
+  await expect(page.getByText('No notes match')).toBeVisible();
+  await button(page, 'Clear').click();
   await expect(rows(page)).toHaveText([/^Animals/]);
 });
 

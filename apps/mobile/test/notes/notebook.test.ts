@@ -11,9 +11,14 @@ import {
   listFolders,
   nameFolder,
 } from '../../src/db/notebook/folders';
-import { listNotes, readNote } from '../../src/db/notebook/notes';
+import {
+  listNotes,
+  readNote,
+  readSearchableNotes,
+} from '../../src/db/notebook/notes';
 import { syncState } from '../../src/db/schema/bookkeeping';
 import { readWaiting } from '../../src/db/synced/syncQueue';
+import { findNotes } from '../../src/lib/notebook/note';
 
 let learner;
 beforeEach(async () => {
@@ -25,6 +30,11 @@ const list = (filter = {}) =>
   learner.database.read(db => listNotes(db, filter, { offset: 0, limit: 40 }));
 const titles = async filter => (await list(filter)).map(note => note.title);
 const folders = () => learner.database.read(listFolders);
+
+async function search(query, folder) {
+  const notes = await learner.database.read(readSearchableNotes);
+  return findNotes(notes, query, folder).map(note => note.title);
+}
 
 async function add(title, bodyHtml = '', filing = {}) {
   const id = randomUUID();
@@ -47,7 +57,16 @@ test.each([
 ])('searches the words of notes for "%s"', async (query, found) => {
   await add('Verbs', '<p>食<strong>べる</strong>: to eat</p>');
   await add('Animals', '<p>ネコ is 100% カタカナ &lt;3</p>');
-  expect(await titles({ query })).toEqual(found);
+  expect(await search(query)).toEqual(found);
+});
+
+test('a search keeps to its folder, and reaches the end of the oldest note', async () => {
+  await add('old', `<p>${'猫'.repeat(5000)}犬</p>`, { folder: 'Words' });
+  for (let count = 0; count < 50; count++) {
+    await add('other', '<p>犬</p>');
+  }
+  expect(await search('犬')).toHaveLength(51);
+  expect(await search('犬', 'Words')).toEqual(['old']);
 });
 
 test('cuts a long title between characters, and cleans the body', async () => {

@@ -1,4 +1,5 @@
 /** A search box with a button that clears it. */
+import clsx from 'clsx';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { memo, useRef, useState, type ReactNode } from 'react';
@@ -16,8 +17,10 @@ export interface SearchFieldProps extends Omit<
   onSearch: (query: string) => void;
 }
 
+/** `className` places it. */
 export const SearchField = memo(function SearchField({
   onSearch,
+  className,
   ...rest
 }: SearchFieldProps): ReactNode {
   const t = useT();
@@ -35,7 +38,12 @@ export const SearchField = memo(function SearchField({
   }
 
   return (
-    <View className="flex-row items-center gap-2 rounded-control bg-fill pl-3">
+    <View
+      className={clsx(
+        'flex-row items-center gap-2 rounded-control bg-fill pl-3',
+        className,
+      )}
+    >
       <Glyph icon={Search} tone="ink-faint" size={18} />
       <Input
         ref={input}

@@ -17,9 +17,7 @@ export const SearchHeader = memo(function SearchHeader({
   const t = useT();
   return (
     <View className="min-h-14 flex-row items-center pl-4">
-      <View className="flex-1">
-        <SearchField autoFocus {...field} />
-      </View>
+      <SearchField autoFocus className="flex-1" {...field} />
       <Button
         look="bare"
         size="small"

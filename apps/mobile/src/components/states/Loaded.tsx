@@ -7,8 +7,14 @@ import { useT } from '../../i18n/wording';
 import { usePalette } from '../../theme/palette';
 import { EmptyState } from './EmptyState';
 
+export interface Loadable<T> {
+  data: T | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
 interface Props<T> {
-  query: { data: T | undefined; isError: boolean; refetch: () => unknown };
+  query: Loadable<T>;
   children: (data: T) => ReactNode;
 }
 

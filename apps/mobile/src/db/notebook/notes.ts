@@ -1,9 +1,7 @@
 /** Reads and lists notes. */
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { Filing, Note } from '../../lib/notebook/note';
-import { queryKeys } from '../../lib/text/matching';
-import { jsonValues } from '../bulk';
 import type { Db } from '../orm';
 import type { Page } from '../page';
 import { syncState } from '../schema/bookkeeping';
@@ -23,20 +21,21 @@ export interface NoteSummary {
   updatedAt: number;
 }
 
+export interface SearchableNote extends NoteSummary {
+  searchKey: string;
+}
+
 export interface NoteFilter {
   folder?: string;
   textId?: string;
-  /** Each of its words must stand in the title or the body. */
-  query?: string;
 }
 
 /** The latest edit comes first. */
 export function listNotes(
   db: Db,
-  { folder, textId, query = '' }: NoteFilter,
-  { offset, limit }: Page,
+  { folder, textId }: NoteFilter,
+  { offset = 0, limit = -1 }: Partial<Page> = {},
 ): Promise<NoteSummary[]> {
-  const words = queryKeys(query);
   return db
     .select({
       id: notes.id,
@@ -57,12 +56,20 @@ export function listNotes(
       and(
         folder === undefined ? undefined : eq(notes.folder, folder),
         textId === undefined ? undefined : eq(notes.textId, textId),
-        sql`not exists (select 1 from ${jsonValues(words)} where instr(${noteDigests.searchKey}, value) = 0)`,
       ),
     )
     .orderBy(desc(syncState.updatedAt), notes.id)
     .limit(limit)
     .offset(offset);
+}
+
+export async function readSearchableNotes(db: Db): Promise<SearchableNote[]> {
+  const digests = await db
+    .select({ id: noteDigests.id, key: noteDigests.searchKey })
+    .from(noteDigests);
+  const keys = new Map(digests.map(({ id, key }) => [id, key]));
+  const listed = await listNotes(db, {});
+  return listed.map(note => ({ ...note, searchKey: keys.get(note.id) ?? '' }));
 }
 
 export function readNote(db: Db, noteId: string): Promise<Note | null> {

@@ -1,5 +1,5 @@
 /** Notes and their folders. */
-import { useMutation, type QueryKey } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -13,8 +13,10 @@ import {
   listNotes,
   moveNote,
   readNote,
+  readSearchableNotes,
   type NoteFilter,
   type NoteSummary,
+  type SearchableNote,
 } from '../../db/notebook/notes';
 import type { Note } from '../../lib/notebook/note';
 import {
@@ -30,13 +32,7 @@ import {
   type Mutation,
   type Query,
 } from '../local';
-import {
-  usePagedQuery,
-  usePrefetchPage,
-  type PagedQuery,
-  type ReadPage,
-} from '../paged';
-import { useSearch, type Search } from '../search';
+import { usePagedQuery, type PagedQuery } from '../paged';
 
 export type {
   NoteDraft,
@@ -45,19 +41,20 @@ export type {
   NoteFilter,
   NoteSummary,
   OpenedNote,
+  SearchableNote,
 };
 
-function noteList(filter: NoteFilter): [QueryKey, ReadPage<NoteSummary>] {
-  return [['notes', 'list', filter], (db, page) => listNotes(db, filter, page)];
-}
-
 export function useNotes(filter: NoteFilter): PagedQuery<NoteSummary> {
-  return usePagedQuery(...noteList(filter));
+  return usePagedQuery(['notes', 'list', filter], (db, page) =>
+    listNotes(db, filter, page),
+  );
 }
 
-export function useNoteSearch(folder: string | undefined): Search {
-  const prefetch = usePrefetchPage();
-  return useSearch(query => prefetch(...noteList({ folder, query })));
+/** Every note, so that no keystroke of a search waits for the database. */
+export function useSearchableNotes(enabled: boolean): Query<SearchableNote[]> {
+  return useLocalQuery(['notes', 'searchable'], readSearchableNotes, {
+    enabled,
+  });
 }
 
 /** Null if there is no such note. */

@@ -1,6 +1,6 @@
 /** How the library's texts are searched, ordered and picked up again. */
 import type { Preferences } from '../preferences';
-import { queryKeys, searchKey } from '../text/matching';
+import { matching, searchKey } from '../text/matching';
 
 export interface ListedText {
   title: string;
@@ -61,12 +61,7 @@ export function createSearch<T extends ListedText>(
   const keys: string[] = [];
   const keyOf = ({ title, authorName, tags }: T, index: number): string =>
     (keys[index] ??= searchKey([title, authorName, ...tags].join()));
-  return query => {
-    const words = queryKeys(query);
-    return texts.filter((text, index) =>
-      words.every(word => keyOf(text, index).includes(word)),
-    );
-  };
+  return query => matching(query, texts, keyOf);
 }
 
 /** Every tag in use, the commonest first. */

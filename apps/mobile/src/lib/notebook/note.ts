@@ -2,6 +2,7 @@
 import { countCharacters, limits, type Payload } from '@surayomi/contract';
 
 import { firstColumns } from '../text/characters';
+import { matching } from '../text/matching';
 import { htmlToText } from './html';
 
 export type Note = Payload<'notes'>;
@@ -55,4 +56,12 @@ export function noteName(title: string, opening: string): string {
 export function noteExcerpt(title: string, opening: string): string {
   const lines = opening.split('\n').slice(title ? 0 : 1);
   return firstColumns(lines.join(' '), EXCERPT_COLUMNS);
+}
+
+/** Each word of the query must stand in the title or the body. */
+export function findNotes<
+  T extends Pick<Filing, 'folder'> & { searchKey: string },
+>(notes: readonly T[], query: string, folder?: string): T[] {
+  const filed = notes.filter(note => !folder || note.folder === folder);
+  return matching(query, filed, note => note.searchKey);
 }

@@ -11,7 +11,14 @@ export function searchKey(text: string): string {
   return toHiragana(nameKey(text));
 }
 
-/** The key of each word of a query. A match must hold them all. */
-export function queryKeys(query: string): string[] {
-  return query.split(/\s/).filter(Boolean).map(searchKey);
+/** The items whose search key holds every word of the query. */
+export function matching<T>(
+  query: string,
+  items: readonly T[],
+  keyOf: (item: T, index: number) => string,
+): T[] {
+  const words = query.split(/\s/).filter(Boolean).map(searchKey);
+  return items.filter((item, index) =>
+    words.every(word => keyOf(item, index).includes(word)),
+  );
 }

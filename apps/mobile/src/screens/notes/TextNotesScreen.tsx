@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '../../components';
+import { useNotes } from '../../hooks/notebook/notes';
 import { useT } from '../../i18n/wording';
 import type { ScreenProps } from '../../navigation/routes';
 import { NewNoteButton } from './components/NewNoteButton';
@@ -12,12 +13,13 @@ export function TextNotesScreen({
 }: ScreenProps<'TextNotes'>): ReactNode {
   const t = useT();
   const { textId } = route.params;
+  const notes = useNotes({ textId });
   return (
     <Screen
       title={t('notes.onText')}
       actions={<NewNoteButton textId={textId} />}
     >
-      <NoteList textId={textId} />
+      <NoteList notes={notes} textId={textId} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 /** A sheet for choosing one of the library's texts, or none. */
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Loaded, MenuSheet, SearchField } from '../../../components';
 import { useTexts } from '../../../hooks/library/texts';
@@ -43,12 +42,11 @@ export function TextPickerSheet({
       {({ length: count }) => (
         <MenuSheet title={title} items={items}>
           {count > TEXTS_OFFERED && (
-            <View className="px-4 pb-1">
-              <SearchField
-                label={t('study.words.findText', { count })}
-                onSearch={setQuery}
-              />
-            </View>
+            <SearchField
+              label={t('study.words.findText', { count })}
+              onSearch={setQuery}
+              className="mx-4 mb-1"
+            />
           )}
         </MenuSheet>
       )}

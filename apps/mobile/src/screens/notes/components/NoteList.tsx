@@ -5,17 +5,26 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { EmptyState, Loaded, ResultList, type Slot } from '../../../components';
 import {
-  useNotes,
-  type NoteFilter,
-  type NoteSummary,
-} from '../../../hooks/notebook/notes';
+  EmptyState,
+  Loaded,
+  ResultList,
+  type Loadable,
+  type Slot,
+} from '../../../components';
+import type { NoteFilter, NoteSummary } from '../../../hooks/notebook/notes';
 import { useT } from '../../../i18n/wording';
 import { NoteRow } from './NoteRow';
 
-export function NoteList(filter: NoteFilter): ReactNode {
-  const query = useNotes(filter);
+interface Narrowing extends NoteFilter {
+  query?: string;
+}
+
+interface Props extends Narrowing {
+  notes: Loadable<NoteSummary[]> & { readMore?: () => void };
+}
+
+export function NoteList({ notes, ...filter }: Props): ReactNode {
   const { folder, textId } = filter;
   const renderSlot = useCallback(
     (slot: Slot<NoteSummary>) => (
@@ -24,9 +33,9 @@ export function NoteList(filter: NoteFilter): ReactNode {
     [folder, textId],
   );
   return (
-    <Loaded query={query}>
-      {notes =>
-        notes.length === 0 ? (
+    <Loaded query={notes}>
+      {shown =>
+        shown.length === 0 ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
@@ -36,10 +45,10 @@ export function NoteList(filter: NoteFilter): ReactNode {
         ) : (
           <ResultList
             key={folder}
-            items={notes}
+            items={shown}
             query={filter.query}
             renderSlot={renderSlot}
-            onEndReached={query.readMore}
+            onEndReached={notes.readMore}
           />
         )
       }
@@ -47,7 +56,7 @@ export function NoteList(filter: NoteFilter): ReactNode {
   );
 }
 
-function NoNotes({ query, folder, textId }: NoteFilter): ReactNode {
+function NoNotes({ query, folder, textId }: Narrowing): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   if (query) {

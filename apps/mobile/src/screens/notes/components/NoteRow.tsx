@@ -22,7 +22,7 @@ import { useServices } from '../../../store/services';
 import { NoteMenu } from './NoteMenu';
 
 /** A folder or text that the whole list shares is not repeated in each row. */
-type Shared = Omit<NoteFilter, 'query'>;
+type Shared = NoteFilter;
 
 interface Props extends Shared {
   slot: Slot<NoteSummary>;

@@ -77,13 +77,12 @@ function Searchable({ view, text, tally, ...list }: Props): ReactNode {
   return (
     <>
       <View className="flex-row items-center gap-1 pb-1.5 pl-4 pr-1.5 pt-3">
-        <View className="flex-1">
-          <SearchField
-            label={t('study.words.search')}
-            placeholder={t('study.words.searchHint')}
-            onSearch={search.onSearch}
-          />
-        </View>
+        <SearchField
+          label={t('study.words.search')}
+          placeholder={t('study.words.searchHint')}
+          onSearch={search.onSearch}
+          className="flex-1"
+        />
         <IconButton
           icon={Ellipsis}
           label={t('common.more')}
