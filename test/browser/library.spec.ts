@@ -109,6 +109,29 @@ test('Library sorts, recommends, filters, searches, deletes and continues', asyn
   await expect(page.getByRole('heading', { name: '難しい' })).toBeVisible();
 });
 
+test('the results of a search fill the room that the overview has left', async ({
+  account,
+  openDevice,
+}) => {
+  const titles = [...'12345678'].map(number => `話${number}`);
+  await account.push(
+    [...titles, '朝'].flatMap(title => seedText(title, '猫。').rows),
+  );
+  const page = await openDevice(account);
+  await expect(textRows(page).first()).toContainText('0.0%');
+
+  for (let visit = 0; visit < 2; visit++) {
+    await button(page, 'Search').click();
+    await page.getByRole('searchbox').fill('朝');
+    await expect(textRows(page)).toHaveCount(1);
+    await page.getByRole('searchbox').fill('話');
+    for (const title of titles) {
+      await expect(textRows(page, title)).toBeInViewport();
+    }
+    await button(page, 'Cancel').click();
+  }
+});
+
 test('check 8: an author that a text uses cannot be deleted', async ({
   account,
   openDevice,

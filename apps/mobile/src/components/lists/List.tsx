@@ -5,11 +5,12 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { useSpareRows } from './useSpareRows';
+import { useTop } from './useTop';
 
 const settings = {
   // A row that leaves is still reused by one that enters. Any kept beyond that are drawn again with each change of data.
@@ -40,20 +41,13 @@ export function List<Item>({
     Boolean(query),
   );
   useScrollToTop(list);
-  const isScrolled = useRef(false);
+  const top = useTop(list, query);
   const noteScroll = useLatestCallback(
     (event: NativeSyntheticEvent<NativeScrollEvent>) => {
-      isScrolled.current = event.nativeEvent.contentOffset.y > 0;
+      top.onScrolledTo(event.nativeEvent.contentOffset.y);
       onScroll();
     },
   );
-  const lastQuery = useRef(query);
-  useEffect(() => {
-    if (query !== lastQuery.current && isScrolled.current) {
-      list.current?.scrollToTop({ animated: false });
-    }
-    lastQuery.current = query;
-  }, [query]);
 
   return (
     <FlashList
@@ -61,6 +55,7 @@ export function List<Item>({
       {...settings}
       drawDistance={drawDistance}
       onScroll={noteScroll}
+      onCommitLayoutEffect={top.afterLayout}
       {...rest}
     />
   );
