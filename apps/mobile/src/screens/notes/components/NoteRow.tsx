@@ -22,9 +22,7 @@ import { useServices } from '../../../store/services';
 import { NoteMenu } from './NoteMenu';
 
 /** A folder or text that the whole list shares is not repeated in each row. */
-type Shared = NoteFilter;
-
-interface Props extends Shared {
+interface Props extends NoteFilter {
   slot: Slot<NoteSummary>;
 }
 
@@ -66,7 +64,7 @@ export function NoteRow({ slot, ...shared }: Props): ReactNode {
   );
 }
 
-interface WordingProps extends Shared {
+interface WordingProps extends NoteFilter {
   note: NoteSummary;
   name: string;
 }
